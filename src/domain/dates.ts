@@ -1,0 +1,34 @@
+/** Date arithmetic in the device's time zone. */
+import { DateTime } from 'luxon';
+
+import type { CalendarDate, Timestamp } from './entities';
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function toCalendarDate(timestamp: Timestamp): CalendarDate {
+  const calendarDate = DateTime.fromMillis(timestamp).toISODate();
+  if (calendarDate === null) throw new RangeError(`timestamp is out of range: ${timestamp}`);
+  return calendarDate;
+}
+
+/** Returns the instant at which the local clock shows `hour`:00 on `calendarDate`. */
+export function toLocalTimestamp(calendarDate: CalendarDate, hour = 0): Timestamp {
+  return DateTime.fromISO(calendarDate).set({ hour }).toMillis();
+}
+
+/** Returns local midnight at the start of the day that is `dayOffset` days after `timestamp`. */
+export function getStartOfDay(timestamp: Timestamp, dayOffset = 0): Timestamp {
+  return DateTime.fromMillis(timestamp).plus({ days: dayOffset }).startOf('day').toMillis();
+}
+
+/** Returns the number of local midnights from `start` to `end`, negative if `end` is earlier. */
+export function countCalendarDays(start: Timestamp, end: Timestamp): number {
+  // Rounding absorbs the 23- and 25-hour days of daylight-saving changes.
+  return Math.round((getStartOfDay(end) - getStartOfDay(start)) / DAY_MS);
+}
+
+/** Returns `timestamp` moved to `calendarDate`, at the same local time of day. */
+export function replaceCalendarDate(timestamp: Timestamp, calendarDate: CalendarDate): Timestamp {
+  const { year, month, day } = DateTime.fromISO(calendarDate);
+  return DateTime.fromMillis(timestamp).set({ year, month, day }).toMillis();
+}

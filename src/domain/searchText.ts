@@ -1,0 +1,36 @@
+const KATAKANA = /[ァ-ヶヽヾ]/g;
+const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+
+/** Normalisation removes all whitespace from a query, so no query matches across two fields. */
+const FIELD_SEPARATOR = '\n';
+
+/**
+ * Removes the differences that search ignores: case, width, whitespace, and katakana against
+ * hiragana. Voicing marks and the long vowel mark stay significant.
+ */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll('ς', 'σ')
+    .replace(/\s+/g, '')
+    .replace(KATAKANA, (character) =>
+      String.fromCharCode(character.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
+    );
+}
+
+/** Returns the text in which a normalised query is looked up as a substring. */
+export function buildSearchKey(fields: readonly string[]): string {
+  return fields.filter(Boolean).map(normalizeSearchText).join(FIELD_SEPARATOR);
+}
+
+/** Returns a key whose binary order is alphabetical: `Émile` sorts under E, `ハナ` with `はな`. */
+export function buildSortKey(text: string): string {
+  return normalizeSearchText(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
+export function extractDigits(text: string): string {
+  return text.normalize('NFKC').replace(/\D/g, '');
+}

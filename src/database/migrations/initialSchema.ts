@@ -1,0 +1,142 @@
+const SYNC_COLUMNS = `
+  id TEXT PRIMARY KEY,
+  updatedAt INTEGER NOT NULL,
+  deletedAt INTEGER,
+  restoredAt INTEGER`;
+
+const SYNCED_TABLES = [
+  `CREATE TABLE statuses (${SYNC_COLUMNS},
+    name TEXT NOT NULL,
+    color TEXT NOT NULL,
+    sortOrder INTEGER NOT NULL,
+    countsAsSales INTEGER NOT NULL,
+    isFinished INTEGER NOT NULL,
+    replacementStatusId TEXT
+  ) STRICT`,
+  `CREATE TABLE customers (${SYNC_COLUMNS},
+    name TEXT NOT NULL,
+    reading TEXT NOT NULL,
+    postalCode TEXT NOT NULL,
+    address1 TEXT NOT NULL,
+    address2 TEXT NOT NULL,
+    city TEXT NOT NULL,
+    region TEXT NOT NULL,
+    countryCode TEXT NOT NULL,
+    honorific TEXT,
+    phone TEXT NOT NULL,
+    email TEXT NOT NULL,
+    snsHandle TEXT NOT NULL,
+    notes TEXT NOT NULL,
+    createdAt INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TABLE products (${SYNC_COLUMNS},
+    name TEXT NOT NULL,
+    unitPrice INTEGER NOT NULL,
+    unitCost INTEGER,
+    sku TEXT NOT NULL,
+    category TEXT NOT NULL,
+    stockNote TEXT NOT NULL,
+    active INTEGER NOT NULL,
+    createdAt INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TABLE orders (${SYNC_COLUMNS},
+    title TEXT NOT NULL,
+    customerId TEXT,
+    orderDate TEXT NOT NULL,
+    deadline INTEGER,
+    statusId TEXT NOT NULL,
+    shippingFee INTEGER NOT NULL,
+    discount INTEGER NOT NULL,
+    notes TEXT NOT NULL,
+    trackingNumber TEXT NOT NULL,
+    documentNumber TEXT NOT NULL,
+    shippedAt INTEGER,
+    createdAt INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TABLE orderItems (${SYNC_COLUMNS},
+    orderId TEXT NOT NULL,
+    productId TEXT,
+    name TEXT NOT NULL,
+    quantity INTEGER NOT NULL,
+    unitPrice INTEGER NOT NULL,
+    unitCost INTEGER,
+    position INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TABLE payments (${SYNC_COLUMNS},
+    orderId TEXT NOT NULL,
+    amount INTEGER NOT NULL,
+    paymentDate TEXT NOT NULL,
+    paymentMethod TEXT NOT NULL
+  ) STRICT`,
+  `CREATE TABLE photos (${SYNC_COLUMNS},
+    ownerType TEXT NOT NULL,
+    ownerId TEXT NOT NULL,
+    filePath TEXT NOT NULL,
+    caption TEXT NOT NULL,
+    createdAt INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TABLE reminders (${SYNC_COLUMNS},
+    orderId TEXT,
+    title TEXT NOT NULL,
+    fireAt INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    state TEXT NOT NULL
+  ) STRICT`,
+  `CREATE TABLE settings (${SYNC_COLUMNS}, value TEXT NOT NULL) STRICT`,
+
+  'CREATE INDEX ordersByCustomer ON orders (customerId)',
+  'CREATE INDEX ordersByStatus ON orders (statusId)',
+  'CREATE INDEX orderItemsByOrder ON orderItems (orderId)',
+  'CREATE INDEX paymentsByOrder ON payments (orderId)',
+  'CREATE INDEX photosByOwner ON photos (ownerId, createdAt)',
+  'CREATE INDEX remindersByOrder ON reminders (orderId)',
+  'CREATE INDEX remindersByState ON reminders (state, fireAt)',
+  ...['customers', 'products', 'orders', 'orderItems', 'payments', 'photos', 'reminders'].map(
+    (table) =>
+      `CREATE INDEX ${table}ByDeletion ON ${table} (deletedAt) WHERE deletedAt IS NOT NULL`,
+  ),
+];
+
+const LISTING_TABLES = [
+  `CREATE TABLE orderListings (
+    id TEXT PRIMARY KEY,
+    statusId TEXT NOT NULL,
+    customerId TEXT,
+    orderDate TEXT NOT NULL,
+    shippedAt INTEGER,
+    createdAt INTEGER NOT NULL,
+    total INTEGER NOT NULL,
+    paidAmount INTEGER NOT NULL,
+    deadlineSortKey INTEGER NOT NULL,
+    searchKey TEXT NOT NULL
+  ) STRICT`,
+  // One index per sort. Each contains the filter columns, so a search reads no table row.
+  'CREATE INDEX orderListingsByDeadline ON orderListings (deadlineSortKey, id, statusId, searchKey)',
+  'CREATE INDEX orderListingsByCreation ON orderListings (createdAt, id, statusId, searchKey)',
+  'CREATE INDEX orderListingsByTotal ON orderListings (total, id, statusId, searchKey)',
+  'CREATE INDEX orderListingsByStatus ON orderListings (statusId, deadlineSortKey, id, searchKey)',
+  'CREATE INDEX orderListingsByCustomer ON orderListings (customerId, deadlineSortKey)',
+  'CREATE INDEX orderListingsBySalesDate ON orderListings (shippedAt, orderDate, statusId, total, id)',
+  ...['customerListings', 'productListings'].flatMap((table) => [
+    `CREATE TABLE ${table} (id TEXT PRIMARY KEY, sortKey TEXT NOT NULL, searchKey TEXT NOT NULL) STRICT`,
+    `CREATE INDEX ${table}ByName ON ${table} (sortKey, id, searchKey)`,
+  ]),
+];
+
+const DEVICE_TABLES = [
+  ...['outbox', 'tombstones'].map(
+    (table) => `CREATE TABLE ${table} (
+      tableName TEXT NOT NULL,
+      id TEXT NOT NULL,
+      updatedAt INTEGER NOT NULL,
+      PRIMARY KEY (tableName, id)
+    ) STRICT, WITHOUT ROWID`,
+  ),
+  'CREATE TABLE localValues (id TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
+];
+
+export const initialSchema: readonly string[] = [
+  ...SYNCED_TABLES,
+  ...LISTING_TABLES,
+  ...DEVICE_TABLES,
+];

@@ -1,0 +1,176 @@
+/** Pages and counts of orders, read from the listings. */
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { DeadlineSection, DeadlineSectionName } from '../../domain/deadlines';
+import type { Order } from '../../domain/entities';
+import { toSqlList } from '../bulkSql';
+import type { Database, DatabaseSchema, OrderListing } from '../schema';
+import { matchSearchKey, type PageRange } from './paging';
+import { listStatuses } from './statuses';
+
+export const ORDER_SORTS = ['deadline', 'created', 'total', 'status'] as const;
+
+export type OrderSort = (typeof ORDER_SORTS)[number];
+
+/** An absent property does not restrict. */
+export interface OrderFilter {
+  statusId?: string;
+  customerId?: string;
+  searchText?: string;
+}
+
+/** What a row in a list of orders shows. */
+export interface OrderSummary
+  extends Omit<OrderListing, 'searchKey'>, Pick<Order, 'title' | 'deadline'> {
+  /** `null` when the order has no customer or its customer is deleted. */
+  customerName: string | null;
+  statusName: string;
+  statusColor: string;
+  isFinished: boolean;
+}
+
+type ListingQuery<Row> = SelectQueryBuilder<DatabaseSchema, 'orderListings', Row>;
+
+export async function listOrders(
+  database: Database,
+  filter: OrderFilter,
+  sort: OrderSort,
+  range: PageRange,
+): Promise<OrderSummary[]> {
+  const ids =
+    sort === 'status'
+      ? await listOrderIdsByStatus(database, filter, range)
+      : await listOrderIds(database, filter, sort, range);
+  return listOrderSummaries(database, ids);
+}
+
+/** Returns the summaries of the non-deleted orders among `ids`, in the order of `ids`. */
+export async function listOrderSummaries(
+  database: Database,
+  ids: readonly string[],
+): Promise<OrderSummary[]> {
+  if (ids.length === 0) return [];
+  const summaries = await database
+    .selectFrom('orderListings as listing')
+    .innerJoin('orders', 'orders.id', 'listing.id')
+    .innerJoin('statuses', 'statuses.id', 'listing.statusId')
+    .leftJoin('customers', (join) =>
+      join.onRef('customers.id', '=', 'listing.customerId').on('customers.deletedAt', 'is', null),
+    )
+    .select([
+      'listing.id',
+      'listing.statusId',
+      'listing.customerId',
+      'listing.orderDate',
+      'listing.shippedAt',
+      'listing.createdAt',
+      'listing.total',
+      'listing.paidAmount',
+      'listing.deadlineSortKey',
+      'orders.title',
+      'orders.deadline',
+      'customers.name as customerName',
+      'statuses.name as statusName',
+      'statuses.color as statusColor',
+      'statuses.isFinished',
+    ])
+    .where('listing.id', 'in', toSqlList(ids))
+    .execute();
+  const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
+  return ids.flatMap((id) => summariesById.get(id) ?? []);
+}
+
+export function countOrders(database: Database, filter: OrderFilter = {}): Promise<number> {
+  return countListings(selectListings(database, filter));
+}
+
+export async function countOrdersByStatus(database: Database): Promise<Record<string, number>> {
+  const rows = await database
+    .selectFrom('orderListings')
+    .select((builder) => ['statusId', builder.fn.countAll<number>().as('orderCount')])
+    .groupBy('statusId')
+    .execute();
+  return Object.fromEntries(rows.map((row) => [row.statusId, row.orderCount]));
+}
+
+export async function countOrdersByDeadlineSection(
+  database: Database,
+  filter: OrderFilter,
+  sections: readonly DeadlineSection[],
+): Promise<Partial<Record<DeadlineSectionName, number>>> {
+  const counts: Partial<Record<DeadlineSectionName, number>> = {};
+  let startKey = Number.MIN_SAFE_INTEGER;
+  for (const { name, endKey } of sections) {
+    counts[name] = await countListings(
+      selectListings(database, filter)
+        .where('deadlineSortKey', '>=', startKey)
+        .where('deadlineSortKey', '<', endKey),
+    );
+    startKey = endKey;
+  }
+  return counts;
+}
+
+function selectListings(database: Database, filter: OrderFilter): ListingQuery<object> {
+  let query = database.selectFrom('orderListings').where(matchSearchKey(filter.searchText ?? ''));
+  if (filter.statusId !== undefined) query = query.where('statusId', '=', filter.statusId);
+  if (filter.customerId !== undefined) query = query.where('customerId', '=', filter.customerId);
+  return query;
+}
+
+async function countListings(query: ListingQuery<object>): Promise<number> {
+  const { orderCount } = await query
+    .select((builder) => builder.fn.countAll<number>().as('orderCount'))
+    .executeTakeFirstOrThrow();
+  return orderCount;
+}
+
+const SORT_COLUMNS = {
+  deadline: { column: 'deadlineSortKey', direction: 'asc' },
+  created: { column: 'createdAt', direction: 'desc' },
+  total: { column: 'total', direction: 'desc' },
+} as const;
+
+/** Selects only the id, so that the sort's index answers the query without reading table rows. */
+async function listOrderIds(
+  database: Database,
+  filter: OrderFilter,
+  sort: keyof typeof SORT_COLUMNS,
+  { offset, limit }: PageRange,
+): Promise<string[]> {
+  const { column, direction } = SORT_COLUMNS[sort];
+  const rows = await selectListings(database, filter)
+    .select('id')
+    .orderBy(column, direction)
+    .orderBy('id', direction)
+    .limit(limit)
+    .offset(offset)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+/** Concatenates the statuses' deadline sorts, so that reordering statuses rewrites no listing. */
+async function listOrderIdsByStatus(
+  database: Database,
+  filter: OrderFilter,
+  { offset, limit }: PageRange,
+): Promise<string[]> {
+  const statusIds =
+    filter.statusId === undefined
+      ? (await listStatuses(database)).map((status) => status.id)
+      : [filter.statusId];
+  const ids: string[] = [];
+  let remainingOffset = offset;
+  for (const statusId of statusIds) {
+    const statusFilter = { ...filter, statusId };
+    const range = { offset: remainingOffset, limit: limit - ids.length };
+    const statusOrderIds = await listOrderIds(database, statusFilter, 'deadline', range);
+    ids.push(...statusOrderIds);
+    if (ids.length === limit) break;
+    const isStatusSkipped = remainingOffset > 0 && statusOrderIds.length === 0;
+    remainingOffset = isStatusSkipped
+      ? remainingOffset - (await countOrders(database, statusFilter))
+      : 0;
+  }
+  return ids;
+}

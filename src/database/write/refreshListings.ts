@@ -1,0 +1,147 @@
+/** Keeps the listing tables equal to what the synced tables imply. */
+import { chunk, groupBy } from 'es-toolkit/array';
+
+import { calculateDeadlineSortKey } from '../../domain/deadlines';
+import type { Customer, Product, Status } from '../../domain/entities';
+import { calculateOrderTotal } from '../../domain/orderTotal';
+import { buildSearchKey, buildSortKey, extractDigits } from '../../domain/searchText';
+import { resolveStatus } from '../../domain/statuses';
+import { BATCH_SIZE, deleteRows, findRows, replaceRows, toSqlList } from '../bulkSql';
+import { listAllStatuses } from '../queries/statuses';
+import type { Database, NameListing, OrderListing } from '../schema';
+import type { ChangeSet } from './changeSet';
+
+export async function refreshListings(database: Database, changeSet: ChangeSet): Promise<void> {
+  for (const ids of chunk([...changeSet.customerIds], BATCH_SIZE)) {
+    const customers = (await findRows(database, 'customers', ids)).filter(isLive);
+    await deleteRows(database, 'customerListings', ids);
+    await replaceRows(database, 'customerListings', customers.map(buildCustomerListing));
+  }
+  for (const ids of chunk([...changeSet.productIds], BATCH_SIZE)) {
+    const products = (await findRows(database, 'products', ids)).filter(isLive);
+    await deleteRows(database, 'productListings', ids);
+    await replaceRows(database, 'productListings', products.map(buildProductListing));
+  }
+
+  const { orderIds, customerIds, previousStatuses } = changeSet;
+  if (orderIds.size + customerIds.size + previousStatuses.size === 0) return;
+  const statuses = await listAllStatuses(database);
+  for (const ids of chunk(await findStaleOrderIds(database, changeSet, statuses), BATCH_SIZE)) {
+    const listings = await buildOrderListings(database, ids, statuses);
+    await deleteRows(database, 'orderListings', ids);
+    await replaceRows(database, 'orderListings', listings);
+    changeSet.changedTables.add('orderListings');
+  }
+}
+
+function isLive(row: { deletedAt: number | null }): boolean {
+  return row.deletedAt === null;
+}
+
+function buildCustomerListing({ id, name, reading, phone, email }: Customer): NameListing {
+  return {
+    id,
+    sortKey: buildSortKey(reading || name),
+    searchKey: buildSearchKey([name, reading, phone, extractDigits(phone), email]),
+  };
+}
+
+function buildProductListing({ id, name, sku, category }: Product): NameListing {
+  return { id, sortKey: buildSortKey(name), searchKey: buildSearchKey([name, sku, category]) };
+}
+
+/** An order's listing also depends on its customer's name and on how its status resolves. */
+async function findStaleOrderIds(
+  database: Database,
+  changeSet: ChangeSet,
+  statuses: readonly Status[],
+): Promise<string[]> {
+  const statusIds = await findStaleStatusIds(database, changeSet, statuses);
+  if (changeSet.customerIds.size + statusIds.length === 0) return [...changeSet.orderIds];
+
+  const dependentOrders = await database
+    .selectFrom('orders')
+    .select('id')
+    .where('customerId', 'in', toSqlList([...changeSet.customerIds]))
+    .unionAll(
+      database.selectFrom('orders').select('id').where('statusId', 'in', toSqlList(statusIds)),
+    )
+    .execute();
+  return [...new Set([...changeSet.orderIds, ...dependentOrders.map((order) => order.id)])];
+}
+
+/** Returns the ids in `orders.statusId` that now resolve to another status or finished flag. */
+async function findStaleStatusIds(
+  database: Database,
+  { previousStatuses }: ChangeSet,
+  statuses: readonly Status[],
+): Promise<string[]> {
+  if (previousStatuses.size === 0) return [];
+  const statusesBefore = [
+    ...statuses.filter((status) => !previousStatuses.has(status.id)),
+    ...[...previousStatuses.values()].filter((status) => status !== undefined),
+  ];
+  const usedStatuses = await database.selectFrom('orders').select('statusId').distinct().execute();
+  return usedStatuses
+    .map((row) => row.statusId)
+    .filter((statusId) => {
+      const before = resolveStatus(statusId, statusesBefore);
+      const after = resolveStatus(statusId, statuses);
+      return before?.id !== after?.id || before?.isFinished !== after?.isFinished;
+    });
+}
+
+async function buildOrderListings(
+  database: Database,
+  orderIds: readonly string[],
+  statuses: readonly Status[],
+): Promise<OrderListing[]> {
+  const orders = await database
+    .selectFrom('orders')
+    .leftJoin('customers', (join) =>
+      join.onRef('customers.id', '=', 'orders.customerId').on('customers.deletedAt', 'is', null),
+    )
+    .selectAll('orders')
+    .select(['customers.name as customerName', 'customers.reading as customerReading'])
+    .select((builder) =>
+      builder
+        .selectFrom('payments')
+        .select((payment) => payment.fn.sum<number>('amount').as('paidAmount'))
+        .whereRef('payments.orderId', '=', 'orders.id')
+        .where('payments.deletedAt', 'is', null)
+        .as('paidAmount'),
+    )
+    .where('orders.id', 'in', toSqlList(orderIds))
+    .where('orders.deletedAt', 'is', null)
+    .execute();
+  const items = await database
+    .selectFrom('orderItems')
+    .select(['orderId', 'quantity', 'unitPrice'])
+    .where('orderId', 'in', toSqlList(orderIds))
+    .where('deletedAt', 'is', null)
+    .execute();
+  const itemsByOrderId = groupBy(items, (item) => item.orderId);
+
+  return orders.map((order) => {
+    const { id, shippingFee, discount } = order;
+    const status = resolveStatus(order.statusId, statuses);
+    return {
+      id,
+      statusId: status?.id ?? order.statusId,
+      customerId: order.customerId,
+      orderDate: order.orderDate,
+      shippedAt: order.shippedAt,
+      createdAt: order.createdAt,
+      total: calculateOrderTotal({ items: itemsByOrderId[id] ?? [], shippingFee, discount }),
+      paidAmount: order.paidAmount ?? 0,
+      deadlineSortKey: calculateDeadlineSortKey(order, status?.isFinished ?? false),
+      searchKey: buildSearchKey([
+        order.title,
+        order.customerName ?? '',
+        order.customerReading ?? '',
+        order.notes,
+        order.trackingNumber,
+      ]),
+    };
+  });
+}

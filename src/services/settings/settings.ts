@@ -1,0 +1,44 @@
+import { readStoredSettings } from '../../database/queries/settings';
+import { runWrite } from '../../database/write/runWrite';
+import type { Writer } from '../../database/write/writer';
+import { getChangedFields } from '../../domain/edits';
+import { senderInputSchema, type SenderInput } from '../../domain/inputs';
+import { getDefaultSettings, settingsSchema, type Settings } from '../../domain/settings';
+import type { ServiceContext } from '../serviceContext';
+
+/** Inside `runWrite`, pass the writer's transaction as `database`. */
+export async function getSettings({
+  database,
+  locale,
+}: Pick<ServiceContext, 'database' | 'locale'>): Promise<Settings> {
+  return { ...getDefaultSettings(locale), ...(await readStoredSettings(database)) };
+}
+
+/** Writes one row for each property of `settings`. */
+export async function writeSettings(writer: Writer, settings: Partial<Settings>): Promise<void> {
+  const entries = Object.entries(settingsSchema.partial().parse(settings));
+  await writer.saveRows(
+    'settings',
+    entries.map(([id, value]) => ({ id, value: JSON.stringify(value) })),
+  );
+}
+
+/** Writes the changed fields only, so that an untouched default never reaches other devices. */
+export async function saveSender(
+  context: ServiceContext,
+  edit: { input: SenderInput; initialInput: SenderInput },
+): Promise<void> {
+  const input = senderInputSchema.parse(edit.input);
+  const changedFields = getChangedFields(edit.initialInput, input);
+  await runWrite(context, async (writer) => {
+    // The country's default differs between devices, so it is stored with the first address.
+    const { senderCountryCode } = await readStoredSettings(writer.database);
+    const needsCountry = senderCountryCode === undefined && Object.keys(changedFields).length > 0;
+    await writeSettings(
+      writer,
+      needsCountry
+        ? { ...changedFields, senderCountryCode: input.senderCountryCode }
+        : changedFields,
+    );
+  });
+}

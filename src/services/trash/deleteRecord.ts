@@ -1,0 +1,31 @@
+/** Soft deletion of orders, customers and products. */
+import { findRows } from '../../database/bulkSql';
+import type { RecordReference } from '../../database/queries/deletedRecords';
+import { runWrite } from '../../database/write/runWrite';
+import type { ServiceContext } from '../serviceContext';
+import { ServiceError } from '../serviceError';
+
+/**
+ * Marks only the record itself. An order's lines and the `customerId` of a customer's orders stay
+ * as they are until the purge, which is what lets the record return whole.
+ */
+export async function deleteRecord(
+  context: ServiceContext,
+  { tableName, id }: RecordReference,
+): Promise<void> {
+  await runWrite(context, (writer) =>
+    writer.updateRows(tableName, [id], { deletedAt: writer.now }),
+  );
+}
+
+/** @throws ServiceError `recordErased` when the record has been purged. */
+export async function undeleteRecord(
+  context: ServiceContext,
+  { tableName, id }: RecordReference,
+): Promise<void> {
+  await runWrite(context, async (writer) => {
+    const [row] = await findRows(writer.database, tableName, [id]);
+    if (!row) throw new ServiceError('recordErased', `${tableName} has no row with id ${id}`);
+    await writer.updateRows(tableName, [id], { deletedAt: null });
+  });
+}

@@ -1,0 +1,114 @@
+/** Dates, times and amounts as the maker reads them. */
+import { once } from 'es-toolkit/function';
+
+import { toLocalTimestamp } from '../domain/dates';
+import type { CalendarDate, MinorUnits, Timestamp } from '../domain/entities';
+import { getDecimalCount } from '../domain/money';
+import type { DeviceLocale } from '../platform/deviceLocale';
+
+type DateFormatter = (timestamp: Timestamp) => string;
+
+export interface Formatters {
+  /** `$1,234.50` */
+  formatMoney: (amount: MinorUnits) => string;
+  /** `$1,235` */
+  formatRoundedMoney: (amount: MinorUnits) => string;
+  /** `1,234` */
+  formatNumber: (value: number) => string;
+  /** `Oct 16, 2026` */
+  formatDate: DateFormatter;
+  /** `Oct 16, 2026` */
+  formatCalendarDate: (calendarDate: CalendarDate) => string;
+  /** `Oct 16`, with the year when it differs from that of `now`. */
+  formatShortDate: (timestamp: Timestamp, now: Timestamp) => string;
+  /** `Fri, Oct 16`, with the year in place of the weekday when it differs from that of `now`. */
+  formatWeekdayDate: (timestamp: Timestamp, now: Timestamp) => string;
+  /** `5:00 PM` */
+  formatTime: DateFormatter;
+  /** `2026` */
+  formatYear: DateFormatter;
+  /** `October 2026` */
+  formatYearMonth: DateFormatter;
+  /** `October` */
+  formatMonth: DateFormatter;
+  /** `Oct` */
+  formatShortMonth: DateFormatter;
+  /** `Fri` */
+  formatWeekday: DateFormatter;
+}
+
+/**
+ * `Intl` formatters are slow to construct, so each is created on first use and then kept. They
+ * capture the time zone: create a new set when it changes.
+ */
+export function createFormatters(locale: DeviceLocale, currency: string): Formatters {
+  const decimalCount = getDecimalCount(currency);
+
+  function createMoneyFormatter(fractionDigitCount: number): (amount: MinorUnits) => string {
+    const getFormat = once(
+      () =>
+        new Intl.NumberFormat(locale.languageTag, {
+          style: 'currency',
+          currency,
+          minimumFractionDigits: fractionDigitCount,
+          maximumFractionDigits: fractionDigitCount,
+        }),
+    );
+    // Some systems write the yen sign full-width in Japanese, which misaligns columns of amounts.
+    return (amount) =>
+      getFormat()
+        .format(amount / 10 ** decimalCount)
+        .replace('￥', '¥');
+  }
+
+  function createDateFormatter(options: Intl.DateTimeFormatOptions): DateFormatter {
+    // Month and weekday names follow the app's language, and their order follows the region.
+    const languageTag = `${locale.language}-${locale.regionCode}`;
+    const getFormat = once(() => new Intl.DateTimeFormat(languageTag, options));
+    return (timestamp) => getFormat().format(timestamp);
+  }
+
+  const getNumberFormat = once(() => new Intl.NumberFormat(locale.languageTag));
+  const formatDate = createDateFormatter({ year: 'numeric', month: 'short', day: 'numeric' });
+  const formatMonthDay = createDateFormatter({ month: 'short', day: 'numeric' });
+  const formatWeekdayMonthDay = createDateFormatter({
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+  });
+
+  return {
+    formatMoney: createMoneyFormatter(decimalCount),
+    formatRoundedMoney: createMoneyFormatter(0),
+    formatNumber: (value) => getNumberFormat().format(value),
+    formatDate,
+    formatCalendarDate: (calendarDate) => formatDate(toLocalTimestamp(calendarDate)),
+    formatShortDate: (timestamp, now) =>
+      isSameYear(timestamp, now) ? formatMonthDay(timestamp) : formatDate(timestamp),
+    formatWeekdayDate: (timestamp, now) =>
+      isSameYear(timestamp, now) ? formatWeekdayMonthDay(timestamp) : formatDate(timestamp),
+    formatTime: createDateFormatter({ hour: 'numeric', minute: '2-digit' }),
+    formatYear: createDateFormatter({ year: 'numeric' }),
+    formatYearMonth: createDateFormatter({ year: 'numeric', month: 'long' }),
+    formatMonth: createDateFormatter({ month: 'long' }),
+    formatShortMonth: createDateFormatter({ month: 'short' }),
+    formatWeekday: createDateFormatter({ weekday: 'short' }),
+  };
+}
+
+/** Returns the currency's name in the app's language. Hermes has no `Intl.DisplayNames`. */
+export function formatCurrencyName(currency: string, { language }: DeviceLocale): string {
+  const format = new Intl.NumberFormat(language, {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'name',
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
+  const name = format.format(1).replace('1', '').trim();
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+function isSameYear(left: Timestamp, right: Timestamp): boolean {
+  return new Date(left).getFullYear() === new Date(right).getFullYear();
+}

@@ -1,0 +1,24 @@
+import type { Printer, PrintJob } from '../../src/platform/printer';
+
+export class FakePrinter implements Printer {
+  /** The jobs for which the print dialog opened. */
+  readonly printedJobs: PrintJob[] = [];
+  /** The jobs that were rendered to a file. */
+  readonly pdfJobs: PrintJob[] = [];
+  canRender = true;
+
+  async printJob(job: PrintJob): Promise<void> {
+    this.render(job);
+    this.printedJobs.push(job);
+  }
+
+  async createPdf(job: PrintJob): Promise<string> {
+    this.render(job);
+    this.pdfJobs.push(job);
+    return `file:///cache/${encodeURIComponent(job.fileName)}`;
+  }
+
+  private render(job: PrintJob): void {
+    if (!this.canRender) throw new Error(`cannot render ${job.fileName}: canRender is false`);
+  }
+}

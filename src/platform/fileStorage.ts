@@ -11,4 +11,6 @@ export interface FileStorage {
   listFiles(directory: string): Promise<string[]>;
   /** Writes `bytes` to the cache directory, and returns the file's URI. */
   writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
+  /** Returns the free space of the device's storage. */
+  getAvailableByteCount(): Promise<number>;
 }

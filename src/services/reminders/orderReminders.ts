@@ -1,0 +1,144 @@
+/** Keeps reminders consistent with their orders. Call these after writing the orders. */
+import { chunk, groupBy, keyBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
+
+import { BATCH_SIZE, findRows, toSqlList } from '../../database/bulkSql';
+import { listRemindersOfOrders } from '../../database/queries/reminders';
+import { listAllStatuses } from '../../database/queries/statuses';
+import type { Database } from '../../database/schema';
+import type { RowContent, Writer } from '../../database/write/writer';
+import type { Order, Reminder, Status, Timestamp } from '../../domain/entities';
+import {
+  applyOrderSchedule,
+  calculateDefaultFireAt,
+  findReminderLimit,
+  getDefaultReminderId,
+  isPermanentlyCancelled,
+  isUpcoming,
+} from '../../domain/reminders';
+import { resolveStatus } from '../../domain/statuses';
+import { hasProEntitlement } from '../entitlement/entitlement';
+import type { ServiceContext } from '../serviceContext';
+import { getSettings } from '../settings/settings';
+
+type DeadlineOrder = Pick<Order, 'id' | 'restoredAt'> & { deadline: Timestamp };
+
+export function isOrderOpen(
+  order: Pick<Order, 'statusId' | 'deletedAt'>,
+  allStatuses: readonly Status[],
+): boolean {
+  return order.deletedAt === null && !resolveStatus(order.statusId, allStatuses)?.isFinished;
+}
+
+/**
+ * Gives each open order its default reminder, if reminders are on and the time is in the future.
+ * Skips an order that has it already, is at its limit, or whose maker removed it.
+ */
+export async function scheduleDefaultReminders(
+  context: ServiceContext,
+  writer: Writer,
+  orderIds: readonly string[],
+): Promise<void> {
+  const { database, now } = writer;
+  const settings = await getSettings({ database, locale: context.locale });
+  if (!settings.remindersOn) return;
+  const isPro = await hasProEntitlement(database);
+  // The orders of a large import share few deadlines, and time zone arithmetic is slow.
+  const getFireAt = memoize((deadline: Timestamp) =>
+    calculateDefaultFireAt(deadline, settings.defaultReminderDays),
+  );
+
+  for (const batchIds of chunk(orderIds, BATCH_SIZE)) {
+    const openOrders = await listOpenOrdersDueAfter(database, batchIds, now);
+    const orders = openOrders.filter((order) => getFireAt(order.deadline) > now);
+    if (orders.length === 0) continue;
+    const handledIds = await findHandledDefaultIds(writer, orders);
+    const remindersByOrderId = groupByOrderId(await listRemindersOfOrders(database, batchIds));
+
+    const defaultReminders = orders.flatMap((order): RowContent<'reminders'>[] => {
+      const id = getDefaultReminderId(order.id);
+      const reminders = remindersByOrderId[order.id] ?? [];
+      const upcomingCount = reminders.filter((reminder) => isUpcoming(reminder, now)).length;
+      if (handledIds.has(id) || findReminderLimit('deadline', upcomingCount, isPro)) return [];
+      const { id: orderId, restoredAt } = order;
+      const fireAt = getFireAt(order.deadline);
+      return [{ id, orderId, title: '', fireAt, kind: 'deadline', state: 'scheduled', restoredAt }];
+    });
+    await writer.saveRows('reminders', defaultReminders);
+  }
+}
+
+/**
+ * Cancels the reminders of orders that are finished or deleted, reinstates those of orders that are
+ * open again, and moves deadline reminders with the deadline.
+ *
+ * `previousDeadlines` maps an order id to its deadline before this write. An order without an entry
+ * has kept its deadline.
+ */
+export async function updateOrderReminders(
+  writer: Writer,
+  orderIds: readonly string[],
+  previousDeadlines: ReadonlyMap<string, Timestamp | null> = new Map(),
+): Promise<void> {
+  const { database, now } = writer;
+  const statuses = await listAllStatuses(database);
+  const isPro = await hasProEntitlement(database);
+
+  for (const batchIds of chunk(orderIds, BATCH_SIZE)) {
+    const remindersByOrderId = groupByOrderId(await listRemindersOfOrders(database, batchIds));
+    const orders = await findRows(database, 'orders', Object.keys(remindersByOrderId));
+    const reminders = orders.flatMap((order) => {
+      const previousDeadline = previousDeadlines.get(order.id);
+      const schedule = {
+        isOpen: isOrderOpen(order, statuses),
+        deadline: order.deadline,
+        previousDeadline: previousDeadline === undefined ? order.deadline : previousDeadline,
+      };
+      return applyOrderSchedule(remindersByOrderId[order.id] ?? [], schedule, isPro, now);
+    });
+    await writer.saveRows('reminders', reminders);
+  }
+}
+
+function groupByOrderId(reminders: readonly Reminder[]): Record<string, Reminder[]> {
+  return groupBy(reminders, (reminder) => reminder.orderId ?? '');
+}
+
+async function listOpenOrdersDueAfter(
+  database: Database,
+  orderIds: readonly string[],
+  now: Timestamp,
+): Promise<DeadlineOrder[]> {
+  const statuses = await listAllStatuses(database);
+  const orders = await database
+    .selectFrom('orders')
+    .select(['id', 'deadline', 'statusId', 'deletedAt', 'restoredAt'])
+    .where('id', 'in', toSqlList(orderIds))
+    .where('deadline', '>', now)
+    .$narrowType<{ deadline: Timestamp }>()
+    .execute();
+  return orders.filter((order) => isOrderOpen(order, statuses));
+}
+
+/** Returns the ids of the default reminders that are upcoming, have fired, or were removed. */
+async function findHandledDefaultIds(
+  { database, now }: Writer,
+  orders: readonly DeadlineOrder[],
+): Promise<Set<string>> {
+  const ordersByDefaultId = keyBy(orders, (order) => getDefaultReminderId(order.id));
+  const defaultIds = Object.keys(ordersByDefaultId);
+  const reminders = await findRows(database, 'reminders', defaultIds);
+  const tombstones = await database
+    .selectFrom('tombstones')
+    .select(['id', 'updatedAt'])
+    .where('tableName', '=', 'reminders')
+    .where('id', 'in', toSqlList(defaultIds))
+    .execute();
+
+  const handledRows = [
+    ...reminders.filter((row) => row.deletedAt !== null || !isPermanentlyCancelled(row, now)),
+    // A tombstone from before the order's restore was left by the order's purge, not by a removal.
+    ...tombstones.filter((row) => row.updatedAt > (ordersByDefaultId[row.id]?.restoredAt ?? 0)),
+  ];
+  return new Set(handledRows.map((row) => row.id));
+}

@@ -60,6 +60,28 @@ export interface RowVersion {
   updatedAt: Timestamp;
 }
 
+/** What this device knows of one record in the cloud. */
+export interface CloudRecordState {
+  /** The record's name. */
+  id: string;
+  /** `null` while the record is not known to exist in the current zone. */
+  changeTag: string | null;
+  /** The push that wrote the last cloud version that this device merged. */
+  mergedPushId: string | null;
+  /** This device's push of the record whose response has not arrived. */
+  sentPushId: string | null;
+}
+
+/** A version of a synced row that lost a conflict. */
+export interface ReplacedVersionRow {
+  id: string;
+  tableName: SyncedTableName;
+  rowId: string;
+  /** The JSON encoding of the whole row. */
+  rowJson: string;
+  replacedAt: Timestamp;
+}
+
 export interface DatabaseSchema extends SyncedTables {
   orderListings: OrderListing;
   customerListings: NameListing;
@@ -70,6 +92,12 @@ export interface DatabaseSchema extends SyncedTables {
   tombstones: RowVersion;
   /** JSON values that stay on this device. */
   localValues: { id: string; value: string };
+  cloudRecords: CloudRecordState;
+  /** The photos whose file this device has uploaded or downloaded. */
+  cloudFiles: { id: string };
+  replacedVersions: ReplacedVersionRow;
+  /** Cloud records that failed validation, by name. */
+  quarantinedRecords: { id: string; payload: string; reason: string };
 }
 
 export type TableName = keyof DatabaseSchema;

@@ -135,8 +135,33 @@ const DEVICE_TABLES = [
   'CREATE TABLE localValues (id TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
 ];
 
+const SYNC_STATE_TABLES = [
+  `CREATE TABLE cloudRecords (
+    id TEXT PRIMARY KEY,
+    changeTag TEXT,
+    mergedPushId TEXT,
+    sentPushId TEXT
+  ) STRICT, WITHOUT ROWID`,
+  'CREATE TABLE cloudFiles (id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID',
+  `CREATE TABLE replacedVersions (
+    id TEXT PRIMARY KEY,
+    tableName TEXT NOT NULL,
+    rowId TEXT NOT NULL,
+    rowJson TEXT NOT NULL,
+    replacedAt INTEGER NOT NULL
+  ) STRICT`,
+  'CREATE INDEX replacedVersionsByRow ON replacedVersions (tableName, rowId)',
+  'CREATE INDEX replacedVersionsByTime ON replacedVersions (replacedAt)',
+  `CREATE TABLE quarantinedRecords (
+    id TEXT PRIMARY KEY,
+    payload TEXT NOT NULL,
+    reason TEXT NOT NULL
+  ) STRICT`,
+];
+
 export const initialSchema: readonly string[] = [
   ...SYNCED_TABLES,
   ...LISTING_TABLES,
   ...DEVICE_TABLES,
+  ...SYNC_STATE_TABLES,
 ];

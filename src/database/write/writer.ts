@@ -3,7 +3,13 @@ import { chunk } from 'es-toolkit/array';
 import { getChangedFields } from '../../domain/edits';
 import type { SyncedRow, Timestamp } from '../../domain/entities';
 import { BATCH_SIZE, deleteRows, findRows, replaceRows, toSqlList } from '../bulkSql';
-import type { Database, RowVersion, SyncedTableName, SyncedTables } from '../schema';
+import type {
+  Database,
+  ReplacedVersionRow,
+  RowVersion,
+  SyncedTableName,
+  SyncedTables,
+} from '../schema';
 import type { ChangeSet } from './changeSet';
 
 /** A row without the fields that the writer maintains. `deletedAt` defaults to `null`. */
@@ -51,8 +57,9 @@ export class Writer {
         if (previousRow && Object.keys(getChangedFields<object>(previousRow, row)).length === 0) {
           continue;
         }
-        const updatedAt = this.calculateUpdatedAt(previousRow?.updatedAt ?? purgeTimes.get(id));
-        changedRows.push({ ...row, updatedAt } as SyncedTables[Name]);
+        const purgeTime = purgeTimes.get(id);
+        const updatedAt = this.calculateUpdatedAt(previousRow ?? { updatedAt: purgeTime ?? 0 });
+        changedRows.push(supersedePurge({ ...row, updatedAt } as SyncedTables[Name], purgeTime));
       }
       await this.storeRows(tableName, changedRows, previousRows, { shouldUpload: true });
     }
@@ -80,8 +87,11 @@ export class Writer {
     options: VersionOptions,
   ): Promise<void> {
     for (const batch of chunk(rows, BATCH_SIZE)) {
-      const previousRows = await this.findRowsById(tableName, batch.map(getRowId));
-      await this.storeRows(tableName, batch, previousRows, options);
+      const ids = batch.map(getRowId);
+      const previousRows = await this.findRowsById(tableName, ids);
+      const purgeTimes = options.shouldUpload ? await this.findPurgeTimes(tableName, ids) : null;
+      const nextRows = batch.map((row) => supersedePurge(row, purgeTimes?.get(row.id)));
+      await this.storeRows(tableName, nextRows, previousRows, options);
     }
   }
 
@@ -89,15 +99,15 @@ export class Writer {
   async purgeRows(tableName: SyncedTableName, ids: readonly string[]): Promise<void> {
     for (const batchIds of chunk(ids, BATCH_SIZE)) {
       const rows = await findRows(this.database, tableName, batchIds);
-      const tombstones = rows.map(({ id, updatedAt }) => ({
-        id,
-        updatedAt: this.calculateUpdatedAt(updatedAt),
+      const tombstones = rows.map((row) => ({
+        id: row.id,
+        updatedAt: this.calculateUpdatedAt(row),
       }));
       await this.saveTombstones(tableName, tombstones, { shouldUpload: true });
     }
   }
 
-  /** Stores tombstones with the `updatedAt` they carry, and erases their rows. */
+  /** Stores tombstones with the `updatedAt` they carry, and erases their rows' every version. */
   async saveTombstones(
     tableName: SyncedTableName,
     tombstones: readonly Pick<SyncedRow, 'id' | 'updatedAt'>[],
@@ -105,9 +115,16 @@ export class Writer {
   ): Promise<void> {
     if (tombstones.length === 0) return;
     const ids = tombstones.map(getRowId);
-    for (const row of await findRows(this.database, tableName, ids)) {
-      this.changeSet.addRowChange(tableName, row.id, row, undefined);
-    }
+    const rows = await findRows(this.database, tableName, ids);
+    for (const row of rows) this.changeSet.addRowChange(tableName, row.id, row, undefined);
+    const replacedVersions = await this.database
+      .selectFrom('replacedVersions')
+      .select('id')
+      .where('tableName', '=', tableName)
+      .where('rowId', 'in', toSqlList(rows.map(getRowId)))
+      .execute();
+    await this.deleteReplacedVersions(replacedVersions.map(getRowId));
+
     const versions = toRowVersions(tableName, tombstones);
     await deleteRows(this.database, tableName, ids);
     await replaceRows(this.database, 'tombstones', versions);
@@ -120,9 +137,24 @@ export class Writer {
     this.changeSet.changedTables.add('localValues');
   }
 
-  /** Increases strictly, so an edit made under a slow clock still supersedes the previous version. */
-  private calculateUpdatedAt(previousUpdatedAt = 0): Timestamp {
-    return Math.max(this.now, previousUpdatedAt + 1);
+  async saveReplacedVersions(versions: readonly ReplacedVersionRow[]): Promise<void> {
+    if (versions.length === 0) return;
+    await replaceRows(this.database, 'replacedVersions', versions);
+    this.changeSet.changedTables.add('replacedVersions');
+  }
+
+  async deleteReplacedVersions(ids: readonly string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await deleteRows(this.database, 'replacedVersions', ids);
+    this.changeSet.changedTables.add('replacedVersions');
+  }
+
+  /** Increases strictly, so a change made under a slow clock still supersedes `previous`. */
+  private calculateUpdatedAt(previous: {
+    updatedAt: Timestamp;
+    restoredAt?: Timestamp | null;
+  }): Timestamp {
+    return Math.max(this.now, previous.updatedAt + 1, previous.restoredAt ?? 0);
   }
 
   private async storeRows<Name extends SyncedTableName>(
@@ -189,6 +221,12 @@ export class Writer {
 
 function getRowId(row: { id: string }): string {
   return row.id;
+}
+
+/** Dates a row that replaces a tombstone after it, so that it wins on every device and clock. */
+function supersedePurge<Row extends SyncedRow>(row: Row, purgeTime: Timestamp | undefined): Row {
+  if (purgeTime === undefined) return row;
+  return { ...row, restoredAt: Math.max(row.restoredAt ?? 0, purgeTime + 1) };
 }
 
 function toRowVersions(

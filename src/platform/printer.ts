@@ -3,7 +3,7 @@ export interface PrintJob {
   html: string;
   /** In whole points (1/72 inch). */
   pageSize: { width: number; height: number };
-  /** The name of the PDF file, with its extension. The print dialog shows it as the job's name. */
+  /** The name of the PDF file, with its extension. */
   fileName: string;
 }
 

@@ -1,3 +1,5 @@
+import type { ReminderLimit } from '../domain/reminders';
+
 /** The refusals that a maker can meet in normal use. The user interface has a text for each. */
 export type ServiceErrorCode =
   | 'recordErased'
@@ -5,7 +7,11 @@ export type ServiceErrorCode =
   | 'lastStatus'
   | 'currencyChanged'
   | 'currencyDecimalsDiffer'
-  | 'orderLimitReached';
+  | 'orderLimitReached'
+  | 'photoLimitReached'
+  | 'reminderInPast'
+  | 'reminderOrderClosed'
+  | ReminderLimit;
 
 export class ServiceError extends Error {
   constructor(

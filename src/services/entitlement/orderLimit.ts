@@ -5,6 +5,16 @@ import { hasProEntitlement } from './entitlement';
 
 export const FREE_ORDER_LIMIT = 30;
 
+export interface OrderUsage {
+  isPro: boolean;
+  /** Exceeds `FREE_ORDER_LIMIT` on the free tier after a refund, a restore or a sync. */
+  orderCount: number;
+}
+
+export async function getOrderUsage(database: Database): Promise<OrderUsage> {
+  return { isPro: await hasProEntitlement(database), orderCount: await countOrders(database) };
+}
+
 /** Returns how many more orders can be created: `Infinity` with Pro. */
 export async function getRemainingOrderCount(database: Database): Promise<number> {
   if (await hasProEntitlement(database)) return Infinity;

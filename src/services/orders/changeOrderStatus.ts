@@ -3,6 +3,7 @@ import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
 import type { Order, Status } from '../../domain/entities';
 import { calculateShippedAt } from '../../domain/statuses';
+import { updateOrderReminders } from '../reminders/orderReminders';
 import type { ServiceContext } from '../serviceContext';
 import { getLiveStatus } from '../statuses/getLiveStatus';
 
@@ -44,6 +45,10 @@ export async function moveOrdersToStatus(
       shippedAt: calculateShippedAt(order.shippedAt, status, writer.now),
     })),
   );
+  await updateOrderReminders(
+    writer,
+    movedOrders.map((order) => order.id),
+  );
   return {
     statusId: status.id,
     previousOrders: movedOrders.map(({ id, statusId, shippedAt }) => ({ id, statusId, shippedAt })),
@@ -60,4 +65,5 @@ export async function revertOrderMoves(writer: Writer, statusChange: StatusChang
       .filter((order) => order.statusId === statusChange.statusId)
       .map((order) => ({ ...order, ...previousOrders.get(order.id) })),
   );
+  await updateOrderReminders(writer, [...previousOrders.keys()]);
 }

@@ -4,23 +4,33 @@ import type { RowContent, Writer } from '../../database/write/writer';
 import { getChangedFields, type Edit } from '../../domain/edits';
 import { orderInputSchema, type OrderInput, type OrderItemInput } from '../../domain/inputs';
 import { calculateShippedAt } from '../../domain/statuses';
+import { assertOrderCapacity } from '../entitlement/orderLimit';
 import { findEditedRow } from '../findEditedRow';
+import { scheduleDefaultReminders, updateOrderReminders } from '../reminders/orderReminders';
+import { getReminderOutcome, type ReminderOutcome } from '../reminders/reminderOutcome';
 import type { ServiceContext } from '../serviceContext';
 import { saveCurrencyWithAmounts } from '../settings/currency';
 import { getLiveStatus } from '../statuses/getLiveStatus';
 
-/** `currency` is the one in which the form's amounts were entered. */
+/**
+ * `currency` is the one in which the form's amounts were entered.
+ *
+ * @throws ServiceError `orderLimitReached` when the save would add an order past the free limit.
+ */
 export async function saveOrder(
   context: ServiceContext,
   edit: Edit<OrderInput> & { currency: string },
-): Promise<void> {
+): Promise<{ reminderOutcome: ReminderOutcome }> {
   const { items, ...fields } = orderInputSchema.parse(edit.input);
-  await runWrite(context, async (writer) => {
+  return runWrite(context, async (writer) => {
     const storedOrder = await findEditedRow(writer, 'orders', edit);
+    if (!storedOrder || storedOrder.deletedAt !== null)
+      await assertOrderCapacity(writer.database, 1);
     const order: RowContent<'orders'> = storedOrder
       ? { ...storedOrder, ...getChangedFields(edit.initialInput, fields), deletedAt: null }
       : { ...fields, id: edit.id, documentNumber: '', createdAt: writer.now };
-    if (order.statusId !== storedOrder?.statusId) {
+    // A creation form's second submission finds the stored order, and needs the same rule.
+    if (order.statusId !== storedOrder?.statusId || edit.initialInput === undefined) {
       const status = await getLiveStatus(writer.database, order.statusId);
       order.statusId = status.id;
       order.shippedAt = calculateShippedAt(order.shippedAt, status, writer.now);
@@ -31,6 +41,12 @@ export async function saveOrder(
     await saveCurrencyWithAmounts(writer, edit.currency, amounts);
     await writer.saveRows('orders', [order]);
     await saveOrderItems(writer, order.id, items, edit.initialInput?.items ?? []);
+
+    const previousDeadlines = new Map([[order.id, storedOrder?.deadline ?? null]]);
+    await updateOrderReminders(writer, [order.id], previousDeadlines);
+    await scheduleDefaultReminders(context, writer, [order.id]);
+    const isDeadlineNew = fields.deadline !== edit.initialInput?.deadline;
+    return { reminderOutcome: await getReminderOutcome(context, writer, order, isDeadlineNew) };
   });
 }
 

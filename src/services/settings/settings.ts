@@ -42,3 +42,11 @@ export async function saveSender(
     );
   });
 }
+
+/** Applies to the orders saved from now on. Existing reminders stay as they are. */
+export async function saveReminderSettings(
+  context: ServiceContext,
+  settings: Partial<Pick<Settings, 'remindersOn' | 'defaultReminderDays'>>,
+): Promise<void> {
+  await runWrite(context, (writer) => writeSettings(writer, settings));
+}

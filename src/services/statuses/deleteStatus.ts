@@ -7,6 +7,7 @@ import {
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 import { getLiveStatus } from './getLiveStatus';
+import { listStatusOrderIds } from './listStatusOrderIds';
 
 /**
  * Deletes a status and moves its orders to the replacement. Returns what `undoStatusDeletion` needs.
@@ -23,12 +24,7 @@ export function deleteStatus(
     if (replacement.id === statusId) {
       throw new ServiceError('lastStatus', `replacementStatusId must differ from ${statusId}`);
     }
-    const listings = await writer.database
-      .selectFrom('orderListings')
-      .select('id')
-      .where('statusId', '=', statusId)
-      .execute();
-    const orderIds = listings.map((listing) => listing.id);
+    const orderIds = await listStatusOrderIds(writer.database, statusId);
     const statusChange = await moveOrdersToStatus(writer, orderIds, replacement);
     await writer.updateRows('statuses', [statusId], {
       deletedAt: writer.now,

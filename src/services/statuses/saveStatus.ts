@@ -3,7 +3,9 @@ import { runWrite } from '../../database/write/runWrite';
 import { getChangedFields, type Edit } from '../../domain/edits';
 import { statusInputSchema, type StatusInput } from '../../domain/inputs';
 import { findEditedRow } from '../findEditedRow';
+import { updateOrderReminders } from '../reminders/orderReminders';
 import type { ServiceContext } from '../serviceContext';
+import { listStatusOrderIds } from './listStatusOrderIds';
 
 /** A new status goes last. Changing the flags rewrites no order's `shippedAt`. */
 export async function saveStatus(context: ServiceContext, edit: Edit<StatusInput>): Promise<void> {
@@ -15,5 +17,8 @@ export async function saveStatus(context: ServiceContext, edit: Edit<StatusInput
       ? { ...storedStatus, ...getChangedFields(edit.initialInput, input) }
       : { ...input, id: edit.id, sortOrder: (lastStatus?.sortOrder ?? -1) + 1 };
     await writer.saveRows('statuses', [{ ...status, deletedAt: null, replacementStatusId: null }]);
+    if (storedStatus && storedStatus.isFinished !== status.isFinished) {
+      await updateOrderReminders(writer, await listStatusOrderIds(writer.database, status.id));
+    }
   });
 }

@@ -1,7 +1,9 @@
 /** Soft deletion of orders, customers and products. */
-import { findRows } from '../../database/bulkSql';
+import { findLiveRow, findRows } from '../../database/bulkSql';
 import type { RecordReference } from '../../database/queries/deletedRecords';
 import { runWrite } from '../../database/write/runWrite';
+import { assertOrderCapacity } from '../entitlement/orderLimit';
+import { updateOrderReminders } from '../reminders/orderReminders';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 
@@ -13,12 +15,17 @@ export async function deleteRecord(
   context: ServiceContext,
   { tableName, id }: RecordReference,
 ): Promise<void> {
-  await runWrite(context, (writer) =>
-    writer.updateRows(tableName, [id], { deletedAt: writer.now }),
-  );
+  await runWrite(context, async (writer) => {
+    if (!(await findLiveRow(writer.database, tableName, id))) return;
+    await writer.updateRows(tableName, [id], { deletedAt: writer.now });
+    if (tableName === 'orders') await updateOrderReminders(writer, [id]);
+  });
 }
 
-/** @throws ServiceError `recordErased` when the record has been purged. */
+/**
+ * @throws ServiceError `recordErased` when the record has been purged, and `orderLimitReached`
+ * when an order would return past the free limit.
+ */
 export async function undeleteRecord(
   context: ServiceContext,
   { tableName, id }: RecordReference,
@@ -26,6 +33,9 @@ export async function undeleteRecord(
   await runWrite(context, async (writer) => {
     const [row] = await findRows(writer.database, tableName, [id]);
     if (!row) throw new ServiceError('recordErased', `${tableName} has no row with id ${id}`);
+    if (row.deletedAt === null) return;
+    if (tableName === 'orders') await assertOrderCapacity(writer.database, 1);
     await writer.updateRows(tableName, [id], { deletedAt: null });
+    if (tableName === 'orders') await updateOrderReminders(writer, [id]);
   });
 }

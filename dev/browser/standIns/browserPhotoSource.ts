@@ -1,0 +1,32 @@
+import type { PhotoSource } from '../../../src/platform/photoSource';
+
+/** The browser's file chooser stands in for both the camera and the library. */
+export const browserPhotoSource: PhotoSource = {
+  selectImages: (origin) =>
+    new Promise((resolve) => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.accept = 'image/*';
+      input.multiple = origin === 'library';
+      input.addEventListener('cancel', () => resolve({ type: 'cancelled' }));
+      input.addEventListener('change', () => {
+        const uris = Array.from(input.files ?? [], (file) => URL.createObjectURL(file));
+        resolve({ type: 'selected', uris });
+      });
+      input.click();
+    }),
+
+  async encodeImage(uri, { maxDimension, jpegQuality }) {
+    const file = await (await fetch(uri)).blob();
+    URL.revokeObjectURL(uri);
+    const image = await createImageBitmap(file);
+    const scale = Math.min(1, maxDimension / Math.max(image.width, image.height));
+    const canvas = new OffscreenCanvas(
+      Math.max(1, Math.round(image.width * scale)),
+      Math.max(1, Math.round(image.height * scale)),
+    );
+    canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
+    const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: jpegQuality });
+    return URL.createObjectURL(jpeg);
+  },
+};

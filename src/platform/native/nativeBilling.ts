@@ -1,0 +1,108 @@
+import {
+  ErrorCode,
+  fetchProducts,
+  finishTransaction,
+  getAvailablePurchases,
+  initConnection,
+  purchaseErrorListener,
+  purchaseUpdatedListener,
+  requestPurchase,
+  restorePurchases,
+  type Purchase,
+} from 'expo-iap';
+
+import {
+  BillingError,
+  type Billing,
+  type BillingFailureReason,
+  type StorePurchase,
+} from '../billing';
+
+const FAILURE_REASONS = new Map<unknown, BillingFailureReason>([
+  [ErrorCode.UserCancelled, 'cancelled'],
+  [ErrorCode.DeferredPayment, 'awaitingApproval'],
+  [ErrorCode.Pending, 'awaitingApproval'],
+  [ErrorCode.AlreadyOwned, 'alreadyOwned'],
+  [ErrorCode.ConnectionClosed, 'storeUnreachable'],
+  [ErrorCode.InitConnection, 'storeUnreachable'],
+  [ErrorCode.NetworkError, 'storeUnreachable'],
+  [ErrorCode.NotPrepared, 'storeUnreachable'],
+  [ErrorCode.QueryProduct, 'storeUnreachable'],
+  [ErrorCode.RemoteError, 'storeUnreachable'],
+  [ErrorCode.ServiceDisconnected, 'storeUnreachable'],
+  [ErrorCode.ServiceError, 'storeUnreachable'],
+  [ErrorCode.ServiceTimeout, 'storeUnreachable'],
+  [ErrorCode.SyncError, 'storeUnreachable'],
+]);
+
+export const nativeBilling: Billing = {
+  fetchDisplayPrice: (productId) =>
+    callStore(async () => {
+      const [product] = (await fetchProducts({ skus: [productId], type: 'in-app' })) ?? [];
+      if (!product) {
+        throw new BillingError('storeUnreachable', `the store returned no product ${productId}`);
+      }
+      return product.displayPrice;
+    }),
+
+  requestPurchase: (productId) => callStore(() => waitForPurchase(productId)),
+
+  listPurchases: () => callStore(async () => (await getAvailablePurchases()).flatMap(toPurchases)),
+
+  restorePurchases: () => callStore(() => restorePurchases()),
+
+  subscribeToPurchases(listener) {
+    const subscription = purchaseUpdatedListener((purchase) => {
+      for (const storePurchase of toPurchases(purchase)) listener(storePurchase);
+    });
+    return () => subscription.remove();
+  },
+};
+
+/** `initConnection` returns at once while connected, and reconnects after a failure. */
+async function callStore<Result>(operation: () => Promise<Result>): Promise<Result> {
+  try {
+    await initConnection();
+    return await operation();
+  } catch (error) {
+    throw toBillingError(error);
+  }
+}
+
+/** A result arrives as an event, as the call's result, or as both. The first one counts. */
+function waitForPurchase(productId: string): Promise<StorePurchase> {
+  const subscriptions: { remove(): void }[] = [];
+  return new Promise<StorePurchase>((resolve, reject) => {
+    function acceptPurchase(purchase: Purchase): void {
+      const [storePurchase] = toPurchases(purchase);
+      if (storePurchase?.productId === productId) resolve(storePurchase);
+    }
+    subscriptions.push(purchaseUpdatedListener(acceptPurchase), purchaseErrorListener(reject));
+    requestPurchase({
+      type: 'in-app',
+      request: { apple: { sku: productId }, google: { skus: [productId] } },
+    }).then((result) => [result ?? []].flat().forEach(acceptPurchase), reject);
+  }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
+}
+
+/** Returns no purchase for a refunded one. */
+function toPurchases(purchase: Purchase): StorePurchase[] {
+  if ('revocationDateIOS' in purchase && purchase.revocationDateIOS) return [];
+  const isAcknowledged = 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
+  return [
+    {
+      productId: purchase.productId,
+      state: purchase.purchaseState === 'purchased' ? 'purchased' : 'pending',
+      async finish() {
+        if (!isAcknowledged) await finishTransaction({ purchase, isConsumable: false });
+      },
+    },
+  ];
+}
+
+/** An error event is a plain object, and a rejection is an `Error`. Both have these properties. */
+function toBillingError(error: unknown): BillingError {
+  if (error instanceof BillingError) return error;
+  const { code, message } = error as { code?: unknown; message?: string };
+  return new BillingError(FAILURE_REASONS.get(code) ?? 'refused', message ?? String(code));
+}

@@ -23,6 +23,8 @@ export type RowFields<Name extends SyncedTableName> = Partial<
   Omit<SyncedTables[Name], 'id' | 'updatedAt'>
 >;
 
+type VersionKey = Pick<SyncedRow, 'id' | 'updatedAt'>;
+
 interface VersionOptions {
   /** Whether the version enters the outbox. If not, an outbox entry for the row is removed. */
   shouldUpload: boolean;
@@ -110,7 +112,7 @@ export class Writer {
   /** Stores tombstones with the `updatedAt` they carry, and erases their rows' every version. */
   async saveTombstones(
     tableName: SyncedTableName,
-    tombstones: readonly Pick<SyncedRow, 'id' | 'updatedAt'>[],
+    tombstones: readonly VersionKey[],
     options: VersionOptions,
   ): Promise<void> {
     if (tombstones.length === 0) return;
@@ -129,6 +131,20 @@ export class Writer {
     await deleteRows(this.database, tableName, ids);
     await replaceRows(this.database, 'tombstones', versions);
     await this.updateOutbox(tableName, versions, options);
+  }
+
+  /** Adds stored versions to the outbox. */
+  async queueVersions(tableName: SyncedTableName, versions: readonly VersionKey[]): Promise<void> {
+    if (versions.length === 0) return;
+    await this.updateOutbox(tableName, toRowVersions(tableName, versions), { shouldUpload: true });
+  }
+
+  /** Removes versions that have reached the cloud from the outbox. */
+  async dequeueVersions(
+    tableName: SyncedTableName,
+    versions: readonly VersionKey[],
+  ): Promise<void> {
+    await this.deleteVersions('outbox', tableName, versions.map(getRowId));
   }
 
   /** Stores a JSON value that stays on this device. */
@@ -229,9 +245,6 @@ function supersedePurge<Row extends SyncedRow>(row: Row, purgeTime: Timestamp | 
   return { ...row, restoredAt: Math.max(row.restoredAt ?? 0, purgeTime + 1) };
 }
 
-function toRowVersions(
-  tableName: SyncedTableName,
-  rows: readonly Pick<SyncedRow, 'id' | 'updatedAt'>[],
-): RowVersion[] {
+function toRowVersions(tableName: SyncedTableName, rows: readonly VersionKey[]): RowVersion[] {
   return rows.map(({ id, updatedAt }) => ({ tableName, id, updatedAt }));
 }

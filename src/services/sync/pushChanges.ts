@@ -1,0 +1,171 @@
+import { replaceRows } from '../../database/bulkSql';
+import {
+  countSyncRows,
+  findCloudRecordStates,
+  findLocalVersions,
+  findPendingIds,
+  listPendingIds,
+  type RecordVersion,
+} from '../../database/queries/syncRecords';
+import type { SyncedTableName } from '../../database/schema';
+import { runWrite } from '../../database/write/runWrite';
+import {
+  CloudError,
+  hasCloudErrorCode,
+  type OutgoingRecord,
+  type PushResult,
+} from '../../platform/cloudStore';
+import { SYNCED_TABLE_NAMES } from './cloudFieldSchemas';
+import { mergeRecords, saveMergedStates } from './mergeRecords';
+import { uploadPhotoFiles } from './photoFiles';
+import { encodePayload, getRecordName } from './recordFormat';
+import { isSameVersion } from './resolveVersions';
+import {
+  assertRunActive,
+  deferError,
+  findQuotaError,
+  shouldYield,
+  type SyncContext,
+  type SyncRun,
+} from './syncRun';
+
+const MAX_RECORD_COUNT = 100;
+const MAX_PHOTO_COUNT = 5;
+const MAX_REQUEST_BYTE_COUNT = 1_000_000;
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+const MAX_CONFLICT_ATTEMPT_COUNT = 5;
+
+interface Batch {
+  tableName: SyncedTableName;
+  pushId: string;
+  /** By record name. */
+  versions: Map<string, RecordVersion>;
+  records: OutgoingRecord[];
+}
+
+/** Sends the outbox. A record that fails stays there and does not hold up the others. */
+export async function pushChanges(run: SyncRun): Promise<void> {
+  const { database } = run.context;
+  const initialCount = await countSyncRows(database, 'outbox');
+  let completedCount = 0;
+
+  for (const tableName of SYNCED_TABLE_NAMES) {
+    const isPhotoTable = tableName === 'photos';
+    const limit = isPhotoTable ? MAX_PHOTO_COUNT : MAX_RECORD_COUNT;
+    let ids = await listPendingIds(database, tableName, { afterId: '', limit });
+    while (ids.length > 0) {
+      const totalCount = Math.max(initialCount, completedCount + ids.length);
+      run.controller.handleProgress({ phase: 'push', completedCount, totalCount });
+      await pushRows(run, tableName, isPhotoTable ? await uploadPhotoFiles(run, ids) : ids);
+      if (findQuotaError(run) || (isPhotoTable && shouldYield(run))) return;
+      completedCount += ids.length;
+      ids = await listPendingIds(database, tableName, { afterId: ids.at(-1) ?? '', limit });
+    }
+  }
+}
+
+/** Pushes the rows with `ids`, and again each one that conflicts and wins. */
+async function pushRows(run: SyncRun, tableName: SyncedTableName, ids: string[]): Promise<void> {
+  const { context } = run;
+  let remainingIds = ids;
+  for (let attemptCount = 0; remainingIds.length > 0; attemptCount += 1) {
+    if (attemptCount === MAX_CONFLICT_ATTEMPT_COUNT) {
+      const message = `${tableName} records still conflict after ${attemptCount} attempts`;
+      throw new CloudError('zoneBusy', { message });
+    }
+    const batch = await prepareBatch(context, tableName, remainingIds);
+    const results = await sendRecords(run, batch.records);
+    await acknowledgeSavedRecords(context, batch, results);
+
+    const conflicts = results.filter((result) => result.outcome === 'conflict');
+    if (conflicts.length > 0) {
+      const serverRecords = conflicts.map((conflict) => conflict.serverRecord);
+      await assertRunActive(run);
+      await runWrite(context, (writer) => mergeRecords(context, writer, serverRecords));
+    }
+    for (const result of results) {
+      if (result.outcome === 'failed') deferError(run, result.error);
+    }
+    const conflictIds = conflicts.flatMap(({ name }) => batch.versions.get(name)?.id ?? []);
+    remainingIds = await findPendingIds(context.database, tableName, conflictIds);
+  }
+}
+
+/** Stores the push id first, so that this push is recognised even if its response is lost. */
+function prepareBatch(
+  context: SyncContext,
+  tableName: SyncedTableName,
+  ids: readonly string[],
+): Promise<Batch> {
+  const pushId = context.generateId();
+  return runWrite(context, async ({ database }) => {
+    const versionsById = await findLocalVersions(database, tableName, ids);
+    const versions = new Map(
+      [...versionsById].map(([id, version]) => [getRecordName(tableName, id), version]),
+    );
+    const states = await findCloudRecordStates(database, [...versions.keys()]);
+    const sentStates = [...versions.keys()].map((id) => ({
+      ...(states.get(id) ?? { id, changeTag: null, mergedPushId: null }),
+      sentPushId: pushId,
+    }));
+    await replaceRows(database, 'cloudRecords', sentStates);
+
+    const records = [...versions].map(([name, version]) => ({
+      name,
+      payload: encodePayload(version, pushId),
+      changeTag: states.get(name)?.changeTag ?? null,
+    }));
+    return { tableName, pushId, versions, records };
+  });
+}
+
+/** Halves a request that is too large, by this estimate or by the server's answer. */
+async function sendRecords(run: SyncRun, records: OutgoingRecord[]): Promise<PushResult[]> {
+  const codeUnitCount = records.reduce((sum, record) => sum + record.payload.length, 0);
+  const isSplittable = records.length > 1;
+  if (isSplittable && codeUnitCount * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_REQUEST_BYTE_COUNT) {
+    return sendHalves(run, records);
+  }
+  await assertRunActive(run);
+  try {
+    return await run.context.cloudStore.push(records);
+  } catch (error) {
+    if (isSplittable && hasCloudErrorCode(error, 'limitExceeded')) return sendHalves(run, records);
+    if (!hasCloudErrorCode(error, 'limitExceeded', 'quotaExceeded')) throw error;
+    return records.map(({ name }) => ({ name, outcome: 'failed', error }));
+  }
+}
+
+async function sendHalves(run: SyncRun, records: OutgoingRecord[]): Promise<PushResult[]> {
+  const middleIndex = Math.ceil(records.length / 2);
+  const firstResults = await sendRecords(run, records.slice(0, middleIndex));
+  return [...firstResults, ...(await sendRecords(run, records.slice(middleIndex)))];
+}
+
+/** Clears an outbox entry only if the version that was sent is still the current one. */
+async function acknowledgeSavedRecords(
+  context: SyncContext,
+  { tableName, pushId, versions }: Batch,
+  results: readonly PushResult[],
+): Promise<void> {
+  const savedResults = results.filter((result) => result.outcome === 'saved');
+  const sentVersions = savedResults.flatMap(({ name }) => versions.get(name) ?? []);
+  await runWrite(context, async (writer) => {
+    const sentIds = sentVersions.map((version) => version.id);
+    const currentVersions = await findLocalVersions(writer.database, tableName, sentIds);
+    const unchangedVersions = sentVersions.filter((version) => {
+      const currentVersion = currentVersions.get(version.id);
+      return currentVersion !== undefined && isSameVersion(currentVersion, version);
+    });
+    await writer.dequeueVersions(tableName, unchangedVersions);
+    await saveMergedStates(
+      writer,
+      savedResults.map(({ name, changeTag }) => ({
+        id: name,
+        changeTag,
+        mergedPushId: pushId,
+        sentPushId: null,
+      })),
+    );
+  });
+}

@@ -1,0 +1,81 @@
+/** The conflict rules: which of a local and a cloud version of one record stays. */
+import { isEqual } from 'es-toolkit/predicate';
+
+import type { RecordVersion } from '../../database/queries/syncRecords';
+import type { CloudRecordState } from '../../database/schema';
+import { CURRENCY_SETTING_ID, type CloudVersion } from './recordFormat';
+
+export interface VersionPair {
+  cloud: CloudVersion;
+  local: RecordVersion | undefined;
+  /** Whether `local` is in the outbox. */
+  isPending: boolean;
+  /** What this device knew of the record before `cloud` arrived. */
+  state: CloudRecordState | undefined;
+}
+
+export interface Resolution {
+  winner: RecordVersion;
+  /** The version that lost a true conflict, if it holds anything that the maker could miss. */
+  replacedVersion: RecordVersion | null;
+}
+
+/** Two devices can differ in these for the same content, as when both import one file. */
+const BOOKKEEPING_FIELDS = ['createdAt', 'restoredAt'];
+
+export function resolveVersions({ cloud, local, isPending, state }: VersionPair): Resolution {
+  if (!local || isSameVersion(local, cloud)) return { winner: cloud, replacedVersion: null };
+
+  const isCloudAncestor =
+    cloud.pushId === state?.mergedPushId || cloud.pushId === state?.sentPushId;
+  if (isCloudAncestor) return { winner: local, replacedVersion: null };
+
+  const isLocalAncestor = !isPending && typeof state?.changeTag === 'string';
+  if (isLocalAncestor) return { winner: cloud, replacedVersion: null };
+
+  const [winner, loser] = isNewerVersion(local, cloud) ? [local, cloud] : [cloud, local];
+  // After a token has expired, an unedited row that loses has merely missed later edits.
+  const isConflict = isPending || state === undefined || winner === local;
+  return { winner, replacedVersion: isConflict && shouldKeepLoser(loser, winner) ? loser : null };
+}
+
+export function isSameVersion(left: RecordVersion, right: RecordVersion): boolean {
+  return left.updatedAt === right.updatedAt && isEqual(left.fields, right.fields);
+}
+
+/** Every device gives the same answer for the same two versions. */
+function isNewerVersion(left: RecordVersion, right: RecordVersion): boolean {
+  if (left.fields && !right.fields) return isRestoredAfter(left, right);
+  if (!left.fields && right.fields) return !isRestoredAfter(right, left);
+  const difference =
+    left.updatedAt - right.updatedAt || getRestoreTime(left) - getRestoreTime(right);
+  return difference === 0 ? serializeContent(left) > serializeContent(right) : difference > 0;
+}
+
+function getRestoreTime(version: RecordVersion): number {
+  return version.fields?.restoredAt ?? 0;
+}
+
+function isRestoredAfter(version: RecordVersion, tombstone: RecordVersion): boolean {
+  return getRestoreTime(version) > tombstone.updatedAt;
+}
+
+function serializeContent({ fields }: RecordVersion, omittedFields: string[] = []): string {
+  const fieldNames = Object.keys(fields ?? {}).filter((name) => !omittedFields.includes(name));
+  return JSON.stringify(fields, fieldNames.sort());
+}
+
+function shouldKeepLoser(loser: RecordVersion, winner: RecordVersion): boolean {
+  const isDeletion = loser.fields?.deletedAt !== null || loser.fields.state === 'cancelled';
+  const isSeeded = loser.updatedAt === 0;
+  const isUneditedBackupRow = loser.updatedAt < getRestoreTime(loser);
+  if (isDeletion || isSeeded || isUneditedBackupRow) return false;
+
+  // Restoring these is unsafe: the photo's file is erased, and a currency rescales amounts.
+  if (loser.tableName === 'photos' && !winner.fields) return false;
+  if (loser.tableName === 'settings' && loser.id === CURRENCY_SETTING_ID) return false;
+
+  return (
+    serializeContent(loser, BOOKKEEPING_FIELDS) !== serializeContent(winner, BOOKKEEPING_FIELDS)
+  );
+}

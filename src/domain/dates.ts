@@ -11,14 +11,16 @@ export function toCalendarDate(timestamp: Timestamp): CalendarDate {
   return calendarDate;
 }
 
-/** Returns the instant at which the local clock shows `hour`:00 on `calendarDate`. */
+/** Returns the first instant at which the local clock shows `hour`:00 on `calendarDate`. */
 export function toLocalTimestamp(calendarDate: CalendarDate, hour = 0): Timestamp {
-  return DateTime.fromISO(calendarDate).set({ hour }).toMillis();
+  return getFirstOccurrence(DateTime.fromISO(calendarDate).set({ hour }));
 }
 
 /** Returns local midnight at the start of the day that is `dayOffset` days after `timestamp`. */
 export function getStartOfDay(timestamp: Timestamp, dayOffset = 0): Timestamp {
-  return DateTime.fromMillis(timestamp).plus({ days: dayOffset }).startOf('day').toMillis();
+  return getFirstOccurrence(
+    DateTime.fromMillis(timestamp).plus({ days: dayOffset }).startOf('day'),
+  );
 }
 
 /** Returns the number of local midnights from `start` to `end`, negative if `end` is earlier. */
@@ -31,4 +33,9 @@ export function countCalendarDays(start: Timestamp, end: Timestamp): number {
 export function replaceCalendarDate(timestamp: Timestamp, calendarDate: CalendarDate): Timestamp {
   const { year, month, day } = DateTime.fromISO(calendarDate);
   return DateTime.fromMillis(timestamp).set({ year, month, day }).toMillis();
+}
+
+/** A local time occurs twice when daylight saving ends. In Cuba and the Azores, midnight does. */
+function getFirstOccurrence(dateTime: DateTime): Timestamp {
+  return Math.min(...dateTime.getPossibleOffsets().map((occurrence) => occurrence.toMillis()));
 }

@@ -7,7 +7,8 @@ const DEFAULT_LEAD_TIME_DAYS = 7;
 
 // The sort key has three disjoint ranges. Each is wider than any timestamp up to the year 9999.
 const NO_DEADLINE_KEY_START = 1e15;
-const FINISHED_KEY_START = 2e15;
+/** The key of every open order is below this. */
+export const FINISHED_KEY_START = 2e15;
 const FINISHED_KEY_END = 4e15;
 const FINISHED_KEY_ORIGIN = 3e15;
 

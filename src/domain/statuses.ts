@@ -70,8 +70,23 @@ export function sortStatuses(statuses: readonly Status[]): Status[] {
 
 /** Returns the status of a new order: the first that is not finished, or else the first. */
 export function findInitialStatus(statuses: readonly Status[]): Status | undefined {
-  const liveStatuses = sortStatuses(statuses).filter((status) => status.deletedAt === null);
+  const liveStatuses = sortLiveStatuses(statuses);
   return liveStatuses.find((status) => !status.isFinished) ?? liveStatuses[0];
+}
+
+/**
+ * Returns the status to which a swipe moves an order: the next one that counts as sales, so a swipe
+ * never cancels. An order whose status is finished has none.
+ */
+export function findNextStatus(statusId: string, statuses: readonly Status[]): Status | undefined {
+  const liveStatuses = sortLiveStatuses(statuses);
+  const index = liveStatuses.findIndex((status) => status.id === statusId && !status.isFinished);
+  if (index === -1) return undefined;
+  return liveStatuses.slice(index + 1).find((status) => status.countsAsSales);
+}
+
+function sortLiveStatuses(statuses: readonly Status[]): Status[] {
+  return sortStatuses(statuses).filter((status) => status.deletedAt === null);
 }
 
 /**

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Customer, MinorUnits } from '../../domain/entities';
 import { findLiveRow } from '../bulkSql';
 import type { Database } from '../schema';
+import { sumAmounts } from './aggregates';
 import { matchSearchKey, type PageRange } from './paging';
 
 export interface CustomerSummary extends Customer {
@@ -54,7 +55,7 @@ export async function findCustomerDetail(
     .innerJoin('statuses', 'statuses.id', 'orderListings.statusId')
     .select([
       sql<number>`count(*)`.as('orderCount'),
-      sql<number>`coalesce(sum(total) FILTER (WHERE countsAsSales), 0)`.as('lifetimeTotal'),
+      sumAmounts('total * countsAsSales').as('lifetimeTotal'),
     ])
     .where('customerId', '=', customerId)
     .executeTakeFirstOrThrow();

@@ -1,10 +1,19 @@
 /** Pages and counts of orders, read from the listings. */
 import type { SelectQueryBuilder } from 'kysely';
 
+import { toDayRange } from '../../domain/calendarPeriods';
 import type { DeadlineSection, DeadlineSectionName } from '../../domain/deadlines';
-import type { Order } from '../../domain/entities';
+import type { CalendarDate, Order } from '../../domain/entities';
 import { toSqlList } from '../bulkSql';
 import type { Database, DatabaseSchema, OrderListing } from '../schema';
+import {
+  matchBalanceDue,
+  matchDeadlines,
+  matchOpenItemGroup,
+  matchProduct,
+  matchSales,
+  type ItemGroupKey,
+} from './orderConditions';
 import { matchSearchKey, type PageRange } from './paging';
 import { listStatuses } from './statuses';
 
@@ -17,6 +26,16 @@ export interface OrderFilter {
   statusId?: string;
   customerId?: string;
   searchText?: string;
+  /** Orders whose status counts as sales and whose total exceeds their payments. */
+  hasBalanceDue?: true;
+  /** Orders that the sales figures of this day count. */
+  salesDate?: CalendarDate;
+  /** Orders, open or finished, whose deadline is on this local day. */
+  deadlineDate?: CalendarDate;
+  /** Orders with a line of this product. */
+  productId?: string;
+  /** Open orders with a line in this group: the orders of one row of `listOpenItemGroups`. */
+  openItemGroup?: ItemGroupKey;
 }
 
 /** What a row in a list of orders shows. */
@@ -111,10 +130,16 @@ export async function countOrdersByDeadlineSection(
   return counts;
 }
 
-function selectListings(database: Database, filter: OrderFilter): ListingQuery<object> {
+export function selectListings(database: Database, filter: OrderFilter): ListingQuery<object> {
+  const { statusId, customerId, salesDate, deadlineDate, productId, openItemGroup } = filter;
   let query = database.selectFrom('orderListings').where(matchSearchKey(filter.searchText ?? ''));
-  if (filter.statusId !== undefined) query = query.where('statusId', '=', filter.statusId);
-  if (filter.customerId !== undefined) query = query.where('customerId', '=', filter.customerId);
+  if (statusId !== undefined) query = query.where('statusId', '=', statusId);
+  if (customerId !== undefined) query = query.where('customerId', '=', customerId);
+  if (filter.hasBalanceDue) query = query.where(matchBalanceDue());
+  if (salesDate !== undefined) query = query.where(matchSales(toDayRange(salesDate)));
+  if (deadlineDate !== undefined) query = query.where(matchDeadlines(toDayRange(deadlineDate)));
+  if (productId !== undefined) query = query.where(matchProduct(productId));
+  if (openItemGroup !== undefined) query = query.where(matchOpenItemGroup(openItemGroup));
   return query;
 }
 

@@ -1,10 +1,24 @@
-import type { Product } from '../../domain/entities';
+import { sql } from 'kysely';
+
+import type { MinorUnits, Product } from '../../domain/entities';
+import { findLiveRow } from '../bulkSql';
 import type { Database } from '../schema';
+import { sumAmounts } from './aggregates';
+import { matchSalesStatus } from './orderConditions';
 import { matchSearchKey, type PageRange } from './paging';
 
 export interface ProductFilter {
   searchText: string;
   includesInactive: boolean;
+}
+
+/** The figures cover the orders whose status counts as sales. */
+export interface ProductDetail {
+  product: Product;
+  soldQuantity: number;
+  /** Quantity times unit price, before the orders' discounts and shipping fees. */
+  revenue: MinorUnits;
+  orderCount: number;
 }
 
 /** Returns products in the order of their names. */
@@ -24,4 +38,26 @@ export function listProducts(
     .limit(limit)
     .offset(offset)
     .execute();
+}
+
+/** Returns `null` when the product is missing or deleted. */
+export async function findProductDetail(
+  database: Database,
+  productId: string,
+): Promise<ProductDetail | null> {
+  const product = await findLiveRow(database, 'products', productId);
+  if (!product) return null;
+  const totals = await database
+    .selectFrom('orderItems')
+    .innerJoin('orderListings', 'orderListings.id', 'orderItems.orderId')
+    .select([
+      sql<number>`total(quantity)`.as('soldQuantity'),
+      sumAmounts('quantity * unitPrice').as('revenue'),
+      sql<number>`count(DISTINCT orderId)`.as('orderCount'),
+    ])
+    .where('productId', '=', productId)
+    .where('deletedAt', 'is', null)
+    .where(matchSalesStatus())
+    .executeTakeFirstOrThrow();
+  return { product, ...totals };
 }

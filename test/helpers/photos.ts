@@ -1,0 +1,26 @@
+import type { PhotoOwner } from '../../src/domain/photos';
+import { addPhotos, type AddPhotosResult } from '../../src/services/photos/addPhotos';
+import { FakeFileStorage } from '../fakes/fakeFileStorage';
+import { FakePhotoSource } from '../fakes/fakePhotoSource';
+import { createTestContext } from './testContext';
+
+export function createPhotoTestContext() {
+  const fileStorage = new FakeFileStorage();
+  return createTestContext({ fileStorage, photoSource: new FakePhotoSource(fileStorage) });
+}
+
+export function getAddedPhotos(result: AddPhotosResult) {
+  if (result.type !== 'completed') throw new Error(`result.type is ${result.type}`);
+  return result.outcomes.flatMap((outcome) => (outcome.type === 'added' ? outcome.photo : []));
+}
+
+/** Adds `photoCount` photos from the library, and returns their ids. */
+export async function createPhotos(
+  context: Awaited<ReturnType<typeof createPhotoTestContext>>,
+  owner: PhotoOwner,
+  photoCount = 1,
+) {
+  context.photoSource.selectedImages = Array(photoCount).fill('readable');
+  const result = await addPhotos(context, owner, { origin: 'library' });
+  return getAddedPhotos(result).map((photo) => photo.id);
+}

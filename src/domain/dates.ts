@@ -25,8 +25,8 @@ export function getStartOfDay(timestamp: Timestamp, dayOffset = 0): Timestamp {
 
 /** Returns the number of local midnights from `start` to `end`, negative if `end` is earlier. */
 export function countCalendarDays(start: Timestamp, end: Timestamp): number {
-  // Rounding absorbs the 23- and 25-hour days of daylight-saving changes.
-  return Math.round((getStartOfDay(end) - getStartOfDay(start)) / DAY_MS);
+  // A calendar date parses as UTC midnight, and every UTC day has the same length.
+  return (Date.parse(toCalendarDate(end)) - Date.parse(toCalendarDate(start))) / DAY_MS;
 }
 
 /** Returns `timestamp` moved to `calendarDate`, at the same local time of day. */

@@ -1,6 +1,21 @@
 const KATAKANA = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
+/**
+ * Case differences that `toLowerCase` leaves (it turns `İ` into `i` and a combining dot), and the
+ * curly quotation marks that the iOS keyboard types in place of straight ones.
+ */
+const VARIANT_REPLACEMENTS: Record<string, string> = {
+  ς: 'σ',
+  ß: 'ss',
+  'i\u0307': 'i',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const VARIANT_CHARACTERS = new RegExp(Object.keys(VARIANT_REPLACEMENTS).join('|'), 'g');
+
 /** Normalisation removes all whitespace from a query, so no query matches across two fields. */
 const FIELD_SEPARATOR = '\n';
 
@@ -12,7 +27,7 @@ export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
-    .replaceAll('ς', 'σ')
+    .replace(VARIANT_CHARACTERS, (character) => VARIANT_REPLACEMENTS[character] ?? character)
     .replace(/\s+/g, '')
     .replace(KATAKANA, (character) =>
       String.fromCharCode(character.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),

@@ -48,8 +48,9 @@ export function matchProduct(productId: string): Condition {
 }
 
 export function matchOpenItemGroup({ productId, name }: ItemGroupKey): Condition {
-  return sql`${matchOpenOrders()} AND EXISTS (
-    SELECT 1 FROM orderItems
-    WHERE orderId = orderListings.id AND deletedAt IS NULL
+  // The inner `orderListings` is the subquery's own, so only the open orders' lines are read.
+  return sql`orderListings.id IN (
+    SELECT orderId FROM orderListings CROSS JOIN orderItems ON orderId = orderListings.id
+    WHERE ${matchOpenOrders()} AND deletedAt IS NULL
       AND +productId IS ${productId} AND (productId IS NOT NULL OR name = ${name}))`;
 }

@@ -1,5 +1,6 @@
 /** Pages and counts of orders, read from the listings. */
-import type { SelectQueryBuilder } from 'kysely';
+import { sumBy } from 'es-toolkit/math';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 import { toDayRange } from '../../domain/calendarPeriods';
 import type { DeadlineSection, DeadlineSectionName } from '../../domain/deadlines';
@@ -10,6 +11,7 @@ import {
   matchBalanceDue,
   matchDeadlines,
   matchOpenItemGroup,
+  matchOpenOrders,
   matchProduct,
   matchSales,
   type ItemGroupKey,
@@ -99,8 +101,11 @@ export async function listOrderSummaries(
   return ids.flatMap((id) => summariesById.get(id) ?? []);
 }
 
-export function countOrders(database: Database, filter: OrderFilter = {}): Promise<number> {
-  return countListings(selectListings(database, filter));
+export async function countOrders(database: Database, filter: OrderFilter = {}): Promise<number> {
+  const { orderCount } = await selectListings(database, filter)
+    .select((builder) => builder.fn.countAll<number>().as('orderCount'))
+    .executeTakeFirstOrThrow();
+  return orderCount;
 }
 
 export async function countOrdersByStatus(database: Database): Promise<Record<string, number>> {
@@ -117,23 +122,42 @@ export async function countOrdersByDeadlineSection(
   filter: OrderFilter,
   sections: readonly DeadlineSection[],
 ): Promise<Partial<Record<DeadlineSectionName, number>>> {
-  const counts: Partial<Record<DeadlineSectionName, number>> = {};
-  let startKey = Number.MIN_SAFE_INTEGER;
-  for (const { name, endKey } of sections) {
-    counts[name] = await countListings(
-      selectListings(database, filter)
-        .where('deadlineSortKey', '>=', startKey)
-        .where('deadlineSortKey', '<', endKey),
-    );
-    startKey = endKey;
-  }
-  return counts;
+  const openSections = sections.filter((section) => section.name !== 'finished');
+  const sectionCases = openSections.map(
+    ({ name, endKey }) => sql`WHEN deadlineSortKey < ${endKey} THEN ${name}`,
+  );
+  const rows = await selectListings(database, filter)
+    .select([
+      sql<DeadlineSectionName>`CASE ${sql.join(sectionCases, sql` `)} END`.as('name'),
+      sql<number>`count(*)`.as('orderCount'),
+    ])
+    .where(matchOpenOrders())
+    .groupBy('name')
+    .execute();
+  // Most orders are finished, and counting all orders is faster than classifying each.
+  const finishedCount =
+    (await countOrders(database, filter)) - sumBy(rows, (row) => row.orderCount);
+  return {
+    ...Object.fromEntries(openSections.map(({ name }) => [name, 0])),
+    ...Object.fromEntries(rows.map(({ name, orderCount }) => [name, orderCount])),
+    finished: finishedCount,
+  };
 }
 
-export function selectListings(database: Database, filter: OrderFilter): ListingQuery<object> {
+export function selectListings(
+  database: Database,
+  filter: OrderFilter,
+  sort: OrderSort = 'deadline',
+): ListingQuery<object> {
   const { statusId, customerId, salesDate, deadlineDate, productId, openItemGroup } = filter;
   let query = database.selectFrom('orderListings').where(matchSearchKey(filter.searchText ?? ''));
-  if (statusId !== undefined) query = query.where('statusId', '=', statusId);
+  if (statusId !== undefined) {
+    // One status can hold nearly every order. A unary plus keeps the planner off the status index
+    // when that index does not give the sort order, or when another one is more selective.
+    const selectiveValue = customerId ?? salesDate ?? deadlineDate ?? productId ?? openItemGroup;
+    const usesStatusIndex = sort === 'deadline' && selectiveValue === undefined;
+    query = query.where(usesStatusIndex ? sql`statusId` : sql`+statusId`, '=', statusId);
+  }
   if (customerId !== undefined) query = query.where('customerId', '=', customerId);
   if (filter.hasBalanceDue) query = query.where(matchBalanceDue());
   if (salesDate !== undefined) query = query.where(matchSales(toDayRange(salesDate)));
@@ -141,13 +165,6 @@ export function selectListings(database: Database, filter: OrderFilter): Listing
   if (productId !== undefined) query = query.where(matchProduct(productId));
   if (openItemGroup !== undefined) query = query.where(matchOpenItemGroup(openItemGroup));
   return query;
-}
-
-async function countListings(query: ListingQuery<object>): Promise<number> {
-  const { orderCount } = await query
-    .select((builder) => builder.fn.countAll<number>().as('orderCount'))
-    .executeTakeFirstOrThrow();
-  return orderCount;
 }
 
 const SORT_COLUMNS = {
@@ -164,7 +181,7 @@ async function listOrderIds(
   { offset, limit }: PageRange,
 ): Promise<string[]> {
   const { column, direction } = SORT_COLUMNS[sort];
-  const rows = await selectListings(database, filter)
+  const rows = await selectListings(database, filter, sort)
     .select('id')
     .orderBy(column, direction)
     .orderBy('id', direction)

@@ -24,7 +24,7 @@ import {
 const HOUR_MS = 60 * 60 * 1000;
 const USUAL_PAYMENT_METHODS = ['online', 'card', 'bankTransfer', 'cash'] as const;
 
-export interface SampleDay {
+interface SampleDay {
   date: CalendarDate;
   /** 14:00, give or take a daylight-saving change. */
   afternoon: Timestamp;

@@ -50,7 +50,7 @@ export interface CatalogProduct extends ProductFields {
   orderTitles: readonly string[];
 }
 
-export interface OrderText {
+interface OrderText {
   title: string;
   notes?: string;
   shippingFee?: MinorUnits;

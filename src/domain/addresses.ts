@@ -12,8 +12,10 @@ export type PostalAddress = Pick<
 /** A name and an address as they are written on mail. */
 export interface MailingAddress {
   name: string;
-  /** Without the name. For mail abroad, the last line is the country. */
+  /** Without name or country. */
   lines: string[];
+  /** The last line of mail abroad; empty for domestic mail. */
+  country: string;
   /** Whether the address runs from the largest area to the smallest, and so ends with the name. */
   isNameLast: boolean;
 }
@@ -29,6 +31,9 @@ export function hasStreetAddress(address: PostalAddress): boolean {
 
 /** Returns the address lines in the order of the address's country, without name or country. */
 export function formatAddressLines(address: PostalAddress): string[] {
+  const { postalCode, address1, address2, city, region } = address;
+  // Some formats contain fixed text, such as GIBRALTAR, which is no address by itself.
+  if (postalCode + address1 + address2 + city + region === '') return [];
   const lines =
     address.countryCode === 'JP' ? formatJapaneseLines(address) : formatCountryLines(address);
   return lines.flatMap(splitLines);
@@ -44,13 +49,10 @@ export function formatMailingAddress(
   otherCountryCode: string,
 ): MailingAddress {
   const { countryCode } = address;
-  const lines = formatAddressLines(address);
-  if (lines.length > 0 && countryCode !== '' && countryCode !== otherCountryCode) {
-    const countryLine = getCountryName(countryCode, 'en').toUpperCase();
-    if (!lines.includes(countryLine)) lines.push(countryLine);
-  }
+  const isAbroad = hasStreetAddress(address) && countryCode !== otherCountryCode;
+  const country = isAbroad ? getCountryName(countryCode, 'en').toUpperCase() : '';
   const isNameLast = NAME_LAST_COUNTRY_CODES.includes(countryCode) && usesEastAsianScript(address);
-  return { name, lines, isNameLast };
+  return { name, lines: formatAddressLines(address), country, isNameLast };
 }
 
 /** The sender's address is free text. Its last line is taken as the locality, if it has several. */
@@ -58,11 +60,12 @@ export function toSenderAddress(sender: SenderInput): PostalAddress {
   const { senderAddress, senderPostalCode, senderCountryCode } = sender;
   const lines = splitLines(senderAddress);
   const endsWithLocality = lines.length > 1 && !EAST_ASIAN_SCRIPT.test(senderAddress);
+  const localityLine = (endsWithLocality ? lines.at(-1) : senderAddress) ?? '';
   return {
-    postalCode: senderAddress.includes(senderPostalCode) ? '' : senderPostalCode,
+    postalCode: localityLine.includes(senderPostalCode) ? '' : senderPostalCode,
     address1: (endsWithLocality ? lines.slice(0, -1) : lines).join('\n'),
     address2: '',
-    city: endsWithLocality ? (lines.at(-1) ?? '') : '',
+    city: endsWithLocality ? localityLine : '',
     region: '',
     countryCode: senderCountryCode,
   };

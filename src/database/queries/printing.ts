@@ -2,8 +2,9 @@ import { groupBy, keyBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
 
 import type { Customer, Order, OrderItem, Payment } from '../../domain/entities';
-import { findRows, toSqlList } from '../bulkSql';
-import type { Database, SyncedTables } from '../schema';
+import { findRows } from '../bulkSql';
+import type { Database, SyncedTableName, SyncedTables } from '../schema';
+import { listLiveChildIds } from './liveIds';
 
 export interface AddressedOrder {
   order: Order;
@@ -18,7 +19,7 @@ export interface PrintedOrder extends AddressedOrder {
 }
 
 /** Returns the rows in the order of `ids`, without those that are missing or deleted. */
-export async function listLiveRows<Name extends 'customers' | 'orders'>(
+export async function listLiveRows<Name extends SyncedTableName>(
   database: Database,
   tableName: Name,
   ids: readonly string[],
@@ -47,22 +48,10 @@ export async function listPrintedOrders(
   orderIds: readonly string[],
 ): Promise<PrintedOrder[]> {
   const addressedOrders = await listAddressedOrders(database, orderIds);
-  const items = await database
-    .selectFrom('orderItems')
-    .selectAll()
-    .where('orderId', 'in', toSqlList(orderIds))
-    .where('deletedAt', 'is', null)
-    .orderBy('position')
-    .orderBy('id')
-    .execute();
-  const payments = await database
-    .selectFrom('payments')
-    .selectAll()
-    .where('orderId', 'in', toSqlList(orderIds))
-    .where('deletedAt', 'is', null)
-    .orderBy('paymentDate')
-    .orderBy('id')
-    .execute();
+  const itemIds = await listLiveChildIds(database, 'orderItems', orderIds);
+  const items = await listLiveRows(database, 'orderItems', itemIds);
+  const paymentIds = await listLiveChildIds(database, 'payments', orderIds);
+  const payments = await listLiveRows(database, 'payments', paymentIds);
 
   const itemsByOrderId = groupBy(items, (item) => item.orderId);
   const paymentsByOrderId = groupBy(payments, (payment) => payment.orderId);

@@ -31,7 +31,8 @@ export function hasSender(sender: SenderInput): boolean {
 
 /** Returns the lines of `address` with its name, which is bold and `nameScale` times as large. */
 export function toAddressParagraphs(address: MailingAddress, nameScale: number): Paragraph[] {
-  const name = address.name ? [{ text: address.name, isBold: true, scale: nameScale }] : [];
+  const name = { text: address.name, isBold: true, scale: nameScale };
   const lines = address.lines.map((text) => ({ text }));
-  return address.isNameLast ? [...lines, ...name] : [...name, ...lines];
+  const paragraphs = address.isNameLast ? [...lines, name] : [name, ...lines];
+  return [...paragraphs, { text: address.country }].filter(({ text }) => text !== '');
 }

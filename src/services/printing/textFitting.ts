@@ -46,18 +46,21 @@ export interface FittedText {
 export const TEXT_COLOR = '#1C1B1A';
 
 const DEFAULT_LEADING = 1.4;
-const SHRINK_STEP = 0.96;
+const SHRINK_STEP = 0.95;
 const ANCHOR_POSITIONS = { start: 0, middle: 0.5, end: 1 };
 
-/**
- * The text between two possible line breaks: a katakana word, a word in a script with spaces, or
- * one other character, with the marks that must not end or start a line, and the spaces after it.
- */
-const WORD =
-  /[（「『【]*(?:[ァ-ヺー]+|[^\s\u3000-\u9fff\uff00-\uffef]+|.)[、。，．・ー々ゃゅょっ）」』】！？\p{M}]*\s*/gu;
-
-/** One character with its combining marks, skin tone and joined emoji. */
-const GRAPHEME = /.(?:[\p{M}\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gu;
+/** The parts that a line can break between, from the best kind of break to the last resort. */
+const BREAK_PATTERNS = [
+  // Text up to a space. An honorific stays with the name.
+  /[^ \u3000]+(?: (?:様|御中))?[ \u3000]*/gu,
+  // A katakana word, a house number, a Latin word or one other character, with the marks that
+  // must not end or start a line.
+  /[（「『【]*(?:[ァ-ヺー]+|[\d０-９-]+(?:丁目|番地?|号室?|階)|[^\s\u3000-\u9fff\uff00-\uffef]+|.)[、。，．・ー々ゃゅょっ）」』】！？\p{M}]*(?: (?:様|御中))?\s*/gu,
+  // Text up to a hyphen.
+  /[^-]+-*|-+/gu,
+  // One character with its combining marks, skin tone and joined emoji.
+  /.(?:[\p{M}\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gu,
+];
 
 /** Lays `paragraphs` out inside `frame`, wrapping and shrinking as far as needed to keep all text. */
 export function fitText(paragraphs: readonly Paragraph[], frame: TextFrame): FittedText {
@@ -96,23 +99,27 @@ function layOutParagraphs(paragraphs: readonly Paragraph[], frame: TextFrame): F
   return { lines, height: sumBy(lines, (line) => line.height) };
 }
 
-/** Breaks between words, and inside a word only when it is wider than a whole line. */
 function wrapText(text: string, maxWidthEm: number, isBold: boolean): string[] {
   const isFitting = (part: string): boolean =>
     estimateWidthEm(part.trimEnd(), isBold) <= maxWidthEm;
-  const singleLine = text.replace(/[^\S\u00a0\u202f\u3000]+/g, ' ').trim();
-  if (isFitting(singleLine)) return [singleLine];
 
-  const words: string[] = singleLine.match(WORD) ?? [];
-  const parts = words.flatMap((word) => (isFitting(word) ? word : (word.match(GRAPHEME) ?? [])));
+  let parts = [text.replace(/[^\S\u00a0\u202f\u3000]+/g, ' ').trim()];
+  for (const pattern of BREAK_PATTERNS) {
+    if (parts.every(isFitting)) break;
+    parts = parts.flatMap((part) => (isFitting(part) ? part : (part.match(pattern) ?? [])));
+  }
+
   const lines: string[] = [];
   let line = '';
+  let lineWidthEm = 0;
   for (const part of parts) {
-    if (line !== '' && !isFitting(line + part)) {
+    if (line !== '' && lineWidthEm + estimateWidthEm(part.trimEnd(), isBold) > maxWidthEm) {
       lines.push(line.trimEnd());
       line = '';
+      lineWidthEm = 0;
     }
     line += part;
+    lineWidthEm += estimateWidthEm(part, isBold);
   }
   return [...lines, line.trimEnd()];
 }

@@ -16,7 +16,7 @@ export interface Column {
 }
 
 export const BODY_FONT_SIZE = 9.5 * POINT;
-export const CAPTION_FONT_SIZE = 8 * POINT;
+export const CAPTION_FONT_SIZE = 8.5 * POINT;
 
 export const SECONDARY_COLOR = '#66635E';
 export const RULE_COLOR = '#D6D3CC';

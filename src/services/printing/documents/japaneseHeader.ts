@@ -87,7 +87,7 @@ export function layOutJapaneseHeader(content: DocumentContent, body: Column): Bl
 
 /** Without a customer, the line is left blank before its honorific, to be filled in by hand. */
 function layOutRecipient({ to }: DocumentContent, column: Column): Block {
-  const addressParagraphs = (to?.lines ?? []).map((text) => ({ text }));
+  const addressParagraphs = to ? toAddressParagraphs({ ...to, name: '' }, 1) : [];
   return stackBlocks([
     createTextBlock(addressParagraphs, column, { maxHeight: MAX_ADDRESS_HEIGHT }),
     createGap(2),
@@ -111,6 +111,7 @@ function layOutDetail({ label, value }: Field, column: Column): Block {
     createTextBlock([{ text: value }], getRightColumn(column, column.width - DETAIL_LABEL_WIDTH), {
       anchor: 'end',
       maxHeight: 15,
+      minUnwrappedScale: 0.75,
     }),
   ]);
 }

@@ -69,7 +69,7 @@ function toSenderParagraphs(
   if (area.height >= MIN_SENDER_BLOCK_AREA_HEIGHT) {
     return [{ text: caption, scale: 0.9 }, ...toAddressParagraphs(from, 1)];
   }
-  const address = from.lines.join(from.isNameLast ? ' ' : ', ');
+  const address = [...from.lines, from.country].filter(Boolean).join(from.isNameLast ? ' ' : ', ');
   const heading = { text: `${caption}${isJapanese ? '：' : ': '}${from.name}`, isBold: true };
   return address === '' ? [heading] : [heading, { text: address }];
 }

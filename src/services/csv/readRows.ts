@@ -1,0 +1,50 @@
+import { CsvError } from './csvProblem';
+import { CsvRow, type CsvColumns } from './csvRow';
+import type { ColumnMapping, CsvHeader } from './findHeader';
+import { unescapeFormula } from './formulas';
+import type { TextFile } from './openFiles';
+import { parseRecords } from './parseRecords';
+import type { Progress } from './progress';
+
+const MAX_ROW_COUNT = 500_000;
+const RECORDS_PER_CHECKPOINT = 100;
+
+/** Returns the non-blank rows below `header`. Only mapped cells are kept, which bounds memory. */
+export async function readRows<Field extends string>(
+  { fileName, text }: TextFile,
+  { header, mapping }: { header: CsvHeader; mapping: ColumnMapping<Field> },
+  progress: Progress,
+): Promise<CsvRow<Field>[]> {
+  const fields = (Object.keys(mapping) as Field[]).filter((field) => mapping[field] !== undefined);
+  const columnIndexes = fields.map((field) => mapping[field] ?? -1);
+  const columns: CsvColumns<Field> = {
+    fileName,
+    cellIndexes: new Map(fields.map((field, cellIndex) => [field, cellIndex])),
+    headers: columnIndexes.map((index) => header.cells[index] ?? ''),
+  };
+
+  const rows: CsvRow<Field>[] = [];
+  let recordCount = 0;
+  for (const { lineNumber, cells, endOffset, quoteError } of parseRecords(text, header.delimiter)) {
+    recordCount += 1;
+    if (recordCount % RECORDS_PER_CHECKPOINT === 0) await progress.report(endOffset / text.length);
+    if (lineNumber <= header.lineNumber) continue;
+    if (quoteError === 'misplaced') throw new CsvError('brokenQuotes', { fileName, lineNumber });
+    if (quoteError === 'unclosed') throw new CsvError('truncatedFile', { fileName, lineNumber });
+    // Exports that were pasted together repeat their header.
+    if (!cells.some(Boolean) || cells.every((cell, index) => cell === header.cells[index]))
+      continue;
+
+    const isCutOff =
+      endOffset >= text.length && cells.length < header.cells.length && !/[\r\n]$/.test(text);
+    if (isCutOff) throw new CsvError('truncatedFile', { fileName, lineNumber });
+    if (rows.length === MAX_ROW_COUNT) {
+      throw new CsvError('tooManyRows', { fileName, expected: MAX_ROW_COUNT.toLocaleString('en') });
+    }
+
+    const mappedCells = columnIndexes.map((index) => unescapeFormula(cells[index] ?? ''));
+    const hasExtraCells = cells.slice(header.cells.length).some(Boolean);
+    rows.push(new CsvRow(columns, lineNumber, mappedCells, hasExtraCells));
+  }
+  return rows;
+}

@@ -1,0 +1,38 @@
+/** Text cells without the artefacts of the program that exported them. */
+import type { ImportField, ImportRow } from './importFields';
+import type { ImportFile } from './readImportFile';
+
+// Control characters other than tab and line breaks, as fixed-width exports leave them.
+const CONTROL_CHARACTERS = /[\0-\x08\v\f\x0e-\x1f\x7f]/g;
+
+// Only these are composed: normalising all text would replace the variant kanji in people's names.
+const DECOMPOSED_CHARACTER = /.[\u0300-\u036f\u3099\u309a]+/g;
+
+const OPTION_FIELDS = ['variation', 'option1', 'option2', 'option3', 'option4', 'option5'] as const;
+
+export function getCleanText({ preset }: ImportFile, row: ImportRow, field: ImportField): string {
+  const text = row.getText(field);
+  if (text === '') return text;
+  return (preset?.decodeText?.(text) ?? text)
+    .replace(CONTROL_CHARACTERS, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(DECOMPOSED_CHARACTER, (character) => character.normalize('NFC'))
+    .trim();
+}
+
+/** `getCleanText` for a field that is displayed on one line. */
+export function getCleanLine(file: ImportFile, row: ImportRow, field: ImportField): string {
+  return getCleanText(file, row, field).replace(/[ \t\n\u00a0]+/g, ' ');
+}
+
+/** Returns the options of a line or a product variant. Shopify calls no option "Default Title". */
+export function listOptions(file: ImportFile, row: ImportRow): string[] {
+  return OPTION_FIELDS.map((field) => getCleanLine(file, row, field)).filter(
+    (option) => option !== '' && option !== 'Default Title',
+  );
+}
+
+/** Removes `'0123` and `="0123"`, with which exports protect leading zeros from spreadsheets. */
+export function removeTextPrefix(text: string): string {
+  return text.replace(/^'|^="(.*)"$/, '$1');
+}

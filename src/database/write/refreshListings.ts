@@ -10,6 +10,7 @@ import { BATCH_SIZE, deleteRows, findRows, replaceRows, toSqlList } from '../bul
 import { listAllStatuses } from '../queries/statuses';
 import type { Database, NameListing, OrderListing } from '../schema';
 import type { ChangeSet } from './changeSet';
+import { storeOrderListings } from './storeOrderListings';
 
 export async function refreshListings(database: Database, changeSet: ChangeSet): Promise<void> {
   for (const ids of chunk([...changeSet.customerIds], BATCH_SIZE)) {
@@ -27,9 +28,7 @@ export async function refreshListings(database: Database, changeSet: ChangeSet):
   if (orderIds.size + customerIds.size + previousStatuses.size === 0) return;
   const statuses = await listAllStatuses(database);
   for (const ids of chunk(await findStaleOrderIds(database, changeSet, statuses), BATCH_SIZE)) {
-    const listings = await buildOrderListings(database, ids, statuses);
-    await deleteRows(database, 'orderListings', ids);
-    await replaceRows(database, 'orderListings', listings);
+    await storeOrderListings(database, ids, await buildOrderListings(database, ids, statuses));
     changeSet.changedTables.add('orderListings');
   }
 }

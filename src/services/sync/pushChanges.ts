@@ -47,8 +47,9 @@ interface Batch {
 export async function pushChanges(run: SyncRun): Promise<void> {
   const { database } = run.context;
   const initialCount = await countSyncRows(database, 'outbox');
-  let completedCount = 0;
+  if (initialCount === 0) return;
 
+  let completedCount = 0;
   for (const tableName of SYNCED_TABLE_NAMES) {
     const isPhotoTable = tableName === 'photos';
     const limit = isPhotoTable ? MAX_PHOTO_COUNT : MAX_RECORD_COUNT;

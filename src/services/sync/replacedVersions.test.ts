@@ -1,0 +1,107 @@
+import { createOrder, readOrderInput, updateOrder } from '../../../test/helpers/records';
+import {
+  createPairWithOrder,
+  eraseOrder,
+  goOffline,
+  goOnline,
+  listAllReplacedVersions,
+  readOrderTitle,
+  syncDevices,
+} from '../../../test/helpers/syncDevices';
+import { countReplacedVersions } from '../../database/queries/replacedVersions';
+import { DAY_MS } from '../../domain/dates';
+import { FREE_ORDER_LIMIT } from '../entitlement/orderLimit';
+import { deleteRecord } from '../trash/deleteRecord';
+import { restoreReplacedVersion } from './replacedVersions';
+
+function editTitle(device, orderId, title) {
+  return updateOrder(device, orderId, { title });
+}
+
+async function editItemName(device, orderId, name) {
+  const [item] = (await readOrderInput(device, orderId)).items;
+  await updateOrder(device, orderId, { items: [{ ...item, name }] });
+}
+
+/** The phone's edit, `Lost`, loses to the tablet's, `Won`. */
+async function createReplacedVersion(edit = editTitle) {
+  const pair = await createPairWithOrder({ items: [{}] });
+  const { phone, tablet, orderId } = pair;
+  await goOffline(phone);
+  await edit(phone, orderId, 'Lost');
+  tablet.clock.advanceBy(60_000);
+  await edit(tablet, orderId, 'Won');
+  await goOnline(tablet, phone);
+  const [version] = await listAllReplacedVersions(phone);
+  return { ...pair, version };
+}
+
+test('restoring a version makes it current on every device', async () => {
+  const { phone, tablet, orderId, version } = await createReplacedVersion();
+
+  await restoreReplacedVersion(phone, version.id);
+  await syncDevices(phone, tablet);
+
+  expect(await readOrderTitle(tablet, orderId)).toBe('Lost');
+});
+
+test('restoring a version lists the one that it displaced', async () => {
+  const { phone, version } = await createReplacedVersion();
+
+  await restoreReplacedVersion(phone, version.id);
+
+  expect(await listAllReplacedVersions(phone)).toMatchObject([{ name: 'Won' }]);
+});
+
+test('restoring a version twice restores it once', async () => {
+  const { phone, orderId, version } = await createReplacedVersion();
+
+  await restoreReplacedVersion(phone, version.id);
+  await restoreReplacedVersion(phone, version.id);
+
+  expect(await readOrderTitle(phone, orderId)).toBe('Lost');
+});
+
+test('a replaced line is listed with its order’s title', async () => {
+  const { version } = await createReplacedVersion(editItemName);
+
+  expect(version).toMatchObject({ tableName: 'orderItems', name: 'Lost', orderTitle: 'Mug set' });
+});
+
+test('restoring a deleted order respects the free limit', async () => {
+  const { phone, orderId, version } = await createReplacedVersion();
+  await deleteRecord(phone, { tableName: 'orders', id: orderId });
+  for (let count = 0; count < FREE_ORDER_LIMIT; count += 1) await createOrder(phone);
+
+  const restore = restoreReplacedVersion(phone, version.id);
+
+  await expect(restore).rejects.toMatchObject({ code: 'orderLimitReached' });
+});
+
+test.each([
+  [29, 1],
+  [30, 0],
+])('after %i days the list holds %i versions', async (dayCount, expectedCount) => {
+  const { phone } = await createReplacedVersion();
+
+  phone.clock.advanceBy(dayCount * DAY_MS);
+
+  expect(await countReplacedVersions(phone.database, phone.clock.now())).toBe(expectedCount);
+});
+
+test('an expired version is erased by the next sync', async () => {
+  const { phone } = await createReplacedVersion();
+  phone.clock.advanceBy(30 * DAY_MS);
+
+  await syncDevices(phone);
+
+  expect(await phone.database.selectFrom('replacedVersions').selectAll().execute()).toEqual([]);
+});
+
+test('erasing a record erases its replaced versions', async () => {
+  const { phone, orderId } = await createReplacedVersion();
+
+  await eraseOrder(phone, orderId);
+
+  expect(await listAllReplacedVersions(phone)).toEqual([]);
+});

@@ -1,7 +1,7 @@
 /** Reports syntax errors in the Swift modules. It does not check types: that needs Xcode. */
+import { globSync, readFileSync } from 'node:fs';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
-import { globSync, readFileSync } from 'node:fs';
 
 const SOURCE_PATTERN = 'modules/**/*.swift';
 

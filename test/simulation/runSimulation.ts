@@ -1,6 +1,5 @@
 /** Three devices under random edits and faults. The same seed always gives the same run. */
 import assert from 'node:assert/strict';
-import { setImmediate as waitForMicrotasks } from 'node:timers/promises';
 
 import { SeededRandom } from '../../dev/sampleData/seededRandom';
 import { listStatuses } from '../../src/database/queries/statuses';
@@ -9,6 +8,7 @@ import type { Order, Photo } from '../../src/domain/entities';
 import { CloudError, type CloudErrorCode } from '../../src/platform/cloudStore';
 import { FakeCloudAccount } from '../fakes/fakeCloudAccount';
 import type { CloudOperation } from '../fakes/fakeCloudStore';
+import { waitForBackgroundTasks } from '../helpers/backgroundTasks';
 import {
   createOfflineDevice,
   listRows,
@@ -62,13 +62,13 @@ class Simulation {
     const { random, history, backupOrders } = this;
     const device = random.drawItem(this.devices);
     // Every engine is now idle or waiting for a held request.
-    await waitForMicrotasks();
+    await waitForBackgroundTasks();
     if (random.drawBoolean(0.55)) {
       await random.drawItem(MAKER_ACTIONS)({ device, random, history, backupOrders });
     } else {
       await this.runEvent(device);
     }
-    await waitForMicrotasks();
+    await waitForBackgroundTasks();
     // Without elapsed time, edits under different clocks can tie.
     if (random.drawBoolean(0.7)) this.advanceClocks(random.drawInteger(1, 10_000));
     for (const other of this.devices) if (random.drawBoolean(0.5)) this.releaseRequest(other);
@@ -76,7 +76,7 @@ class Simulation {
 
   /** Removes every fault and lets the devices sync in turn. */
   async finishSyncing() {
-    await waitForMicrotasks();
+    await waitForBackgroundTasks();
     this.holdProbability = 0;
     for (const device of this.devices) {
       device.cloudStore.errorCode = null;
@@ -105,7 +105,7 @@ class Simulation {
       if (this.heldRequests.has(device)) device.cloudStore.failNext('push', 'serverResponseLost');
       const restart = restartDevice(device);
       this.releaseRequest(device);
-      await waitForMicrotasks();
+      await waitForBackgroundTasks();
       this.releaseRequest(device);
       await restart;
     } else if (percentile <= 96) {

@@ -6,7 +6,7 @@ import { findRows, toSqlList } from '../bulkSql';
 import type { CloudRecordState, Database, SyncedTableName, SyncedTables } from '../schema';
 
 /** The columns of a synced row other than `id` and `updatedAt`. */
-export type VersionFields = Pick<SyncedRow, 'deletedAt' | 'restoredAt'> & Record<string, unknown>;
+type VersionFields = Pick<SyncedRow, 'deletedAt' | 'restoredAt'> & Record<string, unknown>;
 
 /** One version of a row of any synced table. */
 export interface RecordVersion {

@@ -6,8 +6,8 @@ import type { Database, OrderListing } from '../schema';
 
 /**
  * Makes `listings` the only listings among `orderIds`. The table has an index for each sort, and
- * rewriting them all dominates a first sync, in which an order's lines and payments arrive after it.
- * A listing in which only these amounts changed is therefore updated in place.
+ * rewriting them all is the main cost of a large pull. A listing in which only the amounts changed,
+ * because a line or a payment arrived after its order, is therefore updated in place.
  */
 export async function storeOrderListings(
   database: Database,

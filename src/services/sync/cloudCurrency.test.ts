@@ -73,6 +73,16 @@ test('no amount is pushed when another currency arrives between pull and push', 
   expect(account.records.has(`products.${productId}`)).toBe(false);
 });
 
+test('no amount is pushed while the currency’s record fails', async () => {
+  const { account, phone } = await createDevicePair();
+  phone.cloudStore.recordErrorCodes.set('settings.currency', 'unknown');
+
+  await createProduct(phone);
+  await syncDevices(phone);
+
+  expect(account.records.size).toBe(0);
+});
+
 test('choosing the cloud’s currency resumes sync and converts nothing', async () => {
   const { phone, newPhone } = await createMismatch();
   await goOnline(newPhone);

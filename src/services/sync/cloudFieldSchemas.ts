@@ -33,8 +33,8 @@ const syncFields = { deletedAt: optionalTimestamp, restoredAt: optionalTimestamp
 export const CLOUD_FIELD_SCHEMAS: {
   [Name in SyncedTableName]: z.ZodType<Omit<SyncedTables[Name], 'id' | 'updatedAt'>>;
 } = {
-  // Tables are pushed in this order: the currency before amounts, parents before children, and
-  // photos last because their files take longest.
+  // Tables are pushed in this order: the currency before amounts, lines and payments before their
+  // order so that it appears with its final total, and photos last because files take longest.
   settings: z.strictObject({ ...syncFields, value: text }),
   statuses: z.strictObject({
     ...syncFields,
@@ -73,21 +73,6 @@ export const CLOUD_FIELD_SCHEMAS: {
     active: z.boolean(),
     createdAt: cloudTimestampSchema,
   }),
-  orders: z.strictObject({
-    ...syncFields,
-    title: requiredText,
-    customerId: optionalId,
-    orderDate: calendarDateSchema,
-    deadline: optionalTimestamp,
-    statusId: requiredText,
-    shippingFee: amountSchema,
-    discount: amountSchema,
-    notes: text,
-    trackingNumber: text,
-    documentNumber: text,
-    shippedAt: optionalTimestamp,
-    createdAt: cloudTimestampSchema,
-  }),
   orderItems: z.strictObject({
     ...syncFields,
     orderId: requiredText,
@@ -104,6 +89,21 @@ export const CLOUD_FIELD_SCHEMAS: {
     amount: amountSchema,
     paymentDate: calendarDateSchema,
     paymentMethod: z.enum(PAYMENT_METHODS),
+  }),
+  orders: z.strictObject({
+    ...syncFields,
+    title: requiredText,
+    customerId: optionalId,
+    orderDate: calendarDateSchema,
+    deadline: optionalTimestamp,
+    statusId: requiredText,
+    shippingFee: amountSchema,
+    discount: amountSchema,
+    notes: text,
+    trackingNumber: text,
+    documentNumber: text,
+    shippedAt: optionalTimestamp,
+    createdAt: cloudTimestampSchema,
   }),
   reminders: z.strictObject({
     ...syncFields,

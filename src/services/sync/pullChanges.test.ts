@@ -1,6 +1,7 @@
 import { seedExtremeShop } from '../../../dev/sampleData/seedExtremeShop';
 import { seedSampleShop } from '../../../dev/sampleData/seedSampleShop';
 import { FakeNotifications } from '../../../test/fakes/fakeNotifications';
+import { waitForBackgroundTasks } from '../../../test/helpers/backgroundTasks';
 import { createOrder, createStatus, updateOrder } from '../../../test/helpers/records';
 import {
   createDevicePair,
@@ -73,9 +74,14 @@ test('a new device’s defaults do not erase the sender address', async () => {
   });
 });
 
-test('a line that arrives before its order counts in the total', async () => {
+test.each([
+  ['before', 'orders.'],
+  ['after', 'orderItems.'],
+])('a line that arrives %s its order counts in the total', async (_order, lastNamePrefix) => {
   const { account, orderId } = await createPairWithOrder({ items: [{ unitPrice: 2500 }] });
-  const { name, payload } = account.records.get(`orders.${orderId}`);
+  const { name, payload } = [...account.records.values()].find((record) =>
+    record.name.startsWith(lastNamePrefix),
+  );
   account.writeRecord(name, payload);
   account.pageSize = 1;
 
@@ -162,12 +168,12 @@ test('shipping an order on another device cancels this device’s notification',
   const notifications = new FakeNotifications(tablet.clock);
   notifications.permission = 'granted';
   startNotificationScheduler({ ...tablet, notifications }, () => ({ title: 'Due', body: '' }));
-  await new Promise((resolve) => setTimeout(resolve));
+  await waitForBackgroundTasks();
   expect(await notifications.listPending()).toHaveLength(1);
 
   await changeOrderStatus(phone, [orderId], SHIPPED_STATUS_ID);
   await syncDevices(phone, tablet);
-  await new Promise((resolve) => setTimeout(resolve));
+  await waitForBackgroundTasks();
 
   expect(await notifications.listPending()).toEqual([]);
 });

@@ -25,15 +25,19 @@ async function pullPages(run: SyncRun): Promise<void> {
   const { context, controller } = run;
   let { changeToken } = await readCloudLink(context.database);
   let completedCount = 0;
+  let isCurrencyChecked = false;
   let page: CloudPage;
   do {
     controller.handleProgress({ phase: 'pull', completedCount, totalCount: null });
     page = await context.cloudStore.pull(changeToken);
     // Pages are unordered, and no amount may be merged before the currency has been checked.
-    const needsCurrency = page.hasMore && completedCount === 0;
-    const currency = needsCurrency && (await context.cloudStore.fetchRecord(CURRENCY_RECORD_NAME));
+    if (page.hasMore && !isCurrencyChecked) {
+      const currency = await context.cloudStore.fetchRecord(CURRENCY_RECORD_NAME);
+      if (currency) page = { ...page, records: [...page.records, currency] };
+      isCurrencyChecked = currency !== null;
+    }
     await assertRunActive(run);
-    await commitPage(context, currency ? { ...page, records: [...page.records, currency] } : page);
+    await commitPage(context, page);
     changeToken = page.changeToken;
     completedCount += page.records.length;
   } while (page.hasMore);

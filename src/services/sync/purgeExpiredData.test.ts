@@ -1,3 +1,4 @@
+import { exportZip, restoreFiles } from '../../../test/helpers/csvFiles';
 import { createOrder, updateOrder } from '../../../test/helpers/records';
 import {
   addPhoto,
@@ -12,6 +13,7 @@ import {
   readOrderTitle,
   syncDevices,
 } from '../../../test/helpers/syncDevices';
+import { findOrderDetail } from '../../database/queries/orders';
 import { listStatuses } from '../../database/queries/statuses';
 import { runWrite } from '../../database/write/runWrite';
 import { DAY_MS } from '../../domain/dates';
@@ -98,6 +100,18 @@ test('a photo added to an order that another device purged is erased after 30 da
   await syncDevices(tablet);
 
   expect(await listRows(tablet, 'photos')).toEqual([]);
+});
+
+test('a purged order restored from a CSV backup reaches other devices with its lines', async () => {
+  const { phone, tablet, orderId } = await createPairWithOrder({ items: [{ unitPrice: 2500 }] });
+  const backupFile = await exportZip(phone);
+  await eraseOrder(phone, orderId);
+  await syncDevices(phone, tablet);
+
+  await restoreFiles(phone, [backupFile], 'skip');
+  await syncDevices(phone, tablet);
+
+  expect((await findOrderDetail(tablet.database, orderId)).total).toBe(2500);
 });
 
 describe('a row from a backup', () => {

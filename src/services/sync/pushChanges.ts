@@ -15,6 +15,7 @@ import {
   type OutgoingRecord,
   type PushResult,
 } from '../../platform/cloudStore';
+import { CURRENCY_RECORD_NAME } from './cloudCurrency';
 import { SYNCED_TABLE_NAMES } from './cloudFieldSchemas';
 import { mergeRecords, saveMergedStates } from './mergeRecords';
 import { uploadPhotoFiles } from './photoFiles';
@@ -85,7 +86,11 @@ async function pushRows(run: SyncRun, tableName: SyncedTableName, ids: string[])
       await runWrite(context, (writer) => mergeRecords(context, writer, serverRecords));
     }
     for (const result of results) {
-      if (result.outcome === 'failed') deferError(run, result.error);
+      if (result.outcome !== 'failed') continue;
+      // Amounts must not reach the cloud without their currency. Full storage ends the push anyway.
+      const isCurrency = result.name === CURRENCY_RECORD_NAME;
+      if (isCurrency && result.error.code !== 'quotaExceeded') throw result.error;
+      deferError(run, result.error);
     }
     const conflictIds = conflicts.flatMap(({ name }) => batch.versions.get(name)?.id ?? []);
     remainingIds = await findPendingIds(context.database, tableName, conflictIds);

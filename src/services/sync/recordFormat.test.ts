@@ -1,5 +1,5 @@
-import cloudRecords from '../../../test/fixtures/cloudRecords/formatVersion1.json';
 import { FakeCloudAccount } from '../../../test/fakes/fakeCloudAccount';
+import cloudRecords from '../../../test/fixtures/cloudRecords/formatVersion1.json';
 import { updateOrder } from '../../../test/helpers/records';
 import {
   createOnlineDevice,

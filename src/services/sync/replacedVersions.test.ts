@@ -1,5 +1,6 @@
 import { createOrder, readOrderInput, updateOrder } from '../../../test/helpers/records';
 import {
+  addPhoto,
   createPairWithOrder,
   eraseOrder,
   goOffline,
@@ -11,6 +12,7 @@ import {
 import { countReplacedVersions } from '../../database/queries/replacedVersions';
 import { DAY_MS } from '../../domain/dates';
 import { FREE_ORDER_LIMIT } from '../entitlement/orderLimit';
+import { savePhotoCaption } from '../photos/photoRows';
 import { deleteRecord } from '../trash/deleteRecord';
 import { restoreReplacedVersion } from './replacedVersions';
 
@@ -104,4 +106,32 @@ test('erasing a record erases its replaced versions', async () => {
   await eraseOrder(phone, orderId);
 
   expect(await listAllReplacedVersions(phone)).toEqual([]);
+});
+
+describe('a caption that loses to its photo’s purge', () => {
+  async function createLostCaption() {
+    const { phone, tablet, orderId } = await createPairWithOrder();
+    const photoId = await addPhoto(phone, 'order', orderId);
+    await syncDevices(phone, tablet);
+    await goOffline(phone);
+    await savePhotoCaption(phone, photoId, 'Glaze recipe');
+    await eraseOrder(tablet, orderId);
+    await goOnline(tablet, phone);
+    return phone;
+  }
+
+  test('is kept', async () => {
+    const phone = await createLostCaption();
+
+    expect(await listAllReplacedVersions(phone)).toMatchObject([{ name: 'Glaze recipe' }]);
+  });
+
+  test('cannot be restored, because the file is gone', async () => {
+    const phone = await createLostCaption();
+    const [version] = await listAllReplacedVersions(phone);
+
+    const restore = restoreReplacedVersion(phone, version.id);
+
+    await expect(restore).rejects.toMatchObject({ code: 'recordErased' });
+  });
 });

@@ -20,7 +20,7 @@ type AnyRow = SyncedTables[SyncedTableName];
  * place in the list, so a restore can be reverted. Does nothing if `versionId` is no longer listed.
  *
  * @throws ServiceError `orderLimitReached` when a deleted order would return past the free limit,
- * and `recordErased` when the version belongs to an order that has been purged.
+ * and `recordErased` when the version is of a purged photo or belongs to a purged order.
  */
 export async function restoreReplacedVersion(
   context: ServiceContext,
@@ -39,6 +39,9 @@ export async function restoreReplacedVersion(
     const [currentRow] = await findRows(writer.database, tableName, [row.id]);
     const isLive = currentRow?.deletedAt === null;
     if (tableName === 'orders' && !isLive) await assertOrderCapacity(writer.database, 1);
+    if (tableName === 'photos' && !currentRow) {
+      throw new ServiceError('recordErased', `the file of photo ${row.id} has been purged`);
+    }
     if ('orderId' in row && row.orderId !== null) await assertOrderExists(writer, row.orderId);
 
     await writer.saveRows(tableName, [omit(row, ['updatedAt', 'restoredAt'])]);

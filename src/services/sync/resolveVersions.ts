@@ -71,8 +71,7 @@ function shouldKeepLoser(loser: RecordVersion, winner: RecordVersion): boolean {
   const isUneditedBackupRow = loser.updatedAt < getRestoreTime(loser);
   if (isDeletion || isSeeded || isUneditedBackupRow) return false;
 
-  // Restoring these is unsafe: the photo's file is erased, and a currency rescales amounts.
-  if (loser.tableName === 'photos' && !winner.fields) return false;
+  // Restoring a currency could rescale the stored amounts.
   if (loser.tableName === 'settings' && loser.id === CURRENCY_SETTING_ID) return false;
 
   return (

@@ -209,7 +209,7 @@ describe('state', () => {
     expect(state).toMatchObject({
       kind: 'syncing',
       phase: 'push',
-      completedCount: 1,
+      completedCount: 2,
       totalCount: 3,
     });
   });

@@ -3,10 +3,10 @@ import { join } from 'node:path';
 
 import { unzipSync } from 'fflate';
 
+import type { PickedFile } from '../../src/platform/filePicker';
 import { commitRestore, type MatchPolicy } from '../../src/services/backup/commitRestore';
 import { exportBackup } from '../../src/services/backup/exportBackup';
 import { prepareRestore } from '../../src/services/backup/prepareRestore';
-import type { PickedFile } from '../../src/platform/filePicker';
 import type { Preparation } from '../../src/services/csv/preparation';
 import { commitImport } from '../../src/services/import/commitImport';
 import type { RecordType } from '../../src/services/import/importFields';

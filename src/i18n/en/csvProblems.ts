@@ -36,6 +36,7 @@ export const csvProblems: Record<CsvProblemCode, string> = {
   currencyDiffers:
     '{{fileName}} is in {{value}}, but your amounts are in {{expected}}. The app keeps one currency and doesn’t convert, so choose a file in {{expected}}.',
   extraCells: `${AT_LINE} this row has more cells than the header. Put text that contains a comma in quotation marks.`,
+  totalsRow: `${AT_LINE} this looks like a row of totals, so it’s left out. If it isn’t, give it another name.`,
   missingValue: `${AT_LINE} “{{column}}” is empty. Fill it in, or remove the row.`,
   invalidValue: `${AT_LINE} “{{value}}” can’t be used for “{{column}}”. Correct it to match the other rows.`,
   textTooLong: `${AT_LINE} “{{column}}” is longer than {{expected}} characters. Shorten it.`,

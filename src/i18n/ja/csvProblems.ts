@@ -35,6 +35,7 @@ export const csvProblems: typeof englishCsvProblems = {
   currencyDiffers:
     '{{fileName}}の通貨は{{value}}ですが、登録済みの金額は{{expected}}です。通貨の換算はできないため、{{expected}}のファイルを選んでください。',
   extraCells: `${AT_LINE}見出しよりセルの数が多くなっています。カンマを含む文字は引用符（"）で囲んでください。`,
+  totalsRow: `${AT_LINE}合計の行のようなので、取り込みません。そうでない場合は、名前を変えてください。`,
   missingValue: `${AT_LINE}「{{column}}」が空欄です。入力するか、この行を削除してください。`,
   invalidValue: `${AT_LINE}「{{value}}」は「{{column}}」には使えません。ほかの行と同じ書き方に直してください。`,
   textTooLong: `${AT_LINE}「{{column}}」が{{expected}}文字を超えています。短くしてください。`,

@@ -1,7 +1,6 @@
 import { findRowStates } from '../../database/queries/rowStates';
 import type { PickedFile } from '../../platform/filePicker';
 import { findCurrencySwitch, type CurrencySwitch } from '../csv/fileCurrency';
-import { openFiles } from '../csv/openFiles';
 import { toPreparationResult, type CsvAnswers, type Preparation } from '../csv/preparation';
 import { Progress, type ProgressOptions } from '../csv/progress';
 import type { ServiceContext } from '../serviceContext';
@@ -34,8 +33,7 @@ export async function prepareRestore(
   try {
     const { currency } = await getSettings(context);
     const defaults = { currency, decimalSeparator: context.locale.decimalSeparator };
-    const files = await openFiles(pickedFiles);
-    const backup = await readBackup(files, { answers, defaults }, progress.slice(0, 0.95));
+    const backup = await readBackup(pickedFiles, { answers, defaults }, progress.slice(0, 0.95));
 
     const { rows, currencySource } = backup;
     const plan = {

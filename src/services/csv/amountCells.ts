@@ -1,6 +1,7 @@
 /** Amounts as spreadsheets write them: with currency symbols, grouping and either decimal mark. */
 import type { MinorUnits } from '../../domain/entities';
 import { CURRENCIES, parseAmount, type AmountNotation } from '../../domain/money';
+import { normalizeLabel } from './findHeader';
 
 /** The currencies that each symbol can mean. The first applies when the shop's is not among them. */
 const SYMBOL_CURRENCIES = new Map(
@@ -39,6 +40,7 @@ const SYMBOL_CURRENCIES = new Map(
 
 const MAX_AMOUNT_LENGTH = 40;
 const PLAIN_NUMBER = /^[\d.,]+$/;
+const EXPONENT_NUMBER = /^(\d)(?:([.,])(\d+))?e([+-]\d\d?)$/i;
 const DECORATED_NUMBER = /^(-?) *([^\d\s.,-]*) *(-?)([\d.,'’ ]*?) *([^\d\s.,-]*)$/;
 
 export interface AmountCell {
@@ -51,7 +53,7 @@ export interface AmountCell {
 
 /** Returns the currencies that a symbol or an ISO 4217 code can mean; none for any other text. */
 export function findCurrencies(symbol: string): readonly string[] {
-  const upperCaseSymbol = symbol.normalize('NFKC').toUpperCase();
+  const upperCaseSymbol = normalizeLabel(symbol).toUpperCase();
   if (CURRENCIES.includes(upperCaseSymbol)) return [upperCaseSymbol];
   return SYMBOL_CURRENCIES.get(upperCaseSymbol) ?? [];
 }
@@ -61,6 +63,8 @@ export function splitAmountCell(text: string): AmountCell | null {
   // No amount is this long, and the patterns backtrack on long runs of spaces or zeros.
   if (text.length > MAX_AMOUNT_LENGTH) return null;
   if (PLAIN_NUMBER.test(text)) return { numberText: text, isNegative: false, currencies: null };
+
+  if (EXPONENT_NUMBER.test(text)) return splitAmountCell(expandExponent(text));
 
   const match = DECORATED_NUMBER.exec(text.normalize('NFKC').replace('−', '-'));
   if (!match) return null;
@@ -75,12 +79,24 @@ export function splitAmountCell(text: string): AmountCell | null {
   return { numberText, isNegative: hasSign, currencies };
 }
 
+/** Rewrites `1.25E+01` as `12.5000`. The four or more decimals cannot be a thousands group. */
+function expandExponent(text: string): string {
+  const [, digit = '', separator = '.', fraction = '', exponent] = EXPONENT_NUMBER.exec(text) ?? [];
+  const integerLength = Math.max(1, Number(exponent) + 1);
+  const leadingZeros = '0'.repeat(Math.max(0, -Number(exponent)));
+  const digits = (leadingZeros + digit + fraction).padEnd(integerLength + 4, '0');
+  return digits.slice(0, integerLength) + separator + digits.slice(integerLength);
+}
+
 /** Returns the decimal separator that `numberText` proves, or `null` when it proves none. */
 export function findDecimalSeparator(numberText: string, decimalCount: number): '.' | ',' | null {
   const [, separator, digits] = /([.,])(\d+)$/.exec(numberText) ?? [];
+  if (!separator) return null;
   const canBeGroup = digits?.length === 3 && decimalCount < 3;
-  if (!separator || canBeGroup) return null;
-  return separator === ',' ? ',' : '.';
+  if (!canBeGroup) return separator === ',' ? ',' : '.';
+  const isGroup = decimalCount === 0 || numberText.split(separator).length > 2;
+  if (!isGroup) return null;
+  return separator === ',' ? '.' : ',';
 }
 
 export function parseNumberText(numberText: string, notation: AmountNotation): MinorUnits | null {

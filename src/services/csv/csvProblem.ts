@@ -24,6 +24,7 @@ export type CsvProblemCode =
   | 'currencyDiffers'
   // One row
   | 'extraCells'
+  | 'totalsRow'
   | 'missingValue'
   | 'invalidValue'
   | 'textTooLong'

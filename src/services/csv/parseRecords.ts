@@ -60,16 +60,18 @@ function parseSlice(slice: string, delimiter: Delimiter): Papa.ParseStepResult<s
 }
 
 /**
- * papaparse accepts one kind of line ending, and spaces after a quoted cell but not before it. This
- * rewrites both without changing the text inside quotes or the length, so offsets stay valid.
+ * papaparse accepts one line ending, and whitespace after a quoted cell but not before it. This
+ * turns a lone CR into LF and moves such spaces, without changing the text inside quotes or the
+ * length, so offsets stay valid. The CR of a CRLF is trailing whitespace of the record's last cell.
  */
 function normalizeSlice(slice: string, delimiter: Delimiter): string {
-  const quotedCellOrLineEnding = `(?<=^|[${delimiter}\\r\\n])( *)((?:"[^"]*")+)|\\r\\n?`;
-  return slice.replace(
-    new RegExp(quotedCellOrLineEnding, 'g'),
-    (match, spaces?: string, quotedCell?: string) =>
-      quotedCell ? quotedCell + spaces : '\n'.padStart(match.length),
+  const quotedCellOrLoneCr = `(?<=^|[${delimiter}\\r\\n])( *)((?:"[^"]*")+)|\\r(?!\\n)`;
+  const normalizedSlice = slice.replace(
+    new RegExp(quotedCellOrLoneCr, 'g'),
+    (_match, spaces?: string, quotedCell?: string) => (quotedCell ? quotedCell + spaces : '\n'),
   );
+  // Cells can keep the string they were cut from alive, so an identical copy would double memory.
+  return normalizedSlice === slice ? slice : normalizedSlice;
 }
 
 function findQuoteError([error]: Papa.ParseError[]): CsvRecord['quoteError'] {

@@ -24,6 +24,7 @@ export async function readRows<Field extends string>(
   };
 
   const rows: CsvRow<Field>[] = [];
+  let previousCells: string[] = [];
   let recordCount = 0;
   for (const { lineNumber, cells, endOffset, quoteError } of parseRecords(text, header.delimiter)) {
     recordCount += 1;
@@ -42,7 +43,13 @@ export async function readRows<Field extends string>(
       throw new CsvError('tooManyRows', { fileName, expected: MAX_ROW_COUNT.toLocaleString('en') });
     }
 
-    const mappedCells = columnIndexes.map((index) => unescapeFormula(cells[index] ?? ''));
+    const mappedCells = columnIndexes.map((columnIndex, cellIndex) => {
+      const cell = unescapeFormula(cells[columnIndex] ?? '');
+      // The lines of an order repeat most of their cells. Equal cells share one string.
+      const previousCell = previousCells[cellIndex];
+      return cell === previousCell ? previousCell : cell;
+    });
+    previousCells = mappedCells;
     const hasExtraCells = cells.slice(header.cells.length).some(Boolean);
     rows.push(new CsvRow(columns, lineNumber, mappedCells, hasExtraCells));
   }

@@ -36,3 +36,14 @@ export function listOptions(file: ImportFile, row: ImportRow): string[] {
 export function removeTextPrefix(text: string): string {
   return text.replace(/^'|^="(.*)"$/, '$1');
 }
+
+/** Undoes a spreadsheet's number format on a code made of digits: `1,000,001` or `1000001.0`. */
+export function removeNumberFormat(text: string): string {
+  if (/^\d{1,3}([.,\s]\d{3})+$/.test(text)) return text.replace(/\D/g, '');
+  return text.replace(/^(\d+)[.,]00?$/, '$1');
+}
+
+/** Returns whether `text` is the label of the row of sums that people add below a table. */
+export function isTotalsLabel(text: string): boolean {
+  return /^((sub|grand )?totals?|合計|小計|総計):?$/i.test(text);
+}

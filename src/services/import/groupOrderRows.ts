@@ -1,7 +1,6 @@
 import type { Progress } from '../csv/progress';
+import { isTotalsLabel, removeNumberFormat } from './cellText';
 import type { ImportField, ImportRow } from './importFields';
-
-const TOTALS_LABEL = /^((sub|grand )?totals?|sum|合計|小計|総計):?$/i;
 
 /** The rows of one order, in the file's order. */
 export type OrderRows = [ImportRow, ...ImportRow[]];
@@ -24,8 +23,9 @@ export async function groupOrderRows(
   let previousGroup: OrderRows | undefined;
 
   await progress.forEach(rows, (row, index) => {
-    const key =
-      row.getText('orderKey') || findAdjacentKey(row, [previousGroup?.[0], rows[index + 1]]) || row;
+    const keyText =
+      row.getText('orderKey') || findAdjacentKey(row, [previousGroup?.[0], rows[index + 1]]);
+    const key = keyText ? removeNumberFormat(keyText) : row;
     const group = groups.get(key);
     group?.push(row);
     previousGroup = group ?? [row];
@@ -40,7 +40,7 @@ export async function groupOrderRows(
  */
 function findAdjacentKey(row: ImportRow, neighbors: (ImportRow | undefined)[]): string | undefined {
   const itemName = row.getText('itemName');
-  if (itemName === '' || TOTALS_LABEL.test(itemName)) return undefined;
+  if (itemName === '' || isTotalsLabel(itemName)) return undefined;
   const neighbor = neighbors.find(
     (candidate) =>
       candidate?.getText('orderKey') &&

@@ -2,6 +2,7 @@ import type { RowContent } from '../../database/write/writer';
 import type { CustomerInput } from '../../domain/inputs';
 import type { Progress } from '../csv/progress';
 import type { ServiceContext } from '../serviceContext';
+import { isTotalsLabel } from './cellText';
 import { buildCustomerKey, readCustomerIdsByKey } from './customerKeys';
 import { deriveId } from './importIds';
 import {
@@ -35,6 +36,7 @@ export async function planCustomers(
       const input = readCustomer(file, row);
       const nameField = NAME_FIELDS.find((field) => row.hasColumn(field));
       if (!input) throw row.createError('missingValue', nameField);
+      if (isTotalsLabel(input.name)) throw row.createError('totalsRow');
       inputs.push(input);
     }),
   );

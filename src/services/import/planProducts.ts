@@ -6,7 +6,13 @@ import { shortenText } from '../csv/csvRow';
 import { normalizeLabel } from '../csv/findHeader';
 import type { Progress } from '../csv/progress';
 import type { ServiceContext } from '../serviceContext';
-import { getCleanLine, getCleanText, listOptions, removeTextPrefix } from './cellText';
+import {
+  getCleanLine,
+  getCleanText,
+  isTotalsLabel,
+  listOptions,
+  removeTextPrefix,
+} from './cellText';
 import type { ImportRow } from './importFields';
 import { createContentIdDeriver } from './importIds';
 import {
@@ -64,6 +70,7 @@ function readProduct(
   reader.assertCurrency(row);
   const title = getCleanLine(file, namedRow, 'productName');
   if (title === '') throw row.createError('missingValue', 'productName');
+  if (!file.preset && isTotalsLabel(title)) throw row.createError('totalsRow');
   // The title is shortened before the options are, because only they tell variants apart.
   const suffix = options && ` - ${shortenText(options, MAX_OPTIONS_LENGTH)}`;
   const category = getCleanLine(file, namedRow, 'category');

@@ -7,8 +7,12 @@ import {
   textSchema,
 } from '../../domain/fieldSchemas';
 import type { CustomerInput } from '../../domain/inputs';
-import { findPostalCodeError, normalizePostalCode } from '../../domain/postalCodes';
-import { getCleanLine, getCleanText, removeTextPrefix } from './cellText';
+import {
+  allowsPostalCodeLetters,
+  findPostalCodeError,
+  normalizePostalCode,
+} from '../../domain/postalCodes';
+import { getCleanLine, getCleanText, removeNumberFormat, removeTextPrefix } from './cellText';
 import { findCountryCode } from './countries';
 import type { ImportField, ImportRow } from './importFields';
 import type { ImportFile } from './readImportFile';
@@ -85,7 +89,10 @@ function readAddress(
   const getLine = (field: ImportField): string => getCleanLine(file, row, field);
   const countryText = getLine(fields.country);
   const countryCode = countryText ? (findCountryCode(countryText) ?? '') : file.defaultCountryCode;
-  const postalCode = normalizePostalCode(removeTextPrefix(getLine(fields.postalCode)));
+  const postalText = normalizePostalCode(removeTextPrefix(getLine(fields.postalCode)));
+  const postalCode = allowsPostalCodeLetters(countryCode)
+    ? postalText
+    : removeNumberFormat(postalText).replace(/^(\d+) (\d+)$/, '$1-$2');
   const isPostalCodeValid = findPostalCodeError(postalCode, countryCode) === null;
   const company = getLine(fields.company);
   const address2Parts = [

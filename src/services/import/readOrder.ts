@@ -24,7 +24,7 @@ import { isShippedStatus } from '../../domain/statuses';
 import type { CsvProblem } from '../csv/csvProblem';
 import { shortenText } from '../csv/csvRow';
 import { normalizeLabel } from '../csv/findHeader';
-import { getCleanLine, getCleanText } from './cellText';
+import { getCleanLine, getCleanText, removeNumberFormat } from './cellText';
 import { findRowWith, getFirstText, type OrderRows } from './groupOrderRows';
 import type { ImportField, ImportRow } from './importFields';
 import { findOrderStatus } from './orderStatus';
@@ -79,7 +79,8 @@ export function readOrder(
   const shippedRow = findRowWith(rows, 'shippedDate');
   const shippedAt = shippedRow ? reader.readTimestamp(shippedRow, 'shippedDate') : createdAt;
   const isCancelled = status.isFinished && !status.countsAsSales;
-  const key = getFirstText(rows, 'orderKey');
+  const keyText = getFirstText(rows, 'orderKey');
+  const key = preset ? removeNumberFormat(keyText) : keyText;
   const trackingRow = findRowWith(rows, 'trackingNumber') ?? rows[0];
   const customerRow =
     findRowWith(rows, 'customerName') ?? findRowWith(rows, 'billingName') ?? rows[0];

@@ -1,0 +1,116 @@
+/** Parses one file of a backup, and validates what can be checked without the other files. */
+import type { SyncedTables } from '../../database/schema';
+import { CellReader } from '../csv/cellReader';
+import type { CsvRow } from '../csv/csvRow';
+import { findLayout, type CsvLayout } from '../csv/findHeader';
+import { findAmountNotation, findDateOrder, type AmountDefaults } from '../csv/findNotation';
+import { decodeFile, type BinaryFile } from '../csv/openFiles';
+import type { CsvAnswers } from '../csv/preparation';
+import type { Progress } from '../csv/progress';
+import { readRows } from '../csv/readRows';
+import {
+  BACKUP_TABLE_NAMES,
+  hasAmountColumns,
+  listColumns,
+  listColumnsOfKind,
+  type BackupTableName,
+} from './backupTables';
+
+export interface ReadOptions {
+  answers: CsvAnswers;
+  defaults: AmountDefaults;
+}
+
+export interface TableFile<Name extends BackupTableName = BackupTableName> {
+  tableName: Name;
+  fileName: string;
+  /** `null` when the file has no amounts. */
+  currency: string | null;
+  entities: SyncedTables[Name][];
+  /** The line of each entity, by id. */
+  lineNumbers: Map<string, number>;
+  /** The `itemCount` of each order that states one, by id. */
+  itemCounts: Map<string, number>;
+}
+
+/** Files are recognised by their columns, so their names and their order do not matter. */
+const LAYOUTS = BACKUP_TABLE_NAMES.map(
+  (tableName): CsvLayout<string> & { tableName: BackupTableName } => {
+    const columns = listColumns(tableName).map(([column]) => column);
+    if (hasAmountColumns(tableName)) columns.push('currency');
+    return {
+      tableName,
+      requiredColumns: Object.fromEntries(columns.map((column) => [column, [column]])),
+      optionalColumns: tableName === 'orders' ? { itemCount: ['itemCount'] } : {},
+    };
+  },
+);
+
+export async function readTableFile(
+  binaryFile: BinaryFile,
+  { answers, defaults }: ReadOptions,
+  progress: Progress,
+): Promise<TableFile> {
+  const file = decodeFile(binaryFile, answers);
+  const { layout, ...columns } = findLayout(file, LAYOUTS, 'notBackup');
+  const { tableName } = layout;
+  const rows = await readRows(file, columns, progress.slice(0, 0.25));
+
+  const dateColumns = { fields: listColumnsOfKind(tableName, 'date') };
+  const dateOrder =
+    answers.dateOrder ?? (await findDateOrder(rows, dateColumns, progress.slice(0.25, 0.35)));
+  const amountColumns = listColumnsOfKind(tableName, 'amount');
+  const notation = await findAmountNotation(
+    rows,
+    amountColumns,
+    defaults,
+    progress.slice(0.35, 0.4),
+  );
+  const reader = new CellReader({ ...notation, dateOrder });
+
+  const tableFile: TableFile = {
+    tableName,
+    fileName: file.fileName,
+    currency: rows.length > 0 && hasAmountColumns(tableName) ? notation.currency : null,
+    entities: [],
+    lineNumbers: new Map(),
+    itemCounts: new Map(),
+  };
+  const readEntity = createEntityReader(tableName, reader);
+  await progress.slice(0.4, 1).forEach(rows, (row) => {
+    const entity = readEntity(row);
+    if (tableFile.lineNumbers.has(entity.id)) throw row.createError('duplicateId', 'id');
+    tableFile.entities.push(entity);
+    tableFile.lineNumbers.set(entity.id, row.lineNumber);
+    if (row.getText('itemCount') !== '') {
+      tableFile.itemCounts.set(entity.id, reader.readInteger(row, 'itemCount'));
+    }
+  });
+  return tableFile;
+}
+
+function createEntityReader<Name extends BackupTableName>(
+  tableName: Name,
+  reader: CellReader,
+): (row: CsvRow<string>) => SyncedTables[Name] {
+  const columns = listColumns(tableName);
+  // Copying one object gives all entities the same shape, which needs less memory.
+  const emptyEntity = {
+    ...Object.fromEntries(columns.map(([column]) => [column, null])),
+    ...(tableName === 'statuses' && { replacementStatusId: null }),
+    deletedAt: null,
+    restoredAt: null,
+  };
+
+  return (row) => {
+    row.assertAligned();
+    const entity: Record<string, unknown> = { ...emptyEntity };
+    for (const [column, codec] of columns) entity[column] = codec.read(row, column, reader);
+    if (row.hasColumn('currency') && row.getText('currency') === '') {
+      throw row.createError('missingValue', 'currency');
+    }
+    reader.assertCurrency(row);
+    // `BACKUP_TABLES` is typed to have a codec of the right type for every other field.
+    return entity as unknown as SyncedTables[Name];
+  };
+}

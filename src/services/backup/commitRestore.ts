@@ -1,4 +1,4 @@
-import { difference, groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array';
 
 import { findRows } from '../../database/bulkSql';
 import { listLiveChildIds } from '../../database/queries/liveIds';
@@ -7,7 +7,7 @@ import { listStatuses } from '../../database/queries/statuses';
 import type { SyncedTables } from '../../database/schema';
 import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
-import type { Status } from '../../domain/entities';
+import type { OrderItem, Payment, Status } from '../../domain/entities';
 import { findInitialStatus } from '../../domain/statuses';
 import { adoptCurrency } from '../csv/fileCurrency';
 import { Progress, type ProgressOptions } from '../csv/progress';
@@ -23,6 +23,14 @@ export type MatchPolicy = 'replace' | 'skip';
 export interface RestoreResult {
   /** The records that were written. */
   counts: Record<'orders' | 'customers' | 'products' | 'statuses', number>;
+}
+
+type Action = 'insert' | 'overwrite' | 'skip';
+
+interface RestoredOrders {
+  insertedIds: ReadonlySet<string>;
+  overwrittenIds: ReadonlySet<string>;
+  policy: MatchPolicy;
 }
 
 /** The ids of the written rows. */
@@ -80,8 +88,6 @@ async function restoreRows<Name extends BackupTableName>(
   return { inserted: insert.map(getId), overwritten: overwrite.map(getId) };
 }
 
-type Action = 'insert' | 'overwrite' | 'skip';
-
 function chooseAction(state: RowState | undefined, policy: MatchPolicy | 'overwriteAll'): Action {
   if (policy === 'overwriteAll' || state === 'removed') return 'overwrite';
   if (state === 'live') return policy === 'replace' ? 'overwrite' : 'skip';
@@ -96,48 +102,45 @@ async function restoreOrders(
   policy: MatchPolicy,
   progress: Progress,
 ): Promise<number> {
-  const itemsByOrderId = groupBy(rows.orderItems, (item) => item.orderId);
-  const paymentsByOrderId = groupBy(rows.payments, (payment) => payment.orderId);
-  let restoredCount = 0;
-
-  await progress.forEachBatch(rows.orders, async (orders) => {
+  const insertedIds = new Set<string>();
+  const overwrittenIds = new Set<string>();
+  await progress.slice(0, 0.35).forEachBatch(rows.orders, async (orders) => {
     const previousOrders = await findRows(writer.database, 'orders', orders.map(getId));
-    const orderIds = await restoreRows(writer, 'orders', orders, policy);
-    await restoreChildren(writer, 'orderItems', itemsByOrderId, orderIds, policy);
-    if (hasPaymentsFile) {
-      await restoreChildren(writer, 'payments', paymentsByOrderId, orderIds, policy);
-    }
+    const { inserted, overwritten } = await restoreRows(writer, 'orders', orders, policy);
+    for (const id of inserted) insertedIds.add(id);
+    for (const id of overwritten) overwrittenIds.add(id);
 
-    const restoredIds = [...orderIds.inserted, ...orderIds.overwritten];
+    const restoredIds = [...inserted, ...overwritten];
     const previousDeadlines = new Map(previousOrders.map((order) => [order.id, order.deadline]));
     await updateOrderReminders(writer, restoredIds, previousDeadlines);
     await scheduleDefaultReminders(context, writer, restoredIds);
-    restoredCount += restoredIds.length;
   });
-  return restoredCount;
+
+  const parents = { insertedIds, overwrittenIds, policy };
+  await restoreChildren(writer, 'orderItems', rows.orderItems, parents, progress.slice(0.35, 0.8));
+  if (hasPaymentsFile) {
+    await restoreChildren(writer, 'payments', rows.payments, parents, progress.slice(0.8, 1));
+  }
+  return insertedIds.size + overwrittenIds.size;
 }
 
 /** An overwritten order ends up with exactly the backup's children. */
-async function restoreChildren<Name extends 'orderItems' | 'payments'>(
+async function restoreChildren(
   writer: Writer,
-  tableName: Name,
-  childrenByOrderId: Record<string, SyncedTables[Name][]>,
-  orderIds: WrittenIds,
-  policy: MatchPolicy,
+  tableName: 'orderItems' | 'payments',
+  children: readonly (OrderItem | Payment)[],
+  { insertedIds, overwrittenIds, policy }: RestoredOrders,
+  progress: Progress,
 ): Promise<void> {
-  function listChildren(ids: readonly string[]): SyncedTables[Name][] {
-    return ids.flatMap((id) => childrenByOrderId[id] ?? []);
-  }
-
-  await restoreRows(writer, tableName, listChildren(orderIds.inserted), policy);
-
-  const storedIds = await listLiveChildIds(writer.database, tableName, orderIds.overwritten);
-  const children = listChildren(orderIds.overwritten);
-  await restoreRows(writer, tableName, children, 'overwriteAll');
-  const extraIds = difference(storedIds, children.map(getId));
-  await writer.updateRows<'orderItems' | 'payments'>(tableName, extraIds, {
-    deletedAt: writer.now,
+  const extraIds = new Set(await listLiveChildIds(writer.database, tableName, [...overwrittenIds]));
+  await progress.forEachBatch(children, async (batch) => {
+    const ofInsertedOrders = batch.filter((child) => insertedIds.has(child.orderId));
+    const ofOverwrittenOrders = batch.filter((child) => overwrittenIds.has(child.orderId));
+    await restoreRows(writer, tableName, ofInsertedOrders, policy);
+    await restoreRows(writer, tableName, ofOverwrittenOrders, 'overwriteAll');
+    for (const { id } of batch) extraIds.delete(id);
   });
+  await writer.updateRows(tableName, [...extraIds], { deletedAt: writer.now });
 }
 
 /** A seeded status that the backup lacks had been deleted by the maker, so a new device drops it. */

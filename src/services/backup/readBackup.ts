@@ -1,6 +1,4 @@
 /** Reads the files of a backup and checks them against each other, without the database. */
-import { countBy } from 'es-toolkit/array';
-
 import type { PickedFile } from '../../platform/filePicker';
 import { CsvError } from '../csv/csvProblem';
 import { openFiles } from '../csv/openFiles';
@@ -110,9 +108,12 @@ async function assertReferences<Column extends string>(
 
 /** Detects an order_items.csv that was cut off between two rows. */
 function assertItemCounts({ orders, orderItems }: TableFiles): void {
-  const itemCounts = countBy(orderItems.entities, (item) => item.orderId);
+  const itemCounts = new Map<string, number>();
+  for (const { orderId } of orderItems.entities) {
+    itemCounts.set(orderId, (itemCounts.get(orderId) ?? 0) + 1);
+  }
   for (const [orderId, statedCount] of orders.itemCounts) {
-    const itemCount = itemCounts[orderId] ?? 0;
+    const itemCount = itemCounts.get(orderId) ?? 0;
     if (itemCount === statedCount) continue;
     throw new CsvError('itemCountDiffers', {
       fileName: orders.fileName,

@@ -8,9 +8,9 @@ import { getRemainingOrderCount } from '../entitlement/orderLimit';
 import type { ServiceContext } from '../serviceContext';
 import type { RecordType } from './importFields';
 import { planCustomers } from './planCustomers';
+import type { PlannedRecords } from './plannedRecords';
 import { planOrders } from './planOrders';
 import { planProducts } from './planProducts';
-import type { PlannedRecords } from './plannedRecords';
 import { readImportFile, type ImportRequest } from './readImportFile';
 
 const PLANNERS = { orders: planOrders, customers: planCustomers, products: planProducts };

@@ -1,0 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TextButton, type ButtonAction } from './Button';
+import { Icon } from './Icon';
+import { VStack } from './Stack';
+import { Text } from './Text';
+import { useColors } from './theme/colors';
+import { radii, spacing } from './theme/tokens';
+
+const TONES = {
+  info: { background: 'accentFill', foreground: 'accent', icon: Info },
+  danger: { background: 'dangerFill', foreground: 'danger', icon: CircleAlert },
+} as const;
+
+interface BannerProps {
+  tone?: keyof typeof TONES;
+  icon?: LucideIcon;
+  message: string;
+  action?: ButtonAction;
+}
+
+export function Banner({ tone = 'info', icon, message, action }: BannerProps): ReactElement {
+  const colors = useColors();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      <Icon icon={icon ?? TONES[tone].icon} color={foreground} />
+      <VStack isFlexible>
+        <Text variant="callout">{message}</Text>
+        {action && (
+          <View style={styles.action}>
+            <TextButton {...action} color={foreground} weight="semibold" />
+          </View>
+        )}
+      </VStack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: spacing.md, padding: 14, borderRadius: radii.card },
+  action: { alignItems: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
+});

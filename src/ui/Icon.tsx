@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useColors, type ColorName } from './theme/colors';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Decorative: the control around it carries the accessible name. */
+export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} strokeWidth={2} />
+    </View>
+  );
+}

@@ -1,0 +1,158 @@
+/** The frames of the three kinds of screen. They own safe areas, the keyboard and scrolling. */
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardToolbar } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TextButton, type ButtonAction } from './Button';
+import { HStack } from './Stack';
+import { LIMITED_FONT_SCALE, Text } from './Text';
+import { useColors } from './theme/colors';
+import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from './theme/tokens';
+
+/** Keeps the focused field and its error above the keyboard's toolbar. */
+const KEYBOARD_CLEARANCE = 96;
+
+interface ScrollContentProps {
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+/** A scrolling column of cards and sections. */
+export function ScrollContent(props: ScrollContentProps): ReactElement {
+  const { maxWidth = MAX_CONTENT_WIDTH, children } = props;
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={[
+        styles.column,
+        styles.scrollContent,
+        { maxWidth, paddingBottom: spacing.xxxl + insets.bottom },
+      ]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+interface RootScreenProps {
+  title: string;
+  actions?: ReactNode;
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+/** The first screen of a tab, under its large title. */
+export function RootScreen(props: RootScreenProps): ReactElement {
+  const { title, actions, maxWidth = MAX_CONTENT_WIDTH, children } = props;
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.fill, { paddingTop: insets.top }]}>
+      <HStack gap="sm" style={[styles.column, styles.rootHeader, { maxWidth }]}>
+        <Text role="heading" variant="largeTitle" style={styles.rootTitle}>
+          {title}
+        </Text>
+        <HStack gap="sm">{actions}</HStack>
+      </HStack>
+      {children}
+    </View>
+  );
+}
+
+interface ModalScreenProps {
+  title: string;
+  dismissAction: ButtonAction;
+  confirmAction?: ButtonAction & { isDisabled?: boolean };
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Draws its own bar, so that a sheet opened from the screen covers the bar too. */
+export function ModalScreen(props: ModalScreenProps): ReactElement {
+  const { title, dismissAction, confirmAction, footer, children } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  // iOS presents a modal as a card that already starts below the status bar.
+  const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
+  const barText = { variant: 'body', maxFontSizeMultiplier: LIMITED_FONT_SCALE } as const;
+  return (
+    <View
+      style={[styles.fill, { paddingTop, paddingStart: insets.left, paddingEnd: insets.right }]}
+    >
+      <HStack gap="sm" style={[styles.column, styles.modalBar]}>
+        <View style={styles.barStart}>
+          <TextButton {...dismissAction} {...barText} weight="regular" />
+        </View>
+        <Text
+          role="heading"
+          weight="semibold"
+          numberOfLines={1}
+          style={styles.barTitle}
+          {...barText}
+        >
+          {title}
+        </Text>
+        <View style={styles.barEnd}>
+          {confirmAction && <TextButton {...confirmAction} {...barText} weight="semibold" />}
+        </View>
+      </HStack>
+      {children}
+      {footer && <ModalFooter>{footer}</ModalFooter>}
+      <KeyboardToolbar>
+        <KeyboardToolbar.Prev />
+        <KeyboardToolbar.Next />
+        <KeyboardToolbar.Done text={t('common.done')} />
+      </KeyboardToolbar>
+    </View>
+  );
+}
+
+export function ModalFooter({ children }: { children: ReactNode }): ReactElement {
+  return <BottomBar bottomInset={useSafeAreaInsets().bottom}>{children}</BottomBar>;
+}
+
+interface BottomBarProps {
+  bottomInset?: number;
+  children: ReactNode;
+}
+
+export function BottomBar({ bottomInset = 0, children }: BottomBarProps): ReactElement {
+  const colors = useColors();
+  const barStyle = { backgroundColor: colors.surface, borderColor: colors.separator };
+  return (
+    <View
+      style={[styles.bottomBar, barStyle, { paddingBottom: Math.max(bottomInset, spacing.md) }]}
+    >
+      <View style={[styles.column, styles.bottomBarContent]}>{children}</View>
+    </View>
+  );
+}
+
+/** Centres fixed content, such as a search field, on the column of the list below it. */
+export function ContentColumn({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.column}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: GUTTER,
+  },
+  scrollContent: { gap: spacing.md, paddingTop: spacing.xs },
+  rootHeader: { flexWrap: 'wrap', paddingTop: spacing.md, paddingBottom: spacing.sm },
+  rootTitle: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 1 },
+  modalBar: { minHeight: 56 },
+  barStart: { flexGrow: 1, flexBasis: 0, minWidth: 88, alignItems: 'flex-start' },
+  barEnd: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
+  barTitle: { flexShrink: 1 },
+  bottomBar: { borderTopWidth: 1, paddingTop: spacing.md },
+  bottomBarContent: { gap: spacing.xs },
+});

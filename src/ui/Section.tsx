@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HStack } from './Stack';
+import { Text } from './Text';
+import type { ColorName } from './theme/colors';
+import { MIN_TOUCH_SIZE, spacing } from './theme/tokens';
+
+interface SectionHeaderProps {
+  title: string;
+  /** Shown after the title in a quieter colour, such as a count. */
+  detail?: string;
+  titleColor?: ColorName;
+  action?: ReactNode;
+}
+
+export function SectionHeader(props: SectionHeaderProps): ReactElement {
+  return (
+    <HStack gap="sm" style={styles.header}>
+      <HStack isFlexible style={styles.titleGroup}>
+        <Text
+          role="heading"
+          variant="callout"
+          weight="semibold"
+          color={props.titleColor}
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {props.title}
+        </Text>
+        {props.detail !== undefined && (
+          <Text variant="callout" color="secondaryText" isTabular>
+            {props.detail}
+          </Text>
+        )}
+      </HStack>
+      {props.action}
+    </HStack>
+  );
+}
+
+export function SectionFooter({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="footnote" color="secondaryText" style={styles.footer}>
+      {children}
+    </Text>
+  );
+}
+
+interface SectionProps extends Partial<SectionHeaderProps> {
+  footer?: string;
+  children: ReactNode;
+}
+
+export function Section({ title, footer, children, ...header }: SectionProps): ReactElement {
+  return (
+    <View style={title !== undefined && styles.titledSection}>
+      {title !== undefined && <SectionHeader title={title} {...header} />}
+      {children}
+      {footer !== undefined && <SectionFooter>{footer}</SectionFooter>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The header is as tall as its action's touch target, which already separates it from above.
+  titledSection: { marginTop: -spacing.xs },
+  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
+  titleGroup: { gap: 6 },
+  title: { flexShrink: 1 },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

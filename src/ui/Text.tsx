@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useColors, type ColorName } from './theme/colors';
+import { fontWeights, typography } from './theme/tokens';
+import { useLayout } from './theme/useLayout';
+
+/** Bars have a fixed height, and titles are large already, so their text grows less. */
+export const LIMITED_FONT_SCALE = 1.3;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  weight?: keyof typeof fontWeights;
+  /** Gives all digits one width, so that amounts line up. */
+  isTabular?: boolean;
+  isCentered?: boolean;
+}
+
+/** At large text sizes `numberOfLines` is ignored, so that text wraps instead of being cut off. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  isTabular,
+  isCentered,
+  numberOfLines,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const { hasLargeText } = useLayout();
+  const isTitle = variant === 'largeTitle' || variant === 'title';
+  const isScaleLimited = props.maxFontSizeMultiplier !== undefined;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isTitle ? LIMITED_FONT_SCALE : undefined}
+      numberOfLines={hasLargeText && !isScaleLimited ? undefined : numberOfLines}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        weight && { fontWeight: fontWeights[weight] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

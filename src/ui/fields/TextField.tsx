@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { Text } from '../Text';
+import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
+import { FieldError } from './FieldError';
+import { Input, type InputProps } from './Input';
+
+export interface TextFieldProps extends InputProps {
+  label: string;
+  errorMessage?: string;
+}
+
+const RETURN_KEY_MOVES_ON: InputProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+/** A row of a `Card` with its label above the input. */
+export function TextField({ label, errorMessage, ...input }: TextFieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="footnote" color={errorMessage ? 'danger' : 'secondaryText'}>
+        {label}
+      </Text>
+      <Input
+        aria-label={label}
+        style={[styles.input, input.multiline && styles.multilineInput]}
+        {...(input.multiline ? { scrollEnabled: false } : RETURN_KEY_MOVES_ON)}
+        {...input}
+      />
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: spacing.lg, paddingTop: 10 },
+  // The input reaches up behind the label, so that a tap anywhere in the row focuses it.
+  input: {
+    minHeight: MIN_TOUCH_SIZE + spacing.lg,
+    marginTop: -28,
+    paddingTop: 28,
+    paddingBottom: 10,
+  },
+  multilineInput: { minHeight: 108, paddingTop: 30, textAlignVertical: 'top' },
+});

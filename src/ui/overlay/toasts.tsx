@@ -1,0 +1,98 @@
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { TextButton, type ButtonAction } from '../Button';
+import { Text } from '../Text';
+import { useColors } from '../theme/colors';
+import { GUTTER, radii, spacing } from '../theme/tokens';
+
+const TOAST_DURATION_MS = 7000;
+
+export interface Toast {
+  message: string;
+  tone?: 'neutral' | 'danger';
+  action?: ButtonAction;
+}
+
+const ToastContext = createContext<Toast | null>(null);
+const SetToastContext = createContext<(toast: Toast | null) => void>(() => {
+  throw new Error('useToast requires a ToastProvider');
+});
+
+/** Holds the one visible toast, so that it outlives the screen that showed it. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <SetToastContext value={setToast}>
+      <ToastContext value={toast}>{children}</ToastContext>
+    </SetToastContext>
+  );
+}
+
+/** Returns the function that shows a toast in place of the current one. */
+export function useToast(): (toast: Toast) => void {
+  return use(SetToastContext);
+}
+
+export function ToastView({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
+  const toast = use(ToastContext);
+  const setToast = use(SetToastContext);
+  const colors = useColors();
+  if (!toast) return null;
+
+  const { message, tone, action } = toast;
+  const backgroundColor = tone === 'danger' ? colors.danger : colors.text;
+  return (
+    <View style={[styles.container, { bottom: bottomOffset + spacing.md }]}>
+      <Animated.View
+        entering={FadeInDown.duration(180)}
+        style={[styles.toast, { backgroundColor }]}
+      >
+        <Text role="status" variant="callout" color="background" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            color={tone === 'danger' ? 'background' : 'inverseAccent'}
+            weight="bold"
+            onPress={() => {
+              setToast(null);
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    start: GUTTER,
+    end: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    width: '100%',
+    maxWidth: 480,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    boxShadow: '0 4px 16px #00000033',
+  },
+  message: { flex: 1, paddingVertical: 14 },
+});

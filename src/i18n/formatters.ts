@@ -4,15 +4,30 @@ import { once } from 'es-toolkit/function';
 import { toLocalTimestamp } from '../domain/dates';
 import type { CalendarDate, MinorUnits, Timestamp } from '../domain/entities';
 import { getDecimalCount } from '../domain/money';
-import type { DeviceLocale } from '../platform/deviceLocale';
+import type { DeviceLocale, Language } from '../platform/deviceLocale';
 
 type DateFormatter = (timestamp: Timestamp) => string;
+
+/** Hermes on iOS has no compact notation. */
+const COMPACT_UNITS: Record<Language, [size: number, suffix: string][]> = {
+  en: [
+    [1e12, 'T'],
+    [1e9, 'B'],
+    [1e6, 'M'],
+    [1e3, 'k'],
+  ],
+  ja: [
+    [1e12, '兆'],
+    [1e8, '億'],
+    [1e4, '万'],
+  ],
+};
 
 export interface Formatters {
   /** `$1,234.50` */
   formatMoney: (amount: MinorUnits) => string;
-  /** `$1,235` */
-  formatRoundedMoney: (amount: MinorUnits) => string;
+  /** `$2k` or `¥15万`, for the round amounts of an axis. */
+  formatCompactMoney: (amount: MinorUnits) => string;
   /** `1,234` */
   formatNumber: (value: number) => string;
   /** `Oct 16, 2026` */
@@ -68,6 +83,7 @@ export function createFormatters(locale: DeviceLocale, currency: string): Format
     return (timestamp) => getFormat().format(timestamp);
   }
 
+  const formatWholeMoney = createMoneyFormatter(0);
   const getNumberFormat = once(() => new Intl.NumberFormat(locale.languageTag));
   const formatDate = createDateFormatter({ year: 'numeric', month: 'short', day: 'numeric' });
   const formatMonthDay = createDateFormatter({ month: 'short', day: 'numeric' });
@@ -79,7 +95,13 @@ export function createFormatters(locale: DeviceLocale, currency: string): Format
 
   return {
     formatMoney: createMoneyFormatter(decimalCount),
-    formatRoundedMoney: createMoneyFormatter(0),
+    formatCompactMoney(amount) {
+      const majorAmount = amount / 10 ** decimalCount;
+      const [size, suffix] = COMPACT_UNITS[locale.language].find(
+        ([unitSize]) => majorAmount >= unitSize && majorAmount % unitSize === 0,
+      ) ?? [1, ''];
+      return formatWholeMoney(amount / size).replace(/\d(?!.*\d)/, `$&${suffix}`);
+    },
     formatNumber: (value) => getNumberFormat().format(value),
     formatDate,
     formatCalendarDate: (calendarDate) => formatDate(toLocalTimestamp(calendarDate)),

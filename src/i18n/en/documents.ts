@@ -1,0 +1,22 @@
+export const documents = {
+  title: 'Documents',
+  packingSlips: 'Packing slips',
+  kinds: {
+    packingSlip: 'Packing slip',
+    invoice: 'Invoice',
+    receipt: 'Receipt',
+  },
+  preview: 'Document preview',
+  number: 'Document number',
+  numberValue: 'No. {{documentNumber}}',
+  duplicateNumber: 'Another order already has this number.',
+  language: 'Language',
+  addSender: 'Add your details',
+  editSender: 'Your details',
+  documentCount_one: '{{count}} slip',
+  documentCount_other: '{{count, number}} slips',
+  partialPreview_one: 'First {{previewCount}} of {{count, number}}',
+  partialPreview_other: 'First {{previewCount}} of {{count, number}}',
+  noPaymentTitle: 'Nothing paid yet',
+  noPaymentMessage: 'A receipt shows what was paid. Record a payment first.',
+};

@@ -1,0 +1,28 @@
+export const payments = {
+  title: 'Payments',
+  record: 'Record payment',
+  edit: 'Edit payment',
+  remove: 'Remove payment',
+  removed: 'Payment removed',
+  amount: 'Amount',
+  date: 'Date paid',
+  method: 'Method',
+  methods: {
+    cash: 'Cash',
+    card: 'Card',
+    bankTransfer: 'Bank transfer',
+    online: 'Online',
+    other: 'Other',
+  },
+  paidOfTotal: '{{paid}} of {{total}} paid',
+  paidInFull: 'Paid in full',
+  stillDue: '{{amount}} still due',
+  overpaid: 'Overpaid by {{amount}}',
+  balanceDue: 'Balance due',
+  totalDue: 'Still to be paid',
+  allPaidTitle: 'All paid',
+  allPaidMessage: 'No order has a balance due.',
+  unusedTitle: 'No payments recorded',
+  unusedMessage:
+    'Record a deposit or payment on an order, and what you’re still owed appears here.',
+};

@@ -1,0 +1,26 @@
+export const photos = {
+  title: 'Photos',
+  photo: 'Photo',
+  photoNumber: 'Photo {{number}}',
+  add: 'Add photo',
+  takePhoto: 'Take photo',
+  chooseFromLibrary: 'Choose from library',
+  progress: 'Adding photos: {{completedCount}} of {{totalCount}} done',
+  position: '{{number}} of {{total}}',
+  caption: 'Caption',
+  addCaption: 'Add a caption',
+  delete: 'Delete photo',
+  deleted: 'Photo deleted',
+  missingTitle: 'Not on this device yet',
+  missingMessage: 'It will appear once iCloud has downloaded it.',
+  damagedTitle: 'This photo can’t be shown',
+  problems: {
+    permissionDenied:
+      'Creator Orders isn’t allowed to use the camera or your photos. You can allow it in Settings.',
+    noCamera: 'This device has no camera. Choose a photo from your library instead.',
+    limitReached: 'You can keep up to {{photoLimit}} photos here. Delete one to add another.',
+    unreadable_one: '1 image couldn’t be read, and wasn’t added.',
+    unreadable_other: '{{count}} images couldn’t be read, and weren’t added.',
+    storageFull: 'This device’s storage is full. Free up some space and try again.',
+  },
+};

@@ -1,0 +1,28 @@
+export const products = {
+  title: 'Products',
+  new: 'New product',
+  add: 'Add product',
+  edit: 'Edit product',
+  delete: 'Delete product',
+  deleteMessage:
+    'Orders that include it stay as they are. You can restore it from Recently deleted for {{dayCount}} days.',
+  search: 'Search products',
+  emptyTitle: 'No products yet',
+  emptyMessage: 'Add what you make or offer, and its price fills in on every order.',
+  noSelection: 'Select a product',
+  inactive: 'Inactive',
+  inactiveMessage: 'This product is inactive, so it isn’t offered when you add items to an order.',
+  activeHint: 'Offered when you add items to an order',
+  revenue: 'Sales',
+  sold: 'Sold',
+  orders: 'Orders with this product',
+  fields: {
+    name: 'Name',
+    unitPrice: 'Price',
+    unitCost: 'Your cost',
+    sku: 'SKU',
+    category: 'Category',
+    stockNote: 'Stock note',
+    active: 'Active',
+  },
+};

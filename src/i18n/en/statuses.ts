@@ -1,0 +1,38 @@
+export const statuses = {
+  title: 'Statuses',
+  new: 'New status',
+  add: 'Add status',
+  edit: 'Edit status',
+  delete: 'Delete status',
+  name: 'Name',
+  color: 'Color',
+  order: 'From first to last',
+  orderHint:
+    'A new order starts in the first status that isn’t finished. Swiping an order moves it to the next one that counts as sales.',
+  reorder: 'Reorder',
+  moveUp: 'Move {{name}} up',
+  moveDown: 'Move {{name}} down',
+  countsAsSales: 'Counts as sales',
+  countsAsSalesHint: 'Its orders are included in Sales and in customers’ totals.',
+  notSales: 'Not sales',
+  finished: 'Finished',
+  finishedHint: 'Its orders are never overdue, and their reminders are cancelled.',
+  replaceTitle: 'Choose a replacement',
+  replaceMessage_one: '“{{name}}” will be deleted, and its order will move to:',
+  replaceMessage_other:
+    '“{{name}}” will be deleted, and its {{count, number}} orders will move to:',
+  replaceUnusedMessage:
+    '“{{name}}” will be deleted. Any order that still arrives with it, from another device or Recently deleted, will move to:',
+  colors: {
+    blue: 'Blue',
+    amber: 'Amber',
+    green: 'Green',
+    gray: 'Gray',
+    red: 'Red',
+    orange: 'Orange',
+    teal: 'Teal',
+    purple: 'Purple',
+    pink: 'Pink',
+    brown: 'Brown',
+  },
+};

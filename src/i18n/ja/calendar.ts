@@ -1,0 +1,8 @@
+import type { calendar as english } from '../en/calendar';
+import type { JapaneseText } from '../japaneseText';
+
+export const calendar: JapaneseText<typeof english> = {
+  title: 'カレンダー',
+  newOrder: 'この納期で注文を追加',
+  nothingDue: 'この日が納期の注文はありません。',
+};

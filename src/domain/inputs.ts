@@ -92,9 +92,13 @@ export const senderInputSchema = z
     if (message) context.addIssue({ code: 'custom', path: ['senderPostalCode'], message });
   });
 
+/** The sender together with the footer of documents, which one form edits. */
+export const letterheadInputSchema = senderInputSchema.safeExtend({ documentFooter: textSchema });
+
 export type OrderItemInput = z.infer<typeof orderItemInputSchema>;
 export type OrderInput = z.infer<typeof orderInputSchema>;
 export type CustomerInput = z.infer<typeof customerInputSchema>;
 export type ProductInput = z.infer<typeof productInputSchema>;
 export type StatusInput = z.infer<typeof statusInputSchema>;
 export type SenderInput = z.infer<typeof senderInputSchema>;
+export type LetterheadInput = z.infer<typeof letterheadInputSchema>;

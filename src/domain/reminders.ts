@@ -17,7 +17,7 @@ import { countCalendarDays } from './dates';
 import type { Reminder, Timestamp } from './entities';
 import { idSchema, nameSchema, timestampSchema } from './fieldSchemas';
 
-export const DEFAULT_REMINDER_HOUR = 9;
+const DEFAULT_REMINDER_HOUR = 9;
 export const MAX_REMINDERS_PER_ORDER = 10;
 const FREE_REMINDERS_PER_ORDER = 1;
 

@@ -10,4 +10,6 @@ export interface DeviceLocale {
   /** ISO 4217. */
   currencyCode: string;
   decimalSeparator: '.' | ',';
+  /** The first day of a calendar's week, from 1 for Monday to 7 for Sunday. */
+  firstWeekday: number;
 }

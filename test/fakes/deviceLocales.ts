@@ -6,6 +6,7 @@ export const US_LOCALE: DeviceLocale = {
   regionCode: 'US',
   currencyCode: 'USD',
   decimalSeparator: '.',
+  firstWeekday: 7,
 };
 
 export const JAPAN_LOCALE: DeviceLocale = {
@@ -14,6 +15,7 @@ export const JAPAN_LOCALE: DeviceLocale = {
   regionCode: 'JP',
   currencyCode: 'JPY',
   decimalSeparator: '.',
+  firstWeekday: 7,
 };
 
 export const GERMANY_LOCALE: DeviceLocale = {
@@ -22,4 +24,5 @@ export const GERMANY_LOCALE: DeviceLocale = {
   regionCode: 'DE',
   currencyCode: 'EUR',
   decimalSeparator: ',',
+  firstWeekday: 1,
 };

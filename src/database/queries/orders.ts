@@ -40,7 +40,7 @@ export async function findOrderDetail(
   };
 }
 
-export function listOrderItems(database: Database, orderId: string): Promise<OrderItem[]> {
+function listOrderItems(database: Database, orderId: string): Promise<OrderItem[]> {
   return database
     .selectFrom('orderItems')
     .selectAll()

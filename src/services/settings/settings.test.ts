@@ -7,6 +7,7 @@ const EMPTY_SENDER = {
   senderPostalCode: '',
   senderAddress: '',
   senderCountryCode: 'US',
+  documentFooter: '',
 };
 
 function saveSenderFields(context, fields) {

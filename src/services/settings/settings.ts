@@ -2,7 +2,7 @@ import { readStoredSettings } from '../../database/queries/settings';
 import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
 import { getChangedFields } from '../../domain/edits';
-import { senderInputSchema, type SenderInput } from '../../domain/inputs';
+import { letterheadInputSchema, type LetterheadInput } from '../../domain/inputs';
 import { getDefaultSettings, settingsSchema, type Settings } from '../../domain/settings';
 import type { ServiceContext } from '../serviceContext';
 
@@ -26,9 +26,9 @@ export async function writeSettings(writer: Writer, settings: Partial<Settings>)
 /** Writes the changed fields only, so that an untouched default never reaches other devices. */
 export async function saveSender(
   context: ServiceContext,
-  edit: { input: SenderInput; initialInput: SenderInput },
+  edit: { input: LetterheadInput; initialInput: LetterheadInput },
 ): Promise<void> {
-  const input = senderInputSchema.parse(edit.input);
+  const input = letterheadInputSchema.parse(edit.input);
   const changedFields = getChangedFields(edit.initialInput, input);
   await runWrite(context, async (writer) => {
     // The country's default differs between devices, so it is stored with the first address.

@@ -1,0 +1,5 @@
+/** Metro resolves an imported image to the id of its asset. */
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { HStack, SplitRow, VStack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { ProductThumbnail } from './photos/ProductThumbnail';
+
+interface ProductLineProps {
+  /** `null` for a free-text line. */
+  productId: string | null;
+  name: string;
+  /** Text is shown in the secondary colour. */
+  description?: string | ReactElement;
+  value: string;
+  isDimmed?: boolean;
+  /** Spans the width below the name and value. */
+  children?: ReactNode;
+}
+
+/** A product's thumbnail and name with one figure: the content of any row about a product. */
+export function ProductLine(props: ProductLineProps): ReactElement {
+  const { productId, name, description, value, isDimmed, children } = props;
+  const color = isDimmed ? 'secondaryText' : 'text';
+  return (
+    <HStack gap="md" style={{ flexGrow: 1, flexShrink: 1 }}>
+      <ProductThumbnail productId={productId} />
+      <VStack isFlexible gap="sm">
+        <SplitRow
+          leading={
+            <>
+              <Text weight="medium" color={color} numberOfLines={3}>
+                {name}
+              </Text>
+              {Boolean(description) && (
+                <Text variant="callout" color="secondaryText">
+                  {description}
+                </Text>
+              )}
+            </>
+          }
+          trailing={
+            <Text color={color} isTabular>
+              {value}
+            </Text>
+          }
+        />
+        {children}
+      </VStack>
+    </HStack>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { TextField } from '../ui/fields/TextField';
+import { Sheet } from '../ui/overlay/Sheet';
+import { useSheets } from '../ui/overlay/SheetHost';
+import { useValidationMessage } from './forms/useTextInput';
+import { useAction } from './useAction';
+import { useDiscardConfirmation } from './useConfirmation';
+
+interface TextEntrySheetProps {
+  title: string;
+  initialText: string;
+  schema: z.ZodType<string, string>;
+  /** Resolves to a message when the text is refused, which keeps the sheet open. */
+  save: (text: string) => Promise<string | void>;
+}
+
+/** Edits one short text, such as a caption. */
+export function TextEntrySheet({
+  title,
+  initialText,
+  schema,
+  save,
+}: TextEntrySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { closeSheet } = useSheets();
+  const confirmDiscard = useDiscardConfirmation();
+  const { runAction } = useAction();
+  const [text, setText] = useState(initialText);
+  const [issue, setIssue] = useState<{ message: string }>();
+  const [refusal, setRefusal] = useState<string>();
+  const validationMessage = useValidationMessage(issue);
+
+  async function submit(): Promise<void> {
+    const result = schema.safeParse(text);
+    setIssue(result.error?.issues[0]);
+    if (!result.success) return;
+    const message = await save(result.data);
+    if (message) setRefusal(message);
+    else closeSheet();
+  }
+
+  async function dismiss(): Promise<void> {
+    if (text === initialText || (await confirmDiscard())) closeSheet();
+  }
+
+  return (
+    <Sheet title={title} onDismiss={() => runAction(dismiss)}>
+      <Card>
+        <TextField
+          label={title}
+          value={text}
+          onChangeText={setText}
+          errorMessage={validationMessage ?? refusal}
+          autoFocus
+          returnKeyType="done"
+          onSubmitEditing={() => runAction(submit)}
+        />
+      </Card>
+      <Button label={t('common.save')} onPress={() => runAction(submit)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,100 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Package from 'lucide-react-native/icons/package';
+import Settings from 'lucide-react-native/icons/settings';
+import Tag from 'lucide-react-native/icons/tag';
+import Users from 'lucide-react-native/icons/users';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CustomersScreen } from '../screens/customers/CustomersScreen';
+import { OrdersScreen } from '../screens/orders/list/OrdersScreen';
+import { ProductsScreen } from '../screens/products/ProductsScreen';
+import { SalesScreen } from '../screens/sales/SalesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { EmptyState } from '../ui/EmptyState';
+import { TabBar } from '../ui/TabBar';
+import { useLayout } from '../ui/theme/useLayout';
+import type { TabName, TabRoutes } from './routes';
+import { TabStack } from './TabStack';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+interface TabDefinition {
+  name: TabName;
+  title: string;
+  icon: LucideIcon;
+  RootScreen: ComponentType;
+  /** Shown beside the list in a wide window while no record is open. */
+  placeholderTitle?: string;
+}
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const tabs: TabDefinition[] = [
+    {
+      name: 'Orders',
+      title: t('orders.title'),
+      icon: Package,
+      RootScreen: OrdersScreen,
+      placeholderTitle: t('orders.noSelection'),
+    },
+    {
+      name: 'Customers',
+      title: t('customers.title'),
+      icon: Users,
+      RootScreen: CustomersScreen,
+      placeholderTitle: t('customers.noSelection'),
+    },
+    {
+      name: 'Products',
+      title: t('products.title'),
+      icon: Tag,
+      RootScreen: ProductsScreen,
+      placeholderTitle: t('products.noSelection'),
+    },
+    { name: 'Sales', title: t('sales.title'), icon: ChartLine, RootScreen: SalesScreen },
+    { name: 'Settings', title: t('settings.title'), icon: Settings, RootScreen: SettingsScreen },
+  ];
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+        sceneStyle: { paddingStart: isWide ? 0 : insets.left, paddingEnd: insets.right },
+      }}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={tabs}
+          selectedIndex={state.index}
+          onSelect={(index) => {
+            const route = state.routes[index];
+            if (!route) return;
+            // The stack of the selected tab responds to this event by returning to its root.
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (index !== state.index) navigation.navigate(route.name);
+          }}
+        />
+      )}
+    >
+      {tabs.map(({ name, title, icon, RootScreen, placeholderTitle }) => (
+        <Tab.Screen key={name} name={name}>
+          {() => (
+            <TabStack
+              title={title}
+              RootScreen={RootScreen}
+              placeholder={
+                placeholderTitle ? <EmptyState icon={icon} title={placeholderTitle} /> : undefined
+              }
+            />
+          )}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

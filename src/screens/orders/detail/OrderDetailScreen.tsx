@@ -1,0 +1,75 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailHeaderActions } from '../../../components/DetailHeaderActions';
+import { NotesSection } from '../../../components/NotesSection';
+import { PhotoSection } from '../../../components/photos/PhotoSection';
+import { QueryView } from '../../../components/QueryView';
+import { useNewOrder } from '../../../components/useNewOrder';
+import { useRecordDeletion } from '../../../components/useRecordDeletion';
+import { findOrderDetail, type OrderDetail } from '../../../database/queries/orders';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
+import { useDatabaseQuery } from '../../../state/queries';
+import { Columns } from '../../../ui/Columns';
+import { ScrollContent } from '../../../ui/Screen';
+import { MAX_COLUMNS_WIDTH } from '../../../ui/theme/tokens';
+import { OrderCustomerCard } from './OrderCustomerCard';
+import { OrderHeading } from './OrderHeading';
+import { OrderItemsCard } from './OrderItemsCard';
+import { OrderReminders } from './OrderReminders';
+import { TrackingNumberCard } from './TrackingNumberCard';
+
+export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactElement {
+  const { id } = route.params;
+  const query = useDatabaseQuery(['order', id], ({ database }) => findOrderDetail(database, id));
+  return <QueryView query={query}>{(detail) => <OrderContent detail={detail} />}</QueryView>;
+}
+
+function OrderContent({ detail }: { detail: OrderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openNewOrder = useNewOrder();
+  const requestDeletion = useRecordDeletion();
+  const { id, title, notes, trackingNumber } = detail.order;
+
+  return (
+    <ScrollContent maxWidth={MAX_COLUMNS_WIDTH}>
+      <DetailHeaderActions
+        recordName={title}
+        onEdit={() => navigation.navigate('OrderForm', { id })}
+        menuActions={[
+          {
+            label: t('orders.duplicate'),
+            icon: Copy,
+            onPress: () => openNewOrder({ duplicatedOrderId: id }),
+          },
+          {
+            label: t('orders.delete'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => requestDeletion({ tableName: 'orders', id, name: title }),
+          },
+        ]}
+      />
+      <OrderHeading detail={detail} />
+      <Columns
+        primary={<OrderItemsCard detail={detail} />}
+        secondary={
+          <>
+            <OrderCustomerCard detail={detail} />
+            {trackingNumber !== '' && <TrackingNumberCard trackingNumber={trackingNumber} />}
+            <OrderReminders detail={detail} />
+          </>
+        }
+        remainder={
+          <>
+            <NotesSection title={t('common.notes')} notes={notes} />
+            <PhotoSection ownerType="order" ownerId={id} />
+          </>
+        }
+      />
+    </ScrollContent>
+  );
+}

@@ -32,7 +32,7 @@ export async function openBrowserFileStorage(databaseName: string): Promise<File
       [...objectUrls.keys()].filter((path) => path.slice(0, path.lastIndexOf('/')) === directory),
 
     writeTemporaryFile: async (fileName, bytes) =>
-      URL.createObjectURL(new File([new Uint8Array(bytes)], fileName)),
+      `${URL.createObjectURL(new Blob([new Uint8Array(bytes)]))}#${encodeURIComponent(fileName)}`,
 
     async getAvailableByteCount() {
       const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();

@@ -1,0 +1,5 @@
+const config = require('../createMetroConfig')(__dirname);
+
+config.resolver.assetExts.push('wasm', 'woff2');
+
+module.exports = config;

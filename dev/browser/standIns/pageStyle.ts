@@ -1,0 +1,37 @@
+import interUrl from '@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2';
+import { Dimensions } from 'react-native';
+
+import type { Scenario } from '../scenario';
+
+const PAGE_CSS = `
+  body, body * { font-family: Inter, 'Noto Sans CJK JP', 'Hiragino Sans', sans-serif !important; }
+  #root * { letter-spacing: -0.014em; scrollbar-width: none; }
+  input:focus, textarea:focus { outline: none; }
+  textarea { field-sizing: content; }
+  div:has(> input[role='switch']) { width: 51px !important; height: 31px !important; }
+  div:has(> input[role='switch']) > div:first-child { height: 100%; border-radius: 16px !important; }
+  div:has(> input[role='switch']) > div:nth-child(2) { width: 27px !important; height: 27px !important;
+    margin-inline-start: 2px !important; background: white !important; }
+  div:has(> input[role='switch']:checked) > div:nth-child(2) { margin-inline-start: -29px !important; }
+  dialog { color-scheme: light dark; width: 270px; padding: 0; border: 0; border-radius: 14px; text-align: center; }
+  dialog::backdrop { background: #0006; }
+  dialog h2 { margin: 20px 16px 4px; font-size: 17px; font-weight: 600; overflow-wrap: anywhere; }
+  dialog p { margin: 0 16px 18px; font-size: 13px; line-height: 18px; }
+  dialog button { width: 100%; min-height: 44px; border: 0; border-top: 1px solid #8884; outline: 0;
+    background: none; color: light-dark(#2f4b9b, #a3b6ff); font-size: 17px; cursor: pointer; }
+  dialog button:focus { font-weight: 600; }
+  dialog button.destructive { color: light-dark(#b42318, #ff9288); }
+`;
+
+/** Supplies Inter in place of the system font, and imitates the system's text size. */
+export async function applyPageStyle({ language, textScale }: Scenario): Promise<void> {
+  document.documentElement.lang = language;
+  document.fonts.add(await new FontFace('Inter', `url(${interUrl})`, { weight: '100 900' }).load());
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_CSS }));
+  if (textScale === 1) return;
+
+  // Chromium applies `text-size-adjust` only while it emulates a phone.
+  document.documentElement.style.setProperty('text-size-adjust', `${textScale * 100}%`);
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  Dimensions.get = (name) => ({ ...getDimensions(name), fontScale: textScale });
+}

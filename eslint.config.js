@@ -2,7 +2,10 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/{acceptance,browser,helpers,setup,simulation}/**'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'test/{acceptance,browser,durability,helpers,screens,screenshots,setup,simulation}/**',
+];
 
 /** Each layer may import the layers after it, and none before it. */
 const LAYERS = ['screens', 'components', 'state', 'services', 'database', 'domain'];
@@ -59,7 +62,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          alphabetize: { order: 'asc' },
+          alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'ignore',
           groups: ['builtin', 'external', 'parent', 'sibling'],
         },

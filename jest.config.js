@@ -16,7 +16,7 @@ const TRANSFORMED_PACKAGES = [
   'entities',
   'fast-check',
   'pure-rand',
-  'd3-',
+  'react-error-boundary',
   '@hookform',
 ];
 

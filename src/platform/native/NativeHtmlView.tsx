@@ -7,7 +7,7 @@ import type { HtmlViewProps } from '../nativeViews';
 export function NativeHtmlView({ html, accessibilityLabel }: HtmlViewProps): ReactElement {
   return (
     <WebView
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       source={{ html }}
       // A URL outside the list would be handed to the system browser instead of being refused.
       originWhitelist={['*']}

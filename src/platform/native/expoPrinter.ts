@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
+import { printDialogModule } from '../../../modules/uikit-services';
 import type { Printer, PrintJob } from '../printer';
 
 async function createPdf({ html, pageSize, fileName }: PrintJob): Promise<string> {
@@ -19,16 +20,7 @@ async function createPdf({ html, pageSize, fileName }: PrintJob): Promise<string
 /** Prints the PDF, because Android lays HTML out again for the dialog's default paper. */
 async function printJob(job: PrintJob): Promise<void> {
   const uri = await createPdf(job);
-  try {
-    await printAsync({ uri });
-  } catch (error) {
-    if (!isDialogDismissal(error)) throw error;
-  }
-}
-
-/** iOS rejects with this code when the dialog closes without printing. */
-function isDialogDismissal(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+  await (printDialogModule ? printDialogModule.printPdf(uri) : printAsync({ uri }));
 }
 
 export const expoPrinter: Printer = { printJob, createPdf };

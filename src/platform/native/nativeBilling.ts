@@ -35,6 +35,8 @@ const FAILURE_REASONS = new Map<unknown, BillingFailureReason>([
   [ErrorCode.SyncError, 'storeUnreachable'],
 ]);
 
+let isConnected = false;
+
 export const nativeBilling: Billing = {
   fetchDisplayPrice: (productId) =>
     callStore(async () => {
@@ -59,13 +61,18 @@ export const nativeBilling: Billing = {
   },
 };
 
-/** `initConnection` returns at once while connected, and reconnects after a failure. */
+/**
+ * Connects only when necessary. On iOS, `initConnection` can discard the library's state and restart
+ * its transaction listener, and the payment sheet itself causes a foreground call during a purchase.
+ */
 async function callStore<Result>(operation: () => Promise<Result>): Promise<Result> {
   try {
-    await initConnection();
+    if (!isConnected) isConnected = await initConnection();
     return await operation();
   } catch (error) {
-    throw toBillingError(error);
+    const billingError = toBillingError(error);
+    if (billingError.reason === 'storeUnreachable') isConnected = false;
+    throw billingError;
   }
 }
 

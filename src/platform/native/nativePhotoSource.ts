@@ -1,12 +1,14 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  CameraType,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
 
+import { cameraAvailabilityModule } from '../../../modules/uikit-services';
 import type { ImageEncoding, ImageSelection, PhotoSource } from '../photoSource';
 
 export const nativePhotoSource: PhotoSource = {
@@ -24,9 +26,14 @@ export const nativePhotoSource: PhotoSource = {
 };
 
 async function takePhoto(): Promise<ImageSelection> {
+  // Android reports a missing camera by rejecting the launch.
+  const cameraType = cameraAvailabilityModule
+    ? await cameraAvailabilityModule.findCameraType()
+    : CameraType.back;
+  if (!cameraType) return { type: 'noCamera' };
   if (!(await requestCameraPermissionsAsync()).granted) return { type: 'permissionDenied' };
   try {
-    return toImageSelection(await launchCameraAsync({ mediaTypes: 'images' }));
+    return toImageSelection(await launchCameraAsync({ mediaTypes: 'images', cameraType }));
   } catch (error) {
     const code = error instanceof Error && 'code' in error ? error.code : undefined;
     if (code === 'ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT') return { type: 'noCamera' };

@@ -1,0 +1,220 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  chooseOption,
+  enterText,
+  launchApp,
+  openTab,
+  press,
+  setSwitch,
+  takeLoggedErrors,
+} from '../helpers/app';
+import { createPrintingContext, JAPAN_CUSTOMER, US_CUSTOMER, US_SENDER } from '../helpers/printing';
+import { createCustomer, createOrder } from '../helpers/records';
+import { findButton, findHeading } from '../helpers/screenActions';
+
+const SECOND_CUSTOMER = { ...US_CUSTOMER, name: 'Owen Marsh' };
+const CUSTOMER_WITHOUT_ADDRESS = { name: 'Ada Fern' };
+
+/** Gives each customer one order, titled `Order <number>`. */
+async function launchWithCustomers(customers, settings = {}) {
+  const context = await createPrintingContext(undefined, settings);
+  for (const [index, customer] of customers.entries()) {
+    const customerId = await createCustomer(context, customer);
+    await createOrder(context, { title: `Order ${index + 1}`, customerId });
+  }
+  await launchApp(context);
+  return context;
+}
+
+async function openOrderLabel(customer = US_CUSTOMER, settings = {}) {
+  const context = await launchWithCustomers([customer], settings);
+  await press(/^Order 1/);
+  await press('Print address');
+  return context;
+}
+
+async function openCustomerSheet(customers) {
+  const context = await launchWithCustomers(customers);
+  await openTab('Customers');
+  await press('Select customers');
+  for (const { name } of customers) await press(new RegExp(name), 'checkbox');
+  await press('Print labels');
+  return context;
+}
+
+async function chooseLayout(name) {
+  await press(/^Layout/);
+  await chooseOption(name);
+}
+
+async function printLabels({ printer }) {
+  const jobCount = printer.printedJobs.length;
+  await press('Print');
+  await waitFor(() => expect(printer.printedJobs).toHaveLength(jobCount + 1));
+  return printer.printedJobs[jobCount];
+}
+
+function findLabel(name) {
+  return screen.findByLabelText(name);
+}
+
+describe('without an address', () => {
+  test.each([
+    ['Orders', /^Order 1/],
+    ['Customers', /Ada Fern/],
+  ])('Print is disabled in %s, and its hint opens the form', async (tabName, rowName) => {
+    await launchWithCustomers([CUSTOMER_WITHOUT_ADDRESS]);
+    await openTab(tabName);
+    await press(rowName);
+    expect(await findButton('Print address')).toBeDisabled();
+
+    await press(/Add an address to print a label/);
+
+    expect(await findHeading('Edit customer')).toBeOnTheScreen();
+  });
+
+  test('a selection names the customer that it left out', async () => {
+    await openCustomerSheet([US_CUSTOMER, CUSTOMER_WITHOUT_ADDRESS]);
+
+    expect(await findButton(/^Ada Fern.*Add an address/)).toBeOnTheScreen();
+    expect(await findLabel('Label 2: empty')).toBeOnTheScreen();
+  });
+
+  test('a customer who was left out gets a label once the address is added', async () => {
+    await openCustomerSheet([US_CUSTOMER, CUSTOMER_WITHOUT_ADDRESS]);
+
+    await press(/^Ada Fern.*Add an address/);
+    await enterText('Street address', '4 Weaver Row');
+    await press('Save');
+
+    expect(await findLabel(/^Label 2: Ada Fern, 4 Weaver Row/)).toBeOnTheScreen();
+  });
+
+  test('a selection in which nobody has an address cannot be printed', async () => {
+    await openCustomerSheet([CUSTOMER_WITHOUT_ADDRESS]);
+
+    await findHeading('Left out');
+
+    expect(await findButton('Print')).toBeDisabled();
+  });
+});
+
+describe('a sheet', () => {
+  test('of selected customers starts as the A4 sheet of 12', async () => {
+    await openCustomerSheet([US_CUSTOMER, SECOND_CUSTOMER]);
+
+    expect(await findButton(/^Layout.*A4, 12 labels/)).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/^Label \d+:/)).toHaveLength(12);
+  });
+
+  test('of selected orders holds their customers', async () => {
+    await launchWithCustomers([US_CUSTOMER, SECOND_CUSTOMER]);
+    await press('More for orders');
+    await press('Select orders');
+    await press(/^Order 1/, 'checkbox');
+    await press(/^Order 2/, 'checkbox');
+
+    await press('Labels');
+
+    expect(await findLabel(/^Label 1: Maya Okafor/)).toBeOnTheScreen();
+    expect(await findLabel(/^Label 2: Owen Marsh/)).toBeOnTheScreen();
+  });
+
+  test('starts at the tapped label', async () => {
+    await openCustomerSheet([US_CUSTOMER, SECOND_CUSTOMER]);
+
+    await press('Label 5: empty');
+
+    expect(await findLabel(/^Label 5: Maya Okafor/)).toBeOnTheScreen();
+    expect(await findLabel('Label 4: already used')).toBeOnTheScreen();
+  });
+
+  test('continues on a second page', async () => {
+    await openCustomerSheet([US_CUSTOMER, SECOND_CUSTOMER]);
+    await press('Label 12: empty');
+
+    await press('Next sheet');
+
+    expect(await findLabel(/^Label 1: Owen Marsh/)).toBeOnTheScreen();
+  });
+});
+
+describe('the options', () => {
+  test('the last printed layout is remembered', async () => {
+    const context = await openOrderLabel();
+    await chooseLayout(/Avery 5160/);
+    await printLabels(context);
+    await press('Close');
+
+    await press('Print address');
+
+    expect(await findButton(/^Layout.*Letter, 30 labels/)).toBeOnTheScreen();
+  });
+
+  test('the printer alignment changes what is printed', async () => {
+    const context = await openOrderLabel();
+    const unalignedJob = await printLabels(context);
+
+    await press('Move text right');
+
+    expect(await screen.findByText('0.5 mm')).toBeOnTheScreen();
+    expect((await printLabels(context)).html).not.toBe(unalignedJob.html);
+  });
+
+  test('a Japanese address sent from abroad has its honorific and country', async () => {
+    await openOrderLabel(JAPAN_CUSTOMER, US_SENDER);
+
+    const label = await findLabel(/^Label 1:/);
+
+    expect(label).toHaveAccessibleName(/150-0001.*東京都.*見本 花子\s様/);
+    expect(label).toHaveAccessibleName(/japan/i);
+  });
+
+  test('a chosen honorific is added to the name', async () => {
+    await openOrderLabel();
+
+    await press(/^Honorific/);
+    await chooseOption('Dr');
+
+    expect(await findLabel(/^Label 1: Dr Maya Okafor/)).toBeOnTheScreen();
+  });
+
+  test('the sender block can be included', async () => {
+    await openOrderLabel(US_CUSTOMER, US_SENDER);
+
+    await setSwitch('Include sender', true);
+
+    expect(await findLabel(/^Label 1:.*Juniper Clay Studio/)).toBeOnTheScreen();
+  });
+
+  test('without a sender address, the sender row opens its form', async () => {
+    await openOrderLabel();
+
+    await press(/^Include sender/);
+
+    expect(await findHeading('Sender address')).toBeOnTheScreen();
+  });
+});
+
+describe('the output', () => {
+  test('Save as PDF shares a file with the label', async () => {
+    const { printer, sharing } = await openOrderLabel();
+
+    await press('Save as PDF');
+
+    await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+    expect(sharing.sharedFiles[0].mimeType).toBe('application/pdf');
+    expect(printer.pdfJobs[0].html).toContain('Maya Okafor');
+  });
+
+  test('a failure to print is shown', async () => {
+    const context = await openOrderLabel();
+    context.printer.canRender = false;
+
+    await press('Print');
+
+    expect(await screen.findByText(/^That didn’t work/)).toBeOnTheScreen();
+    expect(takeLoggedErrors(context)).toEqual([expect.stringContaining('cannot render')]);
+  });
+});

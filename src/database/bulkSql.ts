@@ -29,9 +29,11 @@ export async function replaceRows<Name extends TableName>(
 
   for (const batch of chunk(rows, BATCH_SIZE)) {
     const json = JSON.stringify(batch.map((row) => columns.map((column) => row[column])));
+    // Converting a row to JSONB first saves parsing its text again for each column.
     await sql`
       INSERT OR REPLACE INTO ${sql.table(tableName)} (${columnList})
-      SELECT ${valueList} FROM json_each(${json})`.execute(database);
+      WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${json}))
+      SELECT ${valueList} FROM batch`.execute(database);
   }
 }
 

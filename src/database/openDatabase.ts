@@ -5,6 +5,17 @@ import { createDialect } from './dialect';
 import { MIGRATIONS, type Migration } from './migrations/migrations';
 import type { Database, DatabaseSchema } from './schema';
 
+const PERFORMANCE_PRAGMAS = [
+  // Up to 48 MB, allocated as it is used. The default of 2 MB holds no index of a large shop.
+  'PRAGMA cache_size = -48000',
+  // A statement that writes many rows keeps an undo journal, which would otherwise be a file.
+  'PRAGMA temp_store = MEMORY',
+  // The commits of a large sync rewrite the same index pages. Fewer checkpoints copy them less often.
+  'PRAGMA wal_autocheckpoint = 8000',
+  // Returns the space of a write-ahead log that a restore has grown to the size of the database.
+  'PRAGMA journal_size_limit = 32000000',
+];
+
 export class NewerDatabaseError extends Error {
   constructor(version: number, supportedVersion: number) {
     super(`database user_version is ${version}, but the maximum supported is ${supportedVersion}`);
@@ -25,6 +36,7 @@ export async function openDatabase(
     await sql`PRAGMA synchronous = FULL`.execute(database);
     // Overwrites purged content in the file instead of only unlinking it.
     await sql`PRAGMA secure_delete = ON`.execute(database);
+    for (const pragma of PERFORMANCE_PRAGMAS) await sql.raw(pragma).execute(database);
     await runPendingMigrations(database, migrations);
     // Changing the journal mode writes to the file, so it follows the version check.
     await sql`PRAGMA journal_mode = WAL`.execute(database);

@@ -84,6 +84,8 @@ export interface ReplacedVersionRow {
 
 export interface DatabaseSchema extends SyncedTables {
   orderListings: OrderListing;
+  /** The number of `orderListings` by `statusId`. A status that never had an order has no row. */
+  statusCounts: { id: string; orderCount: number };
   customerListings: NameListing;
   productListings: NameListing;
   /** The rows and tombstones whose current version is not in the cloud yet. */

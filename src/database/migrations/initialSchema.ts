@@ -86,7 +86,9 @@ const SYNCED_TABLES = [
 
   'CREATE INDEX ordersByCustomer ON orders (customerId)',
   'CREATE INDEX ordersByStatus ON orders (statusId)',
+  'CREATE INDEX ordersByDeadline ON orders (deadline, id) WHERE deadline IS NOT NULL',
   'CREATE INDEX orderItemsByOrder ON orderItems (orderId)',
+  'CREATE INDEX orderItemsByProduct ON orderItems (productId) WHERE productId IS NOT NULL',
   'CREATE INDEX paymentsByOrder ON payments (orderId)',
   'CREATE INDEX photosByOwner ON photos (ownerId, createdAt)',
   'CREATE INDEX remindersByOrder ON reminders (orderId)',
@@ -117,6 +119,9 @@ const LISTING_TABLES = [
   'CREATE INDEX orderListingsByStatus ON orderListings (statusId, deadlineSortKey, id, searchKey)',
   'CREATE INDEX orderListingsByCustomer ON orderListings (customerId, deadlineSortKey)',
   'CREATE INDEX orderListingsBySalesDate ON orderListings (shippedAt, orderDate, statusId, total, id)',
+  `CREATE INDEX orderListingsByBalance ON orderListings (deadlineSortKey, id, statusId, total, paidAmount)
+    WHERE total > paidAmount`,
+  'CREATE TABLE statusCounts (id TEXT PRIMARY KEY, orderCount INTEGER NOT NULL) STRICT',
   ...['customerListings', 'productListings'].flatMap((table) => [
     `CREATE TABLE ${table} (id TEXT PRIMARY KEY, sortKey TEXT NOT NULL, searchKey TEXT NOT NULL) STRICT`,
     `CREATE INDEX ${table}ByName ON ${table} (sortKey, id, searchKey)`,

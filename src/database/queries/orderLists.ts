@@ -1,5 +1,6 @@
 /** Pages and counts of orders, read from the listings. */
-import { sumBy } from 'es-toolkit/math';
+import { sum, sumBy } from 'es-toolkit/math';
+import { isUndefined } from 'es-toolkit/predicate';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import { toDayRange } from '../../domain/calendarPeriods';
@@ -102,6 +103,11 @@ export async function listOrderSummaries(
 }
 
 export async function countOrders(database: Database, filter: OrderFilter = {}): Promise<number> {
+  const { statusId, ...otherConditions } = filter;
+  if (Object.values(otherConditions).every(isUndefined)) {
+    const counts = await countOrdersByStatus(database);
+    return statusId === undefined ? sum(Object.values(counts)) : (counts[statusId] ?? 0);
+  }
   const { orderCount } = await selectListings(database, filter)
     .select((builder) => builder.fn.countAll<number>().as('orderCount'))
     .executeTakeFirstOrThrow();
@@ -110,11 +116,11 @@ export async function countOrders(database: Database, filter: OrderFilter = {}):
 
 export async function countOrdersByStatus(database: Database): Promise<Record<string, number>> {
   const rows = await database
-    .selectFrom('orderListings')
-    .select((builder) => ['statusId', builder.fn.countAll<number>().as('orderCount')])
-    .groupBy('statusId')
+    .selectFrom('statusCounts')
+    .selectAll()
+    .where('orderCount', '>', 0)
     .execute();
-  return Object.fromEntries(rows.map((row) => [row.statusId, row.orderCount]));
+  return Object.fromEntries(rows.map((row) => [row.id, row.orderCount]));
 }
 
 export async function countOrdersByDeadlineSection(

@@ -45,4 +45,11 @@ export class ChangeSet {
         break;
     }
   }
+
+  clearStaleListings(): void {
+    this.orderIds.clear();
+    this.customerIds.clear();
+    this.productIds.clear();
+    this.previousStatuses.clear();
+  }
 }

@@ -12,25 +12,44 @@ import type { Database, NameListing, OrderListing } from '../schema';
 import type { ChangeSet } from './changeSet';
 import { storeOrderListings } from './storeOrderListings';
 
-export async function refreshListings(database: Database, changeSet: ChangeSet): Promise<void> {
-  for (const ids of chunk([...changeSet.customerIds], BATCH_SIZE)) {
+/** Receives the completed fraction after each batch. The work continues when its promise resolves. */
+export type BatchListener = (fraction: number) => Promise<void>;
+
+export async function refreshListings(
+  database: Database,
+  changeSet: ChangeSet,
+  onBatch?: BatchListener,
+): Promise<void> {
+  const { orderIds, customerIds, productIds, previousStatuses } = changeSet;
+  const affectsOrders = orderIds.size + customerIds.size + previousStatuses.size > 0;
+  const statuses = affectsOrders ? await listAllStatuses(database) : [];
+  const staleOrderIds = await findStaleOrderIds(database, changeSet, statuses);
+
+  const totalCount = customerIds.size + productIds.size + staleOrderIds.length;
+  let completedCount = 0;
+  async function reportBatch(ids: readonly string[]): Promise<void> {
+    completedCount += ids.length;
+    await onBatch?.(completedCount / totalCount);
+  }
+
+  for (const ids of chunk([...customerIds], BATCH_SIZE)) {
     const customers = (await findRows(database, 'customers', ids)).filter(isLive);
     await deleteRows(database, 'customerListings', ids);
     await replaceRows(database, 'customerListings', customers.map(buildCustomerListing));
+    await reportBatch(ids);
   }
-  for (const ids of chunk([...changeSet.productIds], BATCH_SIZE)) {
+  for (const ids of chunk([...productIds], BATCH_SIZE)) {
     const products = (await findRows(database, 'products', ids)).filter(isLive);
     await deleteRows(database, 'productListings', ids);
     await replaceRows(database, 'productListings', products.map(buildProductListing));
+    await reportBatch(ids);
   }
-
-  const { orderIds, customerIds, previousStatuses } = changeSet;
-  if (orderIds.size + customerIds.size + previousStatuses.size === 0) return;
-  const statuses = await listAllStatuses(database);
-  for (const ids of chunk(await findStaleOrderIds(database, changeSet, statuses), BATCH_SIZE)) {
+  for (const ids of chunk(staleOrderIds, BATCH_SIZE)) {
     await storeOrderListings(database, ids, await buildOrderListings(database, ids, statuses));
     changeSet.changedTables.add('orderListings');
+    await reportBatch(ids);
   }
+  changeSet.clearStaleListings();
 }
 
 function isLive(row: { deletedAt: number | null }): boolean {
@@ -100,7 +119,9 @@ async function buildOrderListings(
     .leftJoin('customers', (join) =>
       join.onRef('customers.id', '=', 'orders.customerId').on('customers.deletedAt', 'is', null),
     )
-    .selectAll('orders')
+    .select(['orders.id', 'orders.createdAt', 'orders.notes', 'title', 'trackingNumber'])
+    .select(['statusId', 'customerId', 'orderDate', 'deadline', 'shippedAt'])
+    .select(['shippingFee', 'discount'])
     .select(['customers.name as customerName', 'customers.reading as customerReading'])
     .select((builder) =>
       builder

@@ -40,6 +40,27 @@ export async function storeOrderListings(
   await replaceRows(database, 'orderListings', rewrittenListings);
   await updateAmounts(database, 'total', totals);
   await updateAmounts(database, 'paidAmount', paidAmounts);
+  await updateStatusCounts(database, storedListings, listings);
+}
+
+async function updateStatusCounts(
+  database: Database,
+  previousListings: readonly OrderListing[],
+  listings: readonly OrderListing[],
+): Promise<void> {
+  const differences = new Map<string, number>();
+  for (const { statusId } of previousListings) {
+    differences.set(statusId, (differences.get(statusId) ?? 0) - 1);
+  }
+  for (const { statusId } of listings) {
+    differences.set(statusId, (differences.get(statusId) ?? 0) + 1);
+  }
+  for (const [id, difference] of differences) {
+    if (difference === 0) continue;
+    await sql`
+      INSERT INTO statusCounts (id, orderCount) VALUES (${id}, ${difference})
+      ON CONFLICT DO UPDATE SET orderCount = orderCount + excluded.orderCount`.execute(database);
+  }
 }
 
 async function updateAmounts(

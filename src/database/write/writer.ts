@@ -11,6 +11,7 @@ import type {
   SyncedTables,
 } from '../schema';
 import type { ChangeSet } from './changeSet';
+import { refreshListings, type BatchListener } from './refreshListings';
 
 /** A row without the fields that the writer maintains. `deletedAt` defaults to `null`. */
 export type RowContent<Name extends SyncedTableName> = Omit<
@@ -33,7 +34,7 @@ interface VersionOptions {
 /** The operations available inside `runWrite`. */
 export class Writer {
   constructor(
-    /** The open transaction, for reads. Listings are refreshed only when the operation ends. */
+    /** The open transaction, for reads. Its listings are stale until they are refreshed. */
     readonly database: Database,
     /** The clock's time when the transaction began. */
     readonly now: Timestamp,
@@ -163,6 +164,11 @@ export class Writer {
     if (ids.length === 0) return;
     await deleteRows(this.database, 'replacedVersions', ids);
     this.changeSet.changedTables.add('replacedVersions');
+  }
+
+  /** Refreshes the listings before the operation ends, for a large write that reports progress. */
+  refreshListings(onBatch: BatchListener): Promise<void> {
+    return refreshListings(this.database, this.changeSet, onBatch);
   }
 
   /** Increases strictly, so a change made under a slow clock still supersedes `previous`. */

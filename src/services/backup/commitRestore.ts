@@ -52,22 +52,22 @@ export function commitRestore(
   policy: MatchPolicy,
   options: ProgressOptions = {},
 ): Promise<RestoreResult> {
-  // The last tenth is the refresh of the listings, which follows this operation.
-  const progress = new Progress(options).slice(0, 0.9);
+  const progress = new Progress(options);
   const { rows, currencySource } = backup;
 
   return runWrite(context, async (writer) => {
     if (currencySource) await adoptCurrency(context, writer, currencySource.currency);
     const counts = { orders: 0, customers: 0, products: 0, statuses: 0 };
     for (const [index, tableName] of (['statuses', 'customers', 'products'] as const).entries()) {
-      const step = progress.slice(0, 0.2).getStep(index, 3);
+      const step = progress.slice(0, 0.1).getStep(index, 3);
       await step.forEachBatch<SyncedTables[typeof tableName]>(rows[tableName], async (batch) => {
         const { inserted, overwritten } = await restoreRows(writer, tableName, batch, policy);
         counts[tableName] += inserted.length + overwritten.length;
       });
     }
-    counts.orders = await restoreOrders(context, writer, backup, policy, progress.slice(0.2, 1));
+    counts.orders = await restoreOrders(context, writer, backup, policy, progress.slice(0.1, 0.7));
     await deleteUnusedSeededStatuses(writer, rows.statuses);
+    await writer.refreshListings((fraction) => progress.slice(0.7, 1).report(fraction));
     return { counts };
   });
 }

@@ -32,6 +32,14 @@ export class CellReader {
   // Files repeat their dates, and time zone arithmetic is slow without a JIT.
   readonly getDeadlineOnDate = memoize(createDeadlineOnDate);
   private readonly getNoonOnDate = memoize((date: string) => toLocalTimestamp(date, DEFAULT_HOUR));
+  // Files also repeat their amounts and days, so each distinct text is parsed once.
+  private readonly parseAmountCell = memoize((text: string) => {
+    const cell = splitAmountCell(text);
+    return { cell, amount: cell && parseNumberText(cell.numberText, this.notation) };
+  });
+  private readonly parseDayCell = memoize((text: string) =>
+    parseDate(text, this.notation.dateOrder),
+  );
 
   constructor(readonly notation: CsvNotation) {}
 
@@ -53,11 +61,10 @@ export class CellReader {
     { maxAmount = MAX_AMOUNT, ignoresSign = false }: AmountOptions = {},
   ): MinorUnits {
     const { notation } = this;
-    const cell = splitAmountCell(getRequiredText(row, field));
+    const { cell, amount } = this.parseAmountCell(getRequiredText(row, field));
     if (cell?.currencies?.includes(notation.currency) === false) {
       throw row.createError('mixedCurrencies', field, notation.currency);
     }
-    const amount = cell && parseNumberText(cell.numberText, notation);
     if (amount === null || (cell?.isNegative && amount > 0 && !ignoresSign)) {
       throw row.createError('invalidAmount', field, formatPlainAmount(1250, notation));
     }
@@ -95,7 +102,9 @@ export class CellReader {
   }
 
   readDate<Field extends string>(row: CsvRow<Field>, field: Field): ParsedDate {
-    const date = parseDate(getRequiredText(row, field), this.notation.dateOrder);
+    const text = getRequiredText(row, field);
+    const hasTime = text.includes(':');
+    const date = hasTime ? parseDate(text, this.notation.dateOrder) : this.parseDayCell(text);
     if (!date) throw row.createError('invalidDate', field);
     return date;
   }

@@ -1,5 +1,6 @@
 /** Finds a file's delimiter and header row, and the columns that a layout names. */
 import { maxBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 
 import { CsvError, type CsvProblemCode } from './csvProblem';
 import type { TextFile } from './openFiles';
@@ -57,12 +58,13 @@ export function findLayout<Layout extends CsvLayout<string>>(
   unknownFileCode: CsvProblemCode,
 ): { layout: Layout; header: CsvHeader; mapping: ColumnMapping<string> } {
   const { fileName } = file;
+  const normalizeName = memoize(normalizeLabel);
   const matches = listHeaderCandidates(file).flatMap((header) => {
     const labels = new Set(header.cells.map(normalizeLabel));
     return layouts.map((layout) => {
       const columns = Object.values(layout.requiredColumns);
       const missingColumns = columns.filter(
-        (names) => !names?.some((name) => labels.has(normalizeLabel(name))),
+        (names) => !names?.some((name) => labels.has(normalizeName(name))),
       );
       return { layout, header, missingColumns, score: 1 - missingColumns.length / columns.length };
     });

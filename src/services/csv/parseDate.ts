@@ -22,6 +22,11 @@ const MONTH_NAMES =
     ' ',
   );
 
+const ISO_DATE_PREFIX = /^\d{4}-/;
+
+/** The format of a backup's timestamps, which `Date.parse` reads several times faster. */
+const ISO_TIMESTAMP = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* *| ?\([月火水木金土日]\)/;
 const YEAR_FIRST = /^(\d{4}) *[-/.年] *(\d\d?) *[-/.月] *(\d\d?)(?!\d)日?(.*)$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)()$/;
@@ -35,12 +40,13 @@ const TIME =
 
 /** Returns whether the meaning of `text` can depend on the `DateOrder`. */
 export function dependsOnDateOrder(text: string): boolean {
-  return NUMERIC.test(normalizeDateText(text));
+  return !ISO_DATE_PREFIX.test(text) && NUMERIC.test(normalizeDateText(text));
 }
 
 /** Returns `null` when `text` has none of the formats, or names a day that does not exist. */
 export function parseDate(text: string, dateOrder: DateOrder): ParsedDate | null {
   if (text.length > MAX_DATE_LENGTH) return null;
+  if (ISO_TIMESTAMP.test(text)) return parseIsoTimestamp(text);
   const match = splitDate(normalizeDateText(text), dateOrder);
   if (!match) return null;
   const [yearText, monthText, dayText] = match.parts;
@@ -57,6 +63,14 @@ export function parseDate(text: string, dateOrder: DateOrder): ParsedDate | null
 
   const timestamp = parseTime(match.timeText, [year, monthIndex, day]);
   return timestamp === null ? null : { calendarDate, timestamp };
+}
+
+/** `Date` moves February 30 into March, so the result must format as `text` again. */
+function parseIsoTimestamp(text: string): ParsedDate | null {
+  const date = new Date(text);
+  const timestamp = date.getTime();
+  if (Number.isNaN(timestamp) || date.toISOString() !== text) return null;
+  return { calendarDate: text.slice(0, 10), timestamp };
 }
 
 function normalizeDateText(text: string): string {

@@ -22,7 +22,8 @@ export function getCleanText({ preset }: ImportFile, row: ImportRow, field: Impo
 
 /** `getCleanText` for a field that is displayed on one line. */
 export function getCleanLine(file: ImportFile, row: ImportRow, field: ImportField): string {
-  return getCleanText(file, row, field).replace(/[ \t\n\u00a0]+/g, ' ');
+  const text = getCleanText(file, row, field);
+  return text && text.replace(/[ \t\n\u00a0]+/g, ' ');
 }
 
 /** Returns the options of a line or a product variant. Shopify calls no option "Default Title". */

@@ -23,8 +23,7 @@ export function commitImport(
   plan: ImportPlan,
   options: ProgressOptions = {},
 ): Promise<ImportResult> {
-  // The last tenth is the refresh of the listings, which follows this operation.
-  const progress = new Progress(options).slice(0, 0.9);
+  const progress = new Progress(options);
 
   return runWrite(context, async (writer) => {
     // A second tap, or sync, may have stored some of the records since the preview.
@@ -36,10 +35,10 @@ export function commitImport(
     await assertOrderCapacity(database, orders.length);
     if (orders.length + products.length > 0) await adoptCurrency(context, writer, plan.currency);
 
-    const recordProgress = progress.slice(0.05, orders.length > 0 ? 0.25 : 1);
+    const recordProgress = progress.slice(0.05, orders.length > 0 ? 0.15 : 0.7);
     await recordProgress.forEachBatch(products, (batch) => writer.saveRows('products', batch));
     await recordProgress.forEachBatch(customers, (batch) => writer.saveRows('customers', batch));
-    await progress.slice(0.25, 1).forEachBatch(orders, async (batch) => {
+    await progress.slice(0.15, 0.7).forEachBatch(orders, async (batch) => {
       await writer.saveRows(
         'orders',
         batch.map(({ order }) => order),
@@ -58,6 +57,7 @@ export function commitImport(
         batch.map(({ id }) => id),
       );
     });
+    await writer.refreshListings((fraction) => progress.slice(0.7, 1).report(fraction));
     return {
       counts: { orders: orders.length, customers: customers.length, products: products.length },
     };

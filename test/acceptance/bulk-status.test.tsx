@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  CANCELLED_STATUS_ID,
+  IN_PROGRESS_STATUS_ID,
+  RECEIVED_STATUS_ID,
+  SHIPPED_STATUS_ID,
+} from '../../src/domain/statuses';
+import { reorderStatuses } from '../../src/services/statuses/reorderStatuses';
+import { chooseOption, enterText, launchApp, press, runAndRender } from '../helpers/app';
+import { createOrder } from '../helpers/records';
+import { createTestContext } from '../helpers/testContext';
+
+function getRow(title) {
+  return screen.getByRole('button', { name: new RegExp(title) });
+}
+
+async function createShop() {
+  const context = await createTestContext();
+  await createOrder(context, { title: 'Blue mug' });
+  await createOrder(context, { title: 'Green mug', statusId: IN_PROGRESS_STATUS_ID });
+  await createOrder(context, { title: 'Red mug' });
+  return context;
+}
+
+describe('selected orders', () => {
+  async function selectOrders(titles) {
+    const context = await createShop();
+    await launchApp(context);
+    await press('More for orders');
+    await press('Select orders');
+    for (const title of titles) await press(new RegExp(title), 'checkbox');
+    return context;
+  }
+
+  test('move to the chosen status, and the others stay', async () => {
+    await selectOrders(['Blue mug', 'Green mug']);
+
+    await press('Status');
+    await chooseOption('Shipped');
+
+    expect(screen.getByRole('tab', { name: 'Shipped, 2' })).toBeOnTheScreen();
+    expect(getRow('Red mug')).toHaveTextContent(/Received/);
+  });
+
+  test('each return to their own status with Undo', async () => {
+    await selectOrders(['Blue mug', 'Green mug']);
+    await press('Status');
+    await chooseOption('Shipped');
+
+    await press('Undo');
+
+    expect(getRow('Blue mug')).toHaveTextContent(/Received/);
+    expect(getRow('Green mug')).toHaveTextContent(/In Progress/);
+  });
+
+  test('print their packing slips as one job', async () => {
+    const { printer } = await selectOrders(['Blue mug', 'Green mug']);
+
+    await press('Packing slips');
+    await press('Print');
+
+    expect(printer.printedJobs.map(({ html }) => [...new Set(html.match(/\w+ mug/g))])).toEqual([
+      ['Blue mug', 'Green mug'],
+    ]);
+  });
+
+  test('stay selected after printing', async () => {
+    await selectOrders(['Blue mug', 'Green mug']);
+    await press('Packing slips');
+    await press('Print');
+
+    await press('Close');
+
+    expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  });
+
+  test('offer no action once the last one is deselected', async () => {
+    await selectOrders(['Blue mug']);
+
+    await press(/Blue mug/, 'checkbox');
+
+    expect(screen.getByRole('button', { name: 'Status' })).toBeDisabled();
+  });
+});
+
+describe('a swipe', () => {
+  /** Uses the action that a screen reader offers in place of the gesture. */
+  function swipeRow(title) {
+    const event = { nativeEvent: { actionName: 'advance' } };
+    return runAndRender(() => fireEvent(getRow(title), 'accessibilityAction', event));
+  }
+
+  test('moves an order to the next status', async () => {
+    await launchApp(await createShop());
+
+    await swipeRow('Blue mug');
+
+    expect(getRow('Blue mug')).toHaveTextContent(/In Progress/);
+  });
+
+  test('is reversed by Undo', async () => {
+    await launchApp(await createShop());
+    await swipeRow('Green mug');
+
+    await press('Undo');
+
+    expect(getRow('Green mug')).toHaveTextContent(/In Progress/);
+  });
+
+  test('skips Cancelled when that status comes next', async () => {
+    const context = await createShop();
+    await reorderStatuses(context, [
+      RECEIVED_STATUS_ID,
+      IN_PROGRESS_STATUS_ID,
+      CANCELLED_STATUS_ID,
+      SHIPPED_STATUS_ID,
+    ]);
+    await launchApp(context);
+
+    await swipeRow('Green mug');
+
+    expect(getRow('Green mug')).toHaveTextContent(/Shipped/);
+  });
+
+  test('is not offered on a finished order', async () => {
+    await launchApp(await createShop());
+
+    await swipeRow('Green mug');
+
+    expect(getRow('Green mug')).not.toHaveProp('accessibilityActions');
+  });
+});
+
+test('a tracking number entered in the form is copied from the detail', async () => {
+  const context = await createShop();
+  await launchApp(context);
+  await press(/Blue mug/);
+  await press('Edit');
+  await enterText('Tracking number', 'EJ123456789JP');
+  await press('Save');
+
+  await press('Copy tracking number EJ123456789JP');
+
+  expect(context.clipboard.text).toBe('EJ123456789JP');
+});

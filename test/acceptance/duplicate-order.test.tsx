@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { countOrders } from '../../src/database/queries/orderLists';
+import { SHIPPED_STATUS_ID } from '../../src/domain/statuses';
+import { enterText, launchApp, press } from '../helpers/app';
+import { recordPayment } from '../helpers/printing';
+import { createCustomer, createOrder, readOrderInput } from '../helpers/records';
+import { createTestContext, parseLocalTime } from '../helpers/testContext';
+
+async function startDuplicate({ otherOrderCount = 0 } = {}) {
+  const context = await createTestContext();
+  const orderId = await createOrder(context, {
+    title: 'Cafe cups',
+    customerId: await createCustomer(context, { name: 'Maya Okafor' }),
+    orderDate: '2026-08-01',
+    deadline: parseLocalTime('2026-08-20T17:00'),
+    statusId: SHIPPED_STATUS_ID,
+    trackingNumber: 'EJ123456789JP',
+    items: [{ name: 'Espresso cup', quantity: 6, unitPrice: 1800 }],
+  });
+  await recordPayment(context, orderId, { amount: 10_800 });
+  for (let index = 0; index < otherOrderCount; index += 1) await createOrder(context);
+  await launchApp(context);
+  await enterText('Search orders', 'Cafe cups');
+  await press(/Maya Okafor/);
+  await press('More');
+  await press('Duplicate order');
+  return { context, orderId };
+}
+
+async function openSavedDuplicate() {
+  await startDuplicate();
+  await press('Save');
+  await press('View');
+}
+
+test('a duplicate has the same customer and lines', async () => {
+  await openSavedDuplicate();
+
+  expect(screen.getByRole('button', { name: /Maya Okafor/ })).toBeOnTheScreen();
+  expect(screen.getByText('6 × $18.00')).toBeOnTheScreen();
+});
+
+test('a duplicate is dated today', async () => {
+  await openSavedDuplicate();
+
+  expect(screen.getByText('Ordered Oct 14')).toBeOnTheScreen();
+});
+
+test('a duplicate starts in the first open status', async () => {
+  await openSavedDuplicate();
+
+  expect(screen.getByRole('button', { name: 'Status: Received' })).toBeOnTheScreen();
+});
+
+test('a duplicate has no payments, deadline or shipping data', async () => {
+  await openSavedDuplicate();
+
+  expect(screen.queryByText(/Paid in full|^Due |^Shipped |EJ123456789JP/)).toBeNull();
+});
+
+test('editing the lines of a duplicate leaves the original unchanged', async () => {
+  const { context, orderId } = await startDuplicate();
+
+  await enterText('Quantity of Espresso cup', '12');
+  await press('Save');
+
+  expect((await readOrderInput(context, orderId)).items).toMatchObject([{ quantity: 6 }]);
+});
+
+test('a cancelled duplicate creates no order', async () => {
+  const { context } = await startDuplicate();
+
+  await press('Cancel');
+
+  expect(await countOrders(context.database)).toBe(1);
+});
+
+test('duplicating at the free limit opens the Upgrade sheet', async () => {
+  await startDuplicate({ otherOrderCount: 29 });
+
+  expect(screen.getByRole('heading', { name: 'Room for every order' })).toBeOnTheScreen();
+});

@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+
+import { listStatuses } from '../../src/database/queries/statuses';
+import { STATUS_COLORS } from '../../src/domain/statuses';
+import {
+  chooseOption,
+  enterText,
+  getFieldError,
+  launchApp,
+  listTexts,
+  openTab,
+  press,
+  setSwitch,
+} from '../helpers/app';
+import { createOrder } from '../helpers/records';
+import { createTestContext, parseLocalTime } from '../helpers/testContext';
+
+const STATUS_NAMES = /^(Received|In Progress|Shipped|Cancelled|Glazing)$/;
+
+/** The shop has one overdue order in Received. */
+async function openStatuses() {
+  const context = await createTestContext();
+  await createOrder(context, { deadline: parseLocalTime('2026-10-12T17:00'), items: [{}] });
+  await launchApp(context);
+  await openTab('Settings');
+  await press('Statuses');
+  return context;
+}
+
+test('a new status comes last', async () => {
+  await openStatuses();
+
+  await press('Add status');
+  await enterText('Name', 'Glazing');
+  await press('Save');
+
+  expect(listTexts(STATUS_NAMES)).toEqual([
+    'Received',
+    'In Progress',
+    'Shipped',
+    'Cancelled',
+    'Glazing',
+  ]);
+});
+
+test('a status needs a name', async () => {
+  await openStatuses();
+  await press('Add status');
+
+  await press('Save');
+
+  expect(getFieldError('Name')).toHaveTextContent('This can’t be empty.');
+});
+
+test('a renamed status shows on its orders', async () => {
+  await openStatuses();
+  await press(/^Received/);
+
+  await enterText('Name', 'Enquiry');
+  await press('Save');
+
+  await openTab('Orders');
+  expect(screen.getByRole('button', { name: /Mug set/ })).toHaveTextContent(/Enquiry/);
+});
+
+test('a status stores its new colour', async () => {
+  const { database } = await openStatuses();
+  await press(/^Received/);
+
+  await chooseOption('Pink');
+  await press('Save');
+
+  const [status] = await listStatuses(database);
+  expect(status).toMatchObject({ name: 'Received', color: STATUS_COLORS.pink });
+});
+
+test('the orders of a status marked finished are no longer overdue', async () => {
+  await openStatuses();
+  await press(/^Received/);
+
+  await setSwitch('Finished', true);
+  await press('Save');
+
+  await openTab('Orders');
+  expect(screen.getByRole('heading', { name: 'Finished' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Overdue|late/)).toBeNull();
+});
+
+test('the orders of a status that no longer counts as sales leave Sales', async () => {
+  await openStatuses();
+  await press(/^Received/);
+
+  await setSwitch('Counts as sales', false);
+  await press('Save');
+
+  await openTab('Sales');
+  expect(screen.getByText('No sales in this period')).toBeOnTheScreen();
+});
+
+test('the arrows move a status one position each time', async () => {
+  await openStatuses();
+  await press('Reorder');
+
+  await press('Move Received down');
+  await press('Move Received down');
+
+  await openTab('Orders');
+  const filters = screen.getAllByRole('tab', { name: /, \d+$/ });
+  expect(filters.map((filter) => filter.props.accessibilityLabel)).toEqual([
+    'All, 1',
+    'In Progress, 0',
+    'Shipped, 0',
+    'Received, 1',
+    'Cancelled, 0',
+  ]);
+});
+
+test('a screen reader reads the statuses in their new order', async () => {
+  await openStatuses();
+  await press('Reorder');
+
+  await press('Move Shipped up');
+
+  expect(listTexts(STATUS_NAMES)).toEqual(['Received', 'Shipped', 'In Progress', 'Cancelled']);
+});
+
+test('the first status cannot move up, nor the last one down', async () => {
+  await openStatuses();
+
+  await press('Reorder');
+
+  expect(screen.getByRole('button', { name: 'Move Received up' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Move Cancelled down' })).toBeDisabled();
+});

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import {
+  answerDialog,
+  chooseOption,
+  enterText,
+  launchApp,
+  openTab,
+  press,
+  runAndRender,
+} from '../helpers/app';
+import { createCustomer, createOrder } from '../helpers/records';
+import { createTestContext } from '../helpers/testContext';
+import { PHONE_WINDOW } from '../setup/screenTests';
+
+function setWindowWidth(width) {
+  return runAndRender(() => Dimensions.set({ window: { ...PHONE_WINDOW, width } }));
+}
+
+function getRow(title) {
+  return screen.getByRole('button', { name: new RegExp(title) });
+}
+
+async function launchInWideWindow() {
+  const context = await createTestContext();
+  const customerId = await createCustomer(context, { name: 'Maya Okafor' });
+  await createOrder(context, { title: 'Blue mug', customerId });
+  await createOrder(context, { title: 'Red mug' });
+  await setWindowWidth(768);
+  await launchApp(context);
+  return context;
+}
+
+test('a placeholder stands beside the list while nothing is selected', async () => {
+  await launchInWideWindow();
+
+  expect(getRow('Blue mug')).toBeOnTheScreen();
+  expect(screen.getByText('Select an order')).toBeOnTheScreen();
+});
+
+test('an order opens beside its highlighted row', async () => {
+  await launchInWideWindow();
+
+  await press(/Blue mug/);
+
+  expect(screen.getByRole('heading', { name: 'Blue mug' })).toBeOnTheScreen();
+  expect(getRow('Blue mug')).toBeSelected();
+});
+
+test('another row replaces the open order', async () => {
+  await launchInWideWindow();
+  await press(/Blue mug/);
+
+  await press(/Red mug/);
+
+  expect(screen.getByRole('heading', { name: 'Red mug' })).toBeOnTheScreen();
+  expect(getRow('Blue mug')).not.toBeSelected();
+});
+
+test('the list follows a status change in the detail', async () => {
+  await launchInWideWindow();
+  await press(/Blue mug/);
+
+  await press('Status: Received');
+  await chooseOption('In Progress');
+
+  expect(getRow('Blue mug')).toHaveTextContent(/In Progress/);
+});
+
+test('the list follows an edit', async () => {
+  await launchInWideWindow();
+  await press(/Blue mug/);
+  await press('Edit');
+
+  await enterText('Title', 'Teal mug');
+  await press('Save');
+
+  expect(getRow('Teal mug')).toBeSelected();
+});
+
+test('deleting the open order brings back the placeholder', async () => {
+  const context = await launchInWideWindow();
+  await press(/Blue mug/);
+
+  await press('More');
+  await press('Delete order');
+  await answerDialog(context, 'Delete');
+
+  expect(screen.getByText('Select an order')).toBeOnTheScreen();
+});
+
+test('a customer opens beside the customer list', async () => {
+  await launchInWideWindow();
+  await openTab('Customers');
+
+  await press(/Maya Okafor/);
+
+  expect(screen.getByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search customers')).toBeOnTheScreen();
+});
+
+test('narrowing the window keeps the open order, without the list', async () => {
+  await launchInWideWindow();
+  await press(/Blue mug/);
+
+  await setWindowWidth(767);
+
+  expect(screen.getByRole('heading', { name: 'Blue mug' })).toBeOnTheScreen();
+  expect(screen.queryByText('Red mug')).toBeNull();
+});

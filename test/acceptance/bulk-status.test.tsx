@@ -7,8 +7,16 @@ import {
   SHIPPED_STATUS_ID,
 } from '../../src/domain/statuses';
 import { reorderStatuses } from '../../src/services/statuses/reorderStatuses';
-import { chooseOption, enterText, launchApp, press, runAndRender } from '../helpers/app';
-import { createOrder } from '../helpers/records';
+import {
+  answerDialog,
+  chooseOption,
+  enterText,
+  launchApp,
+  openTab,
+  press,
+  runAndRender,
+} from '../helpers/app';
+import { createCustomer, createOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 
 function getRow(title) {
@@ -17,7 +25,7 @@ function getRow(title) {
 
 async function createShop() {
   const context = await createTestContext();
-  await createOrder(context, { title: 'Blue mug' });
+  await createOrder(context, { title: 'Blue mug', customerId: await createCustomer(context) });
   await createOrder(context, { title: 'Green mug', statusId: IN_PROGRESS_STATUS_ID });
   await createOrder(context, { title: 'Red mug' });
   return context;
@@ -73,6 +81,20 @@ describe('selected orders', () => {
     await press('Close');
 
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  });
+
+  test('leave the selection when they are deleted from another tab', async () => {
+    const context = await selectOrders(['Blue mug', 'Green mug']);
+
+    await openTab('Customers');
+    await press(/Sakura Crafts/);
+    await press(/Blue mug/);
+    await press('More');
+    await press('Delete order');
+    await answerDialog(context, 'Delete');
+
+    await openTab('Orders');
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });
 
   test('offer no action once the last one is deselected', async () => {
@@ -143,4 +165,16 @@ test('a tracking number entered in the form is copied from the detail', async ()
   await press('Copy tracking number EJ123456789JP');
 
   expect(context.clipboard.text).toBe('EJ123456789JP');
+});
+
+test('a tracking number can be added from the detail', async () => {
+  await launchApp(await createShop());
+  await press(/Blue mug/);
+
+  await press('More');
+  await press('Add tracking number');
+  await enterText('Tracking number', 'EJ123456789JP');
+  await press('Save');
+
+  expect(screen.getByText('EJ123456789JP')).toBeOnTheScreen();
 });

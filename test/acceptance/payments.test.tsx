@@ -68,7 +68,8 @@ describe('an order of $100', () => {
   });
 
   test.each([
-    ['', 'This can’t be empty.'],
+    ['', 'Enter an amount greater than 0.'],
+    ['0', 'Enter an amount greater than 0.'],
     ['abc', 'Enter an amount like 12.50.'],
   ])('refuses the payment amount "%s"', async (amountText, expectedError) => {
     await openOrder();

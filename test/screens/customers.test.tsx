@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { CANCELLED_STATUS_ID } from '../../src/domain/statuses';
 import {
   answerDialog,
+  chooseOption,
   enterText,
   getFieldError,
   launchApp,
@@ -68,6 +69,30 @@ describe('the form', () => {
     await press('Save');
 
     expect(screen.getAllByRole('alert')).toHaveLength(2);
+  });
+
+  test('withdraws the error of a postal code with letters when the country uses them', async () => {
+    await startNewCustomer();
+    await enterText('Postal code', 'SW1A 1AA');
+    await press('Save');
+
+    await press(/^Country/);
+    await enterText('Search countries', 'United Kingdom');
+    await chooseOption(/United Kingdom/);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('lists the new customer although a search was open', async () => {
+    await startNewCustomer();
+    await press('Save');
+    await enterText('Search customers', 'maya');
+
+    await press('New customer');
+    await enterText('Name', 'Ann Lee');
+    await press('Save');
+
+    expect(screen.getByRole('button', { name: /Ann Lee/ })).toBeOnTheScreen();
   });
 
   test('asks before discarding the input', async () => {

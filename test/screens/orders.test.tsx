@@ -245,6 +245,16 @@ describe('the detail', () => {
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 
+  test('offers Try again when its reminders cannot be read', async () => {
+    const context = await launchWithOrders([{}]);
+    await sql`ALTER TABLE reminders RENAME TO unreadableReminders`.execute(context.database);
+
+    await press(/Mug set/);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(takeLoggedErrors(context)).toEqual([expect.stringContaining('no such table')]);
+  });
+
   test('loads with Try again after a read error', async () => {
     const context = await launchWithOrders([{}]);
     await sql`ALTER TABLE orderItems RENAME TO unreadableItems`.execute(context.database);

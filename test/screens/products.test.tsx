@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
 
+import { JAPAN_LOCALE } from '../fakes/deviceLocales';
 import {
   answerDialog,
   chooseOption,
@@ -49,6 +50,20 @@ describe('a new product', () => {
 
     expect(getFieldError(label)).toHaveTextContent(expectedError);
     expect(screen.getByLabelText(label)).toHaveProp('value', text);
+  });
+
+  test('loses the error of a price with decimals when the chosen currency has them', async () => {
+    await launchApp(await createTestContext({ locale: { ...JAPAN_LOCALE, language: 'en' } }));
+    await openTab('Products');
+    await press('Add product');
+    await enterText('Name', 'Stoneware mug');
+    await enterText('Price', '12.50');
+    await press('Save');
+
+    await press(/^Currency/);
+    await chooseOption(/USD/);
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('keeps its typed price when the first currency is chosen in the form', async () => {

@@ -110,6 +110,18 @@ describe('the sender', () => {
     expect(getFieldError('Postal code')).toHaveTextContent('Use digits and a hyphen only.');
   });
 
+  test('loses the error of a postal code with letters when the country uses them', async () => {
+    await startSender();
+    await enterText('Postal code', 'K1A 0B1');
+    await press('Save');
+
+    await press(/^Country/);
+    await enterText('Search countries', 'Canada');
+    await chooseOption(/Canada/);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('is unchanged after Discard', async () => {
     const context = await startSender();
 

@@ -86,6 +86,22 @@ test('the orders of a status marked finished are no longer overdue', async () =>
   expect(screen.queryByText(/Overdue|late/)).toBeNull();
 });
 
+test('an order whose status was marked finished can be given a shipped date', async () => {
+  await openStatuses();
+  await press(/^Received/);
+  await setSwitch('Finished', true);
+  await press('Save');
+  await openTab('Orders');
+  await press(/Mug set/);
+  await press('Edit');
+
+  await press(/^Shipped date/);
+  await enterText('Shipped date', '2026-10-09');
+  await press('Save');
+
+  expect(screen.getByText('Shipped Fri, Oct 9')).toBeOnTheScreen();
+});
+
 test('the orders of a status that no longer counts as sales leave Sales', async () => {
   await openStatuses();
   await press(/^Received/);

@@ -12,7 +12,7 @@ import { LIMITED_FONT_SCALE } from '../ui/Text';
 import { spacing } from '../ui/theme/tokens';
 
 interface DetailHeaderActionsProps {
-  /** Titles the menu, and the back button of the next screen. */
+  /** The menu's title. */
   recordName: string;
   onEdit: () => void;
   menuActions: MenuAction[];
@@ -27,8 +27,6 @@ export function DetailHeaderActions(props: DetailHeaderActionsProps): null {
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: recordName,
-      headerTitle: '',
       headerRight: () => (
         <HStack gap="xs" style={styles.actions}>
           <TextButton

@@ -15,6 +15,8 @@ interface TextEntrySheetProps {
   title: string;
   initialText: string;
   schema: z.ZodType<string, string>;
+  /** The text is an identifier, which the keyboard must not correct. */
+  isCode?: boolean;
   /** Resolves to a message when the text is refused, which keeps the sheet open. */
   save: (text: string) => Promise<string | void>;
 }
@@ -24,6 +26,7 @@ export function TextEntrySheet({
   title,
   initialText,
   schema,
+  isCode,
   save,
 }: TextEntrySheetProps): ReactElement {
   const { t } = useTranslation();
@@ -57,6 +60,8 @@ export function TextEntrySheet({
           onChangeText={setText}
           errorMessage={validationMessage ?? refusal}
           autoFocus
+          autoCorrect={!isCode}
+          autoCapitalize={isCode ? 'characters' : 'sentences'}
           returnKeyType="done"
           onSubmitEditing={() => runAction(submit)}
         />

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ServiceError } from '../services/serviceError';
 import { useAppContext } from '../state/appContext';
@@ -39,6 +40,8 @@ export function useAction(): ActionRunner {
         }
         if (!(error instanceof ServiceError)) errorLog.logError(error);
         haptics.playFeedback('error');
+        // The keyboard would cover the toast.
+        Keyboard.dismiss();
         showToast({ message: getErrorMessage(t, error), tone: 'danger' });
       })
       .finally(() => {

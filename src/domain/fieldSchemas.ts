@@ -21,6 +21,7 @@ export const VALIDATION_CODES = [
   'invalidQuantity',
   'invalidAmount',
   'amountOutOfRange',
+  'amountNotPositive',
   'invalidEmail',
   'invalidPostalCode',
   'invalidInternationalPostalCode',

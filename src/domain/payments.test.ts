@@ -9,7 +9,7 @@ test.each([
 });
 
 test.each([
-  [0, 'required'],
+  [0, 'amountNotPositive'],
   [-1, 'amountOutOfRange'],
   [100_000_000, 'amountOutOfRange'],
 ])('a payment of %d fails with %s', (amount, message) => {

@@ -5,7 +5,7 @@ import { PAYMENT_METHODS, type MinorUnits } from './entities';
 import { amountSchema, calendarDateSchema } from './fieldSchemas';
 
 export const paymentInputSchema = z.object({
-  amount: amountSchema.refine((amount) => amount !== 0, 'required'),
+  amount: amountSchema.refine((amount) => amount !== 0, 'amountNotPositive'),
   paymentDate: calendarDateSchema,
   paymentMethod: z.enum(PAYMENT_METHODS),
 });

@@ -6,8 +6,15 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { CustomerFormScreen } from '../screens/customers/CustomerFormScreen';
@@ -24,9 +31,8 @@ import { StatusFormScreen } from '../screens/statuses/StatusFormScreen';
 import { useAppContext } from '../state/appContext';
 import { SheetHost } from '../ui/overlay/SheetHost';
 import { ToastView } from '../ui/overlay/toasts';
-import { TAB_BAR_HEIGHT } from '../ui/TabBar';
 import { useColors, useIsDarkTheme } from '../ui/theme/colors';
-import { buildOrderDetailParams, type RootRoutes } from './routes';
+import { buildOrderDetailParams, useAppNavigation, type RootRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -81,13 +87,18 @@ export function RootNavigator(): ReactElement {
 
 /** A native modal covers every view outside it, so each screen here draws sheets and toasts itself. */
 function OverlayLayer({ children }: { children: ReactNode }): ReactElement {
+  const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const insets = useSafeAreaInsets();
+  // Otherwise pulling a sheet's list down past its top would close the modal behind it.
+  const lockModal = useCallback(
+    (isSheetOpen: boolean) => navigation.setOptions({ gestureEnabled: !isSheetOpen }),
+    [navigation],
+  );
   return (
-    <>
-      <SheetHost>{children}</SheetHost>
-      {isFocused && <ToastView bottomOffset={insets.bottom + TAB_BAR_HEIGHT} />}
-    </>
+    <SafeAreaProvider>
+      <SheetHost onOpenChange={lockModal}>{children}</SheetHost>
+      {isFocused && <ToastView />}
+    </SafeAreaProvider>
   );
 }
 

@@ -5,7 +5,7 @@ import Package from 'lucide-react-native/icons/package';
 import Settings from 'lucide-react-native/icons/settings';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,9 +15,10 @@ import { ProductsScreen } from '../screens/products/ProductsScreen';
 import { SalesScreen } from '../screens/sales/SalesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { EmptyState } from '../ui/EmptyState';
+import { useSheets } from '../ui/overlay/SheetHost';
 import { TabBar } from '../ui/TabBar';
 import { useLayout } from '../ui/theme/useLayout';
-import type { TabName, TabRoutes } from './routes';
+import type { ScreenProps, TabName, TabRoutes } from './routes';
 import { TabStack } from './TabStack';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -31,10 +32,14 @@ interface TabDefinition {
   placeholderTitle?: string;
 }
 
-export function Tabs(): ReactElement {
+export function Tabs({ route: { params } }: ScreenProps<'Tabs'>): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
+  const { closeSheet } = useSheets();
+  // New parameters show another screen, which an open sheet would cover.
+  useEffect(closeSheet, [closeSheet, params]);
+
   const tabs: TabDefinition[] = [
     {
       name: 'Orders',

@@ -1,5 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
+
+import { useAndroidBackButton } from '../ui/useAndroidBackButton';
 
 export interface Selection {
   /** In the order of selection; `null` outside selection mode. */
@@ -12,10 +15,12 @@ export interface Selection {
 /** The multi-select state of a list. */
 export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const endSelection = (): void => setSelectedIds(null);
+  useAndroidBackButton(useIsFocused() && selectedIds ? endSelection : null);
   return {
     selectedIds,
     startSelection: () => setSelectedIds([]),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
     toggleId: (id) => setSelectedIds((ids) => xor(ids ?? [], [id])),
   };
 }

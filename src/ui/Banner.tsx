@@ -10,6 +10,7 @@ import { VStack } from './Stack';
 import { Text } from './Text';
 import { useColors } from './theme/colors';
 import { radii, spacing } from './theme/tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { background: 'accentFill', foreground: 'accent', icon: Info },
@@ -26,6 +27,7 @@ interface BannerProps {
 export function Banner({ tone = 'info', icon, message, action }: BannerProps): ReactElement {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -120,7 +120,7 @@ export function SwitchRow(props: SwitchRowProps): ReactElement {
     <View style={[cardStyles.content, styles.row]}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.label}
+        accessibilityLabel={content.label}
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}
@@ -148,5 +148,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 48 },
   controlRow: { paddingVertical: 2 },
   chevron: { marginStart: -spacing.sm, marginEnd: -spacing.xs },
-  switch: { marginVertical: -spacing.xs },
+  switch: { alignSelf: 'center', marginVertical: -spacing.xs },
 });

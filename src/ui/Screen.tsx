@@ -2,7 +2,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardToolbar } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardToolbar,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextButton, type ButtonAction } from './Button';
@@ -13,6 +17,12 @@ import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from './theme/toke
 
 /** Keeps the focused field and its error above the keyboard's toolbar. */
 const KEYBOARD_CLEARANCE = 96;
+
+/** Both ends of a modal's bar have the same minimum, which keeps the title centred. */
+const BAR_SIDE_WIDTH = 88;
+
+/** An iPad's keyboard has its own dismiss key, and its modals do not reach the window's bottom. */
+const NEEDS_KEYBOARD_TOOLBAR = !(Platform.OS === 'ios' && Platform.isPad);
 
 interface ScrollContentProps {
   maxWidth?: number;
@@ -75,7 +85,6 @@ interface ModalScreenProps {
 /** Draws its own bar, so that a sheet opened from the screen covers the bar too. */
 export function ModalScreen(props: ModalScreenProps): ReactElement {
   const { title, dismissAction, confirmAction, footer, children } = props;
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   // iOS presents a modal as a card that already starts below the status bar.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
@@ -103,12 +112,20 @@ export function ModalScreen(props: ModalScreenProps): ReactElement {
       </HStack>
       {children}
       {footer && <ModalFooter>{footer}</ModalFooter>}
-      <KeyboardToolbar>
-        <KeyboardToolbar.Prev />
-        <KeyboardToolbar.Next />
-        <KeyboardToolbar.Done text={t('common.done')} />
-      </KeyboardToolbar>
+      {NEEDS_KEYBOARD_TOOLBAR && <DoneToolbar />}
     </View>
+  );
+}
+
+/** Dismisses the keyboards that have no key for it, such as the number pad. */
+function DoneToolbar(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return (
+    <KeyboardToolbar aria-hidden={!isKeyboardVisible} insets={insets}>
+      <KeyboardToolbar.Done text={t('common.done')} />
+    </KeyboardToolbar>
   );
 }
 
@@ -150,8 +167,8 @@ const styles = StyleSheet.create({
   rootHeader: { flexWrap: 'wrap', paddingTop: spacing.md, paddingBottom: spacing.sm },
   rootTitle: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 1 },
   modalBar: { minHeight: 56 },
-  barStart: { flexGrow: 1, flexBasis: 0, minWidth: 88, alignItems: 'flex-start' },
-  barEnd: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
+  barStart: { flexGrow: 1, flexBasis: 0, minWidth: BAR_SIDE_WIDTH, alignItems: 'flex-start' },
+  barEnd: { flexGrow: 1, flexBasis: 0, minWidth: BAR_SIDE_WIDTH, alignItems: 'flex-end' },
   barTitle: { flexShrink: 1 },
   bottomBar: { borderTopWidth: 1, paddingTop: spacing.md },
   bottomBarContent: { gap: spacing.xs },

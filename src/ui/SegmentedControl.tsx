@@ -10,12 +10,15 @@ interface SegmentedControlProps<Value> {
   segments: readonly { value: Value; label: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+  /** The control is as wide as its labels instead of filling its row. */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
   segments,
   selectedValue,
   onSelect,
+  isCompact,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
   const selectedColor = useIsDarkTheme() ? colors.background : colors.surface;
@@ -28,7 +31,11 @@ export function SegmentedControl<Value extends string>({
           aria-selected={value === selectedValue}
           hitSlop={{ top: 6, bottom: 6 }}
           onPress={() => onSelect(value)}
-          style={[styles.segment, value === selectedValue && { backgroundColor: selectedColor }]}
+          style={[
+            styles.segment,
+            !isCompact && styles.growingSegment,
+            value === selectedValue && { backgroundColor: selectedColor },
+          ]}
         >
           <Text
             variant="footnote"
@@ -46,8 +53,8 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 2, borderRadius: radii.field - 2 },
+  growingSegment: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     minWidth: 56,

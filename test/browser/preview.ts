@@ -15,6 +15,11 @@ export class Preview {
     return this.page.getByRole(role, { name, exact: true }).filter({ visible: true }).first();
   }
 
+  /** Returns the button whose name contains `text`. */
+  findRow(text: string): Locator {
+    return this.page.getByRole('button', { name: text }).filter({ visible: true }).first();
+  }
+
   findText(text: string | RegExp): Locator {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
   }

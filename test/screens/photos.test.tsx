@@ -224,6 +224,18 @@ describe('the form of a new product', () => {
     await waitFor(() => expect(context.fileStorage.files.size).toBe(0));
   });
 
+  test('keeps the images that are still being stored when it is saved', async () => {
+    const context = await openNewProduct();
+    const gate = delaySecondImage(context);
+    await addPhotos();
+
+    await press('Save');
+    await gate.release();
+
+    await findButton(/^Moss vase/);
+    expect(await listRows(context, 'photos')).toHaveLength(2);
+  });
+
   test('keeps no file of a photo that was removed before saving', async () => {
     const context = await openNewProduct();
     context.photoSource.selectedImages = ['readable', 'readable'];

@@ -271,6 +271,16 @@ describe('tapping a notification', () => {
     expect(await findHeading('Tea bowls')).toBeOnTheScreen();
   });
 
+  test('closes a sheet that would cover its order', async () => {
+    const context = await createOrderContext();
+    await launchApp(context);
+    await press('More for orders');
+
+    await tapNotification(context);
+
+    expect(await findHeading('Gift set')).toBeOnTheScreen();
+  });
+
   test('keeps a form with unsaved changes unless they are discarded', async () => {
     const context = await createOrderContext();
     await launchApp(context);

@@ -1,5 +1,5 @@
 import interUrl from '@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import type { Scenario } from '../scenario';
 
@@ -28,6 +28,8 @@ export async function applyPageStyle({ language, textScale }: Scenario): Promise
   document.documentElement.lang = language;
   document.fonts.add(await new FontFace('Inter', `url(${interUrl})`, { weight: '100 900' }).load());
   document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_CSS }));
+  // react-native-web always reports a screen reader.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
   if (textScale === 1) return;
 
   // Chromium applies `text-size-adjust` only while it emulates a phone.

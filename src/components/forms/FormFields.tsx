@@ -1,6 +1,6 @@
 /** The rows of a form, each bound to one of its values. */
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { toCalendarDate, toLocalTimestamp } from '../../domain/dates';
 import type { CalendarDate } from '../../domain/entities';
@@ -61,9 +61,11 @@ export function FormDateRow<Values extends FieldValues>({
   );
 }
 
-export function FormCountryRow<Values extends FieldValues>(
-  reference: FieldReference<Values, string>,
-): ReactElement {
-  const { field } = useController(reference);
+export function FormCountryRow<Values extends FieldValues>({
+  postalCodeName,
+  ...reference
+}: FieldReference<Values, string> & { postalCodeName: FieldPath<Values> }): ReactElement {
+  // The country decides which postal codes are valid.
+  const { field } = useController({ ...reference, rules: { deps: [postalCodeName] } });
   return <CountryRow countryCode={field.value} onSelect={field.onChange} />;
 }

@@ -6,6 +6,7 @@ import type { z } from 'zod';
 
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppContext } from '../../state/appContext';
+import { useSettings } from '../../state/settings';
 import { useAction } from '../useAction';
 import { useDiscardConfirmation } from '../useConfirmation';
 
@@ -44,6 +45,12 @@ export function useEditForm<Values extends FieldValues, Input>(
     resolver: zodResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
   });
+
+  // The currency decides which amounts are valid, and a form can change it.
+  const { currency } = useSettings();
+  useEffect(() => {
+    if (form.formState.isSubmitted) void form.trigger();
+  }, [currency, form]);
 
   const hasChanges = form.formState.isDirty || hasOtherChanges;
   usePreventRemove(hasChanges && !isFinished, ({ data }) =>

@@ -80,7 +80,7 @@ export function UpgradeSheet({ limit, onUnlock }: UpgradeSheetProps): ReactEleme
           </HStack>
         ))}
       </VStack>
-      {!isPro && <StoreActions />}
+      {isPro === false && <StoreActions />}
     </Sheet>
   );
 }

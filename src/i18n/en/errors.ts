@@ -27,6 +27,7 @@ export const errors = {
     invalidQuantity: 'Enter a quantity from 1 to {{maxQuantity}}.',
     invalidAmount: 'Enter an amount like {{exampleAmount}}.',
     amountOutOfRange: 'Enter an amount up to {{maxAmount}}.',
+    amountNotPositive: 'Enter an amount greater than 0.',
     invalidEmail: 'Enter an address like name@example.com.',
     invalidPostalCode: 'Use digits and a hyphen only.',
     invalidInternationalPostalCode: 'Use letters, digits, spaces and hyphens only.',

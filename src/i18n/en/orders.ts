@@ -48,6 +48,9 @@ export const orders = {
   noCustomer: 'No customer',
   total: 'Total',
   copyTrackingNumber: 'Copy tracking number {{trackingNumber}}',
+  addTrackingNumber: 'Add tracking number',
+  editTrackingNumber: 'Edit tracking number',
+  removeLine: 'Remove the line of {{itemName}}',
   trackingNumberCopied: 'Tracking number copied',
   fields: {
     title: 'Title',

@@ -29,6 +29,7 @@ export const errors: JapaneseText<typeof english> = {
     invalidQuantity: '数量は1〜{{maxQuantity}}で入力してください。',
     invalidAmount: '金額は「{{exampleAmount}}」のように入力してください。',
     amountOutOfRange: '{{maxAmount}}以下の金額を入力してください。',
+    amountNotPositive: '0より大きい金額を入力してください。',
     invalidEmail: 'name@example.com の形式で入力してください。',
     invalidPostalCode: '数字とハイフンのみで入力してください。',
     invalidInternationalPostalCode: '英数字、スペース、ハイフンのみで入力してください。',

@@ -49,6 +49,9 @@ export const orders: JapaneseText<typeof english> = {
   noCustomer: '顧客なし',
   total: '合計',
   copyTrackingNumber: '追跡番号 {{trackingNumber}} をコピー',
+  addTrackingNumber: '追跡番号を追加',
+  editTrackingNumber: '追跡番号を編集',
+  removeLine: '{{itemName}}の行を削除',
   trackingNumberCopied: '追跡番号をコピーしました',
   fields: {
     title: 'タイトル',

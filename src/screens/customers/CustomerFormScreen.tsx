@@ -152,7 +152,7 @@ function AddressCard({
       : (['address1', 'address2', 'city', 'region', 'postalCode'] as const);
   return (
     <Card>
-      <FormCountryRow control={control} name="countryCode" />
+      <FormCountryRow control={control} name="countryCode" postalCodeName="postalCode" />
       {fieldNames.map((name) =>
         name === 'postalCode' ? (
           <FormPostalCodeField key={name} control={control} name={name} countryCode={countryCode} />

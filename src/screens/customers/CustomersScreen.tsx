@@ -30,7 +30,12 @@ export function CustomersScreen(): ReactElement {
     listCustomers(database, searchText, range),
   );
   const hasCustomers = searchText !== '' || query.isPlaceholderData || Boolean(query.data?.length);
-  const openNewCustomer = (): void => navigation.navigate('CustomerForm', {});
+
+  function openNewCustomer(): void {
+    // The search would hide the new customer.
+    setSearchText('');
+    navigation.navigate('CustomerForm', {});
+  }
 
   const actions = selectedIds ? (
     <TextButton variant="body" weight="semibold" label={t('common.done')} onPress={endSelection} />

@@ -144,6 +144,7 @@ function DocumentOptions({
         title={t('documents.number')}
         initialText={documentNumber}
         schema={documentNumberSchema}
+        isCode
         save={async (text) =>
           (await saveDocumentNumber(context, id, text)) === 'duplicate'
             ? t('documents.duplicateNumber')

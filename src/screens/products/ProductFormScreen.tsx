@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit/object';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormAmountField, FormSwitchRow, FormTextField } from '../../components/forms/FormFields';
@@ -11,18 +11,18 @@ import {
   toOptionalAmountText,
 } from '../../components/forms/numberSchemas';
 import { useEditForm } from '../../components/forms/useEditForm';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { CurrencyRow } from '../../components/pickers/CurrencyRow';
 import { findLiveRow } from '../../database/bulkSql';
 import { hasStoredAmounts } from '../../database/queries/settings';
 import { productInputSchema, type ProductInput } from '../../domain/inputs';
 import type { ScreenProps } from '../../navigation/routes';
-import type { PendingPhoto } from '../../services/photos/photoRows';
 import { saveProduct } from '../../services/products/saveProduct';
 import type { ServiceContext } from '../../services/serviceContext';
 import { useAppContext } from '../../state/appContext';
 import { useAmountNotation, useSettings } from '../../state/settings';
 import { Card } from '../../ui/Card';
-import { PendingPhotos } from './PendingPhotos';
+import { usePendingPhotos } from './usePendingPhotos';
 
 const EMPTY_PRODUCT: ProductInput = {
   name: '',
@@ -66,7 +66,7 @@ function ProductForm({ id, initialInput, hasAmounts }: ProductFormData): ReactEl
   const context = useAppContext();
   const { currency } = useSettings();
   const notation = useAmountNotation();
-  const [pendingPhotos, setPendingPhotos] = useState<PendingPhoto[]>([]);
+  const { photos, hasPhotos, addPhotos, offerRemoval, waitForPhotos } = usePendingPhotos();
   const product = initialInput ?? EMPTY_PRODUCT;
   const { form, submit } = useEditForm({
     schema: useMemo(
@@ -82,8 +82,15 @@ function ProductForm({ id, initialInput, hasAmounts }: ProductFormData): ReactEl
       unitPrice: toAmountText(product.unitPrice, notation),
       unitCost: toOptionalAmountText(product.unitCost, notation),
     },
-    save: (input) => saveProduct(context, { id, input, initialInput, currency, pendingPhotos }),
-    hasOtherChanges: pendingPhotos.length > 0,
+    save: async (input) =>
+      saveProduct(context, {
+        id,
+        input,
+        initialInput,
+        currency,
+        pendingPhotos: await waitForPhotos(),
+      }),
+    hasOtherChanges: hasPhotos,
   });
   const { control } = form;
 
@@ -138,7 +145,9 @@ function ProductForm({ id, initialInput, hasAmounts }: ProductFormData): ReactEl
           description={t('products.activeHint')}
         />
       </Card>
-      {!initialInput && <PendingPhotos photos={pendingPhotos} setPhotos={setPendingPhotos} />}
+      {!initialInput && (
+        <PhotoGrid photos={photos} onPressPhoto={offerRemoval} addPhotos={addPhotos} />
+      )}
     </FormScreen>
   );
 }

@@ -25,7 +25,12 @@ export function ProductsScreen(): ReactElement {
     listProducts(database, { searchText, includesInactive: true }, range),
   );
   const hasProducts = searchText !== '' || query.isPlaceholderData || Boolean(query.data?.length);
-  const openNewProduct = (): void => navigation.navigate('ProductForm', {});
+
+  function openNewProduct(): void {
+    // The search would hide the new product.
+    setSearchText('');
+    navigation.navigate('ProductForm', {});
+  }
 
   return (
     <RootScreen

@@ -31,6 +31,7 @@ export function SalesScreen(): ReactElement {
           ]}
           selectedValue={period.unit}
           onSelect={selectUnit}
+          isCompact
         />
       }
     >

@@ -38,7 +38,11 @@ export function SenderFormScreen(): ReactElement {
             autoCapitalize="words"
             autoComplete="name"
           />
-          <FormCountryRow control={control} name="senderCountryCode" />
+          <FormCountryRow
+            control={control}
+            name="senderCountryCode"
+            postalCodeName="senderPostalCode"
+          />
           <FormPostalCodeField
             control={control}
             name="senderPostalCode"

@@ -6,8 +6,10 @@ import { Icon } from '../Icon';
 import { HStack } from '../Stack';
 import { Text } from '../Text';
 import { spacing } from '../theme/tokens';
+import { useAnnouncement } from '../useAnnouncement';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <HStack gap="xs" style={styles.error}>

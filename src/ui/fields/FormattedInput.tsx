@@ -48,6 +48,7 @@ export function FormattedInput(props: FormattedInputProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hiddenText: { color: 'transparent' },
+  // Android reads 'transparent' as no colour, and draws black.
+  hiddenText: { color: '#FFFFFF00' },
   cover: { ...StyleSheet.absoluteFill, justifyContent: 'center', pointerEvents: 'none' },
 });

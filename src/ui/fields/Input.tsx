@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '../theme/colors';
 import { typography } from '../theme/tokens';
@@ -16,7 +16,10 @@ export function Input({ style, ...props }: InputProps): ReactElement {
   return (
     <TextInput
       placeholderTextColor={colors.secondaryText}
-      selectionColor={colors.accent}
+      // Android draws the selection in exactly this colour, and iOS makes it translucent.
+      selectionColor={Platform.OS === 'android' ? `${colors.accent}40` : colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       style={[styles.input, { color: colors.text }, style]}
       {...props}
     />

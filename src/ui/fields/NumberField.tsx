@@ -24,6 +24,7 @@ export function NumberField({ label, errorMessage, ...input }: NumberFieldProps)
         <View style={!hasLargeText && styles.inputColumn}>
           <FormattedInput
             aria-label={label}
+            accessibilityHint={errorMessage}
             textAlign={hasLargeText ? 'left' : 'right'}
             style={styles.input}
             {...input}

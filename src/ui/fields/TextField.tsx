@@ -20,6 +20,8 @@ const RETURN_KEY_MOVES_ON: InputProps = {
 
 /** A row of a `Card` with its label above the input. */
 export function TextField({ label, errorMessage, ...input }: TextFieldProps): ReactElement {
+  // A phone pad has no return key, and iOS would add a second toolbar to supply one.
+  const hasReturnKey = !input.multiline && input.keyboardType !== 'phone-pad';
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="footnote" color={errorMessage ? 'danger' : 'secondaryText'}>
@@ -28,7 +30,9 @@ export function TextField({ label, errorMessage, ...input }: TextFieldProps): Re
       <Input
         aria-label={label}
         style={[styles.input, input.multiline && styles.multilineInput]}
-        {...(input.multiline ? { scrollEnabled: false } : RETURN_KEY_MOVES_ON)}
+        accessibilityHint={errorMessage}
+        {...(input.multiline && { scrollEnabled: false })}
+        {...(hasReturnKey && RETURN_KEY_MOVES_ON)}
         {...input}
       />
       <FieldError message={errorMessage} />

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -20,6 +20,7 @@ import { Text } from '../Text';
 import { useColors } from '../theme/colors';
 import { GUTTER, radii, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
+import { useAndroidBackButton } from '../useAndroidBackButton';
 import { useSheets } from './SheetHost';
 
 const ANIMATION_DURATION_MS = 180;
@@ -118,17 +119,6 @@ export function Sheet({ title, hasList, onDismiss, children }: SheetProps): Reac
       </KeyboardAvoidingView>
     </Animated.View>
   );
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onPress]);
 }
 
 const styles = StyleSheet.create({

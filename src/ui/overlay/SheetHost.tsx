@@ -1,4 +1,12 @@
-import { createContext, use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 interface Sheets {
@@ -9,13 +17,21 @@ interface Sheets {
 
 const SheetsContext = createContext<Sheets | null>(null);
 
+interface SheetHostProps {
+  onOpenChange: (isOpen: boolean) => void;
+  children: ReactNode;
+}
+
 /**
  * Draws sheets over its children. They are ordinary views, not native modals: iOS refuses to present
  * a form, picker or share sheet while a native modal is still closing, and choosing an option in a
  * sheet often presents one. Each modal screen therefore has its own host.
  */
-export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+export function SheetHost({ onOpenChange, children }: SheetHostProps): ReactElement {
   const [sheet, setSheet] = useState<ReactElement | null>(null);
+  const isOpen = sheet !== null;
+  useEffect(() => onOpenChange(isOpen), [onOpenChange, isOpen]);
+
   const sheets = useMemo<Sheets>(
     () => ({
       openSheet(nextSheet) {
@@ -28,7 +44,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   );
   return (
     <SheetsContext value={sheets}>
-      <View aria-hidden={sheet !== null} collapsable={false} style={styles.content}>
+      <View aria-hidden={isOpen} collapsable={false} style={styles.content}>
         {children}
       </View>
       {sheet}

@@ -2,12 +2,16 @@ import { createContext, use, useEffect, useState, type ReactElement, type ReactN
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextButton, type ButtonAction } from '../Button';
+import { TAB_BAR_HEIGHT } from '../TabBar';
 import { Text } from '../Text';
 import { useColors } from '../theme/colors';
 import { GUTTER, radii, spacing } from '../theme/tokens';
 
 const TOAST_DURATION_MS = 7000;
+/** Moving to the toast's action takes many gestures with a screen reader. */
+const SCREEN_READER_DURATION_MS = 30_000;
 
 export interface Toast {
   message: string;
@@ -23,13 +27,17 @@ const SetToastContext = createContext<(toast: Toast | null) => void>(() => {
 /** Holds the one visible toast, so that it outlives the screen that showed it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const hasScreenReader = useScreenReader();
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const announcement = [toast.message, toast.action?.label].filter(Boolean).join(', ');
+    AccessibilityInfo.announceForAccessibility(announcement);
+    const durationMs =
+      hasScreenReader && toast.action ? SCREEN_READER_DURATION_MS : TOAST_DURATION_MS;
+    const timeoutId = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [toast]);
+  }, [toast, hasScreenReader]);
 
   return (
     <SetToastContext value={setToast}>
@@ -38,21 +46,33 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+function useScreenReader(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription?.remove();
+  }, []);
+  return isEnabled;
+}
+
 /** Returns the function that shows a toast in place of the current one. */
 export function useToast(): (toast: Toast) => void {
   return use(SetToastContext);
 }
 
-export function ToastView({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
+/** Floats above the tab bar, or above the footer of a modal. */
+export function ToastView(): ReactElement | null {
   const toast = use(ToastContext);
   const setToast = use(SetToastContext);
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   if (!toast) return null;
 
   const { message, tone, action } = toast;
   const backgroundColor = tone === 'danger' ? colors.danger : colors.text;
   return (
-    <View style={[styles.container, { bottom: bottomOffset + spacing.md }]}>
+    <View style={[styles.container, { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.md }]}>
       <Animated.View
         entering={FadeInDown.duration(180)}
         style={[styles.toast, { backgroundColor }]}

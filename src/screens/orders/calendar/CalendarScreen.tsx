@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LoadErrorBanner } from '../../../components/LoadErrorBanner';
 import { OrderList } from '../../../components/OrderList';
 import { useNewOrder } from '../../../components/useNewOrder';
 import { getPeriod, shiftDate } from '../../../domain/calendarPeriods';
@@ -29,14 +30,16 @@ export function CalendarScreen(): ReactElement {
   const today = toCalendarDate(now);
   const [selectedDate, setSelectedDate] = useState(today);
   const { firstDate } = getPeriod('month', selectedDate);
-  const days = useDatabaseQuery(['calendar', firstDate, now], (context) =>
+  const query = useDatabaseQuery(['calendar', firstDate, now], (context) =>
     listCalendarDays(context, firstDate),
-  ).data;
+  );
+  const days = query.data;
   const selectedDay = days?.find((day) => day.date === selectedDate);
   const isDayEmpty = selectedDay?.openCount === 0 && selectedDay.finishedCount === 0;
 
   const header = (
     <VStack gap="sm" style={styles.header}>
+      <LoadErrorBanner query={query} />
       <Card>
         <CardContent style={styles.calendar}>
           <HStack style={styles.monthBar}>

@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,12 +8,17 @@ import { DetailHeaderActions } from '../../../components/DetailHeaderActions';
 import { NotesSection } from '../../../components/NotesSection';
 import { PhotoSection } from '../../../components/photos/PhotoSection';
 import { QueryView } from '../../../components/QueryView';
+import { TextEntrySheet } from '../../../components/TextEntrySheet';
 import { useNewOrder } from '../../../components/useNewOrder';
 import { useRecordDeletion } from '../../../components/useRecordDeletion';
 import { findOrderDetail, type OrderDetail } from '../../../database/queries/orders';
+import { orderInputSchema } from '../../../domain/inputs';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
+import { saveTrackingNumber } from '../../../services/orders/saveTrackingNumber';
+import { useAppContext } from '../../../state/appContext';
 import { useDatabaseQuery } from '../../../state/queries';
 import { Columns } from '../../../ui/Columns';
+import { useSheets } from '../../../ui/overlay/SheetHost';
 import { ScrollContent } from '../../../ui/Screen';
 import { MAX_COLUMNS_WIDTH } from '../../../ui/theme/tokens';
 import { OrderCustomerCard } from './OrderCustomerCard';
@@ -30,9 +36,20 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
 function OrderContent({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const context = useAppContext();
+  const { openSheet } = useSheets();
   const openNewOrder = useNewOrder();
   const requestDeletion = useRecordDeletion();
   const { id, title, notes, trackingNumber } = detail.order;
+  const trackingSheet = (
+    <TextEntrySheet
+      title={t('orders.fields.trackingNumber')}
+      initialText={trackingNumber}
+      schema={orderInputSchema.shape.trackingNumber}
+      isCode
+      save={(text) => saveTrackingNumber(context, id, text)}
+    />
+  );
 
   return (
     <ScrollContent maxWidth={MAX_COLUMNS_WIDTH}>
@@ -40,6 +57,13 @@ function OrderContent({ detail }: { detail: OrderDetail }): ReactElement {
         recordName={title}
         onEdit={() => navigation.navigate('OrderForm', { id })}
         menuActions={[
+          {
+            label: t(
+              trackingNumber === '' ? 'orders.addTrackingNumber' : 'orders.editTrackingNumber',
+            ),
+            icon: Truck,
+            onPress: () => openSheet(trackingSheet),
+          },
           {
             label: t('orders.duplicate'),
             icon: Copy,

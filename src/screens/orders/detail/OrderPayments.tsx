@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LoadErrorBanner } from '../../../components/LoadErrorBanner';
 import type { OrderDetail } from '../../../database/queries/orders';
 import { listOrderPayments } from '../../../database/queries/payments';
 import { toLocalTimestamp } from '../../../domain/dates';
@@ -26,9 +27,9 @@ export function OrderPayments({ detail }: { detail: OrderDetail }): ReactElement
   const { formatMoney, formatShortDate } = useFormatters();
   const now = useNow();
   const orderId = detail.order.id;
-  const payments = useDatabaseQuery(['payments', orderId], ({ database }) =>
+  const query = useDatabaseQuery(['payments', orderId], ({ database }) =>
     listOrderPayments(database, orderId),
-  ).data;
+  );
   const recordButton = (
     <TextButton
       label={t('payments.record')}
@@ -42,7 +43,8 @@ export function OrderPayments({ detail }: { detail: OrderDetail }): ReactElement
   return (
     <CardContent style={styles.payments}>
       <SplitRow leading={<Balance detail={detail} />} trailing={recordButton} />
-      {payments?.map(({ id, amount, paymentDate, paymentMethod }) => (
+      <LoadErrorBanner query={query} />
+      {query.data?.map(({ id, amount, paymentDate, paymentMethod }) => (
         <Touchable key={id} onPress={() => navigation.navigate('PaymentForm', { id, orderId })}>
           <HStack gap="xs" style={styles.payment}>
             <View style={styles.paymentText}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LoadErrorBanner } from '../../../components/LoadErrorBanner';
 import { NotificationBanner } from '../../../components/reminders/NotificationBanner';
 import { ReminderRow } from '../../../components/reminders/ReminderRow';
 import { useNewReminder } from '../../../components/reminders/useNewReminder';
@@ -30,6 +31,7 @@ export function OrderReminders({
     listOrderReminders(database, order.id),
   );
   const reminders = query.data?.filter((reminder) => !isPermanentlyCancelled(reminder, now));
+  if (query.isError) return <LoadErrorBanner query={query} />;
   if (!reminders || (status.isFinished && reminders.length === 0)) return null;
 
   return (

@@ -113,7 +113,12 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
               style={styles.costInput}
             />
           </View>
-          <TextButton label={t('common.remove')} color="danger" onPress={onRemove} />
+          <TextButton
+            label={t('common.remove')}
+            accessibilityLabel={t('orders.removeLine', { itemName })}
+            color="danger"
+            onPress={onRemove}
+          />
         </HStack>
       )}
       <FieldError message={unitCost.errorMessage} />

@@ -6,7 +6,7 @@ import { DateTimeInput } from '../../../components/forms/DateTimeInput';
 import { StatusSheet } from '../../../components/pickers/StatusSheet';
 import { listAllStatuses } from '../../../database/queries/statuses';
 import type { Status } from '../../../domain/entities';
-import { calculateShippedAt, resolveStatus } from '../../../domain/statuses';
+import { calculateShippedAt, isShippedStatus, resolveStatus } from '../../../domain/statuses';
 import { useAppContext } from '../../../state/appContext';
 import { useDatabaseQuery } from '../../../state/queries';
 import { Separator } from '../../../ui/Card';
@@ -15,7 +15,7 @@ import { useSheets } from '../../../ui/overlay/SheetHost';
 import { LinkRow, Row } from '../../../ui/Row';
 import type { OrderControl } from './orderFormValues';
 
-/** The status, and the shipped date while the status has given the order one. */
+/** The status, and the shipped date of a shipped order. */
 export function StatusFields({ control }: { control: OrderControl }): ReactElement {
   const { t } = useTranslation();
   const { clock } = useAppContext();
@@ -51,6 +51,16 @@ export function StatusFields({ control }: { control: OrderControl }): ReactEleme
         value={status && <ColorChip label={status.name} color={status.color} />}
         onPress={() => openSheet(sheet)}
       />
+      {shippedAtField.value === null && status && isShippedStatus(status) && (
+        <>
+          <Separator />
+          <LinkRow
+            label={shippedLabel}
+            value={t('common.choose')}
+            onPress={() => shippedAtField.onChange(clock.now())}
+          />
+        </>
+      )}
       {shippedAtField.value !== null && (
         <>
           <Separator />

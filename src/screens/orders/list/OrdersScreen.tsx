@@ -110,7 +110,7 @@ export function OrdersScreen(): ReactElement {
         }
       </QueryView>
       {selection.selectedIds && (
-        <OrderSelectionBar orderIds={selection.selectedIds} onFinish={selection.endSelection} />
+        <OrderSelectionBar selectedIds={selection.selectedIds} onFinish={selection.endSelection} />
       )}
     </RootScreen>
   );

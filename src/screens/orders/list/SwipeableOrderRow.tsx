@@ -32,6 +32,7 @@ export function SwipeableOrderRow(props: SwipeableOrderRowProps): ReactElement {
       ref={swipeable}
       rightThreshold={ACTION_WIDTH * 0.6}
       overshootRight={false}
+      enableTrackpadTwoFingerGesture
       renderRightActions={() => <NextStatusHint status={nextStatus} />}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();

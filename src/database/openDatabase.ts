@@ -6,8 +6,8 @@ import { MIGRATIONS, type Migration } from './migrations/migrations';
 import type { Database, DatabaseSchema } from './schema';
 
 const PERFORMANCE_PRAGMAS = [
-  // Up to 48 MB, allocated as it is used. The default of 2 MB holds no index of a large shop.
-  'PRAGMA cache_size = -48000',
+  // Up to 32 MB, allocated as it is used. The default of 2 MB holds no index of a large shop.
+  'PRAGMA cache_size = -32000',
   // A statement that writes many rows keeps an undo journal, which would otherwise be a file.
   'PRAGMA temp_store = MEMORY',
   // The commits of a large sync rewrite the same index pages. Fewer checkpoints copy them less often.

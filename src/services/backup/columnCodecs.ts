@@ -1,5 +1,5 @@
 /** How each type of field is written to a backup cell and read back. */
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { CalendarDate, MinorUnits, Timestamp } from '../../domain/entities';
 import { shortTextSchema } from '../../domain/fieldSchemas';
@@ -34,7 +34,16 @@ export function createNullableCodec<Value>(codec: ColumnCodec<Value>): ColumnCod
 }
 
 /** An id becomes the name of a cloud record, which limits its characters and length. */
-export const idCodec = createTextCodec(z.string().regex(/^[a-z\d][\w-]{0,99}$/i));
+const ID_PATTERN = /^[a-z\d][\w-]{0,99}$/i;
+
+export const idCodec: ColumnCodec<string> = {
+  format: formatAsIs,
+  read(row, column) {
+    const id = row.getText(column);
+    if (ID_PATTERN.test(id)) return id;
+    throw row.createError(id === '' ? 'missingValue' : 'invalidValue', column);
+  },
+};
 
 export const booleanCodec: ColumnCodec<boolean> = {
   format: formatAsIs,

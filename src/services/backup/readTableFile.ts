@@ -3,7 +3,7 @@ import type { SyncedTables } from '../../database/schema';
 import { CellReader } from '../csv/cellReader';
 import type { CsvRow } from '../csv/csvRow';
 import { findLayout, type CsvLayout } from '../csv/findHeader';
-import { findAmountNotation, findDateOrder, type AmountDefaults } from '../csv/findNotation';
+import { NotationSamples, type AmountDefaults } from '../csv/notationSamples';
 import { decodeFile, type BinaryFile } from '../csv/openFiles';
 import type { CsvAnswers } from '../csv/preparation';
 import type { Progress } from '../csv/progress';
@@ -54,30 +54,29 @@ export async function readTableFile(
   const file = decodeFile(binaryFile, answers);
   const { layout, ...columns } = findLayout(file, LAYOUTS, 'notBackup');
   const { tableName } = layout;
-  const rows = await readRows(file, columns, progress.slice(0, 0.25));
 
-  const dateColumns = { fields: listColumnsOfKind(tableName, 'date') };
-  const dateOrder =
-    answers.dateOrder ?? (await findDateOrder(rows, dateColumns, progress.slice(0.25, 0.35)));
-  const amountColumns = listColumnsOfKind(tableName, 'amount');
-  const notation = await findAmountNotation(
-    rows,
-    amountColumns,
-    defaults,
-    progress.slice(0.35, 0.4),
+  const rows: CsvRow<string>[] = [];
+  const samples = new NotationSamples(
+    listColumnsOfKind(tableName, 'date'),
+    listColumnsOfKind(tableName, 'amount'),
   );
+  await readRows(file, columns, progress.slice(0, 0.3), (row) => {
+    rows.push(row);
+    samples.addRow(row);
+  });
+  const dateOrder = answers.dateOrder ?? samples.findDateOrder();
+  const notation = samples.findAmountNotation(defaults);
   const reader = new CellReader({ ...notation, dateOrder });
 
-  const tableFile: TableFile = {
+  const tableFile: Omit<TableFile, 'currency'> = {
     tableName,
     fileName: file.fileName,
-    currency: rows.length > 0 && hasAmountColumns(tableName) ? notation.currency : null,
     entities: [],
     lineNumbers: new Map(),
     itemCounts: new Map(),
   };
   const readEntity = createEntityReader(tableName, reader);
-  await progress.slice(0.4, 1).forEach(rows, (row) => {
+  await progress.slice(0.3, 1).forEach(rows, (row) => {
     const entity = readEntity(row);
     if (tableFile.lineNumbers.has(entity.id)) throw row.createError('duplicateId', 'id');
     tableFile.entities.push(entity);
@@ -86,7 +85,8 @@ export async function readTableFile(
       tableFile.itemCounts.set(entity.id, reader.readInteger(row, 'itemCount'));
     }
   });
-  return tableFile;
+  const hasAmounts = tableFile.entities.length > 0 && hasAmountColumns(tableName);
+  return { ...tableFile, currency: hasAmounts ? notation.currency : null };
 }
 
 function createEntityReader<Name extends BackupTableName>(

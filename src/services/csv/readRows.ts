@@ -9,12 +9,13 @@ import type { Progress } from './progress';
 const MAX_ROW_COUNT = 500_000;
 const RECORDS_PER_CHECKPOINT = 100;
 
-/** Returns the non-blank rows below `header`. Only mapped cells are kept, which bounds memory. */
+/** Visits the non-blank rows below `header`. A row keeps only the mapped cells, which bounds memory. */
 export async function readRows<Field extends string>(
   { fileName, text }: TextFile,
   { header, mapping }: { header: CsvHeader; mapping: ColumnMapping<Field> },
   progress: Progress,
-): Promise<CsvRow<Field>[]> {
+  visit: (row: CsvRow<Field>) => void,
+): Promise<void> {
   const fields = (Object.keys(mapping) as Field[]).filter((field) => mapping[field] !== undefined);
   const columnIndexes = fields.map((field) => mapping[field] ?? -1);
   const columns: CsvColumns<Field> = {
@@ -23,9 +24,9 @@ export async function readRows<Field extends string>(
     headers: columnIndexes.map((index) => header.cells[index] ?? ''),
   };
 
-  const rows: CsvRow<Field>[] = [];
   let previousCells: string[] = [];
   let recordCount = 0;
+  let rowCount = 0;
   for (const { lineNumber, cells, endOffset, quoteError } of parseRecords(text, header.delimiter)) {
     recordCount += 1;
     if (recordCount % RECORDS_PER_CHECKPOINT === 0) await progress.report(endOffset / text.length);
@@ -39,7 +40,8 @@ export async function readRows<Field extends string>(
     const isCutOff =
       endOffset >= text.length && cells.length < header.cells.length && !/[\r\n]$/.test(text);
     if (isCutOff) throw new CsvError('truncatedFile', { fileName, lineNumber });
-    if (rows.length === MAX_ROW_COUNT) {
+    rowCount += 1;
+    if (rowCount > MAX_ROW_COUNT) {
       throw new CsvError('tooManyRows', { fileName, expected: MAX_ROW_COUNT.toLocaleString('en') });
     }
 
@@ -51,7 +53,6 @@ export async function readRows<Field extends string>(
     });
     previousCells = mappedCells;
     const hasExtraCells = cells.slice(header.cells.length).some(Boolean);
-    rows.push(new CsvRow(columns, lineNumber, mappedCells, hasExtraCells));
+    visit(new CsvRow(columns, lineNumber, mappedCells, hasExtraCells));
   }
-  return rows;
 }

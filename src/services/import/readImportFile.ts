@@ -3,7 +3,7 @@ import type { PickedFile } from '../../platform/filePicker';
 import { CellReader } from '../csv/cellReader';
 import { CsvError } from '../csv/csvProblem';
 import { findLayout, type ColumnMapping, type CsvHeader } from '../csv/findHeader';
-import { findAmountNotation, findDateOrder } from '../csv/findNotation';
+import { NotationSamples } from '../csv/notationSamples';
 import { decodeFile, openFiles, type TextFile } from '../csv/openFiles';
 import type { CsvAnswers } from '../csv/preparation';
 import type { Progress } from '../csv/progress';
@@ -59,19 +59,21 @@ export async function readImportFile(
   const { source } = request;
   const preset = source === 'spreadsheet' ? null : PRESETS[source];
   const { recordType, ...columns } = findColumns(file, request);
-  const rows = await readRows<ImportField>(file, columns, progress.slice(0, 0.8));
+  const rows: ImportRow[] = [];
+  const samples = new NotationSamples<ImportField>(DATE_FIELDS, AMOUNT_FIELDS);
+  await readRows<ImportField>(file, columns, progress, (row) => {
+    rows.push(row);
+    samples.addRow(row);
+  });
   if (rows.length === 0) throw new CsvError('emptyFile', { fileName });
 
-  const dateColumns = { fields: DATE_FIELDS, usualOrder: preset?.dateOrder };
-  const dateOrder =
-    answers.dateOrder ?? (await findDateOrder(rows, dateColumns, progress.slice(0.8, 0.9)));
+  const dateOrder = answers.dateOrder ?? samples.findDateOrder(preset?.dateOrder);
   const settings = await getSettings(context);
   const defaults = {
     currency: preset?.currency ?? settings.currency,
     decimalSeparator: context.locale.decimalSeparator,
   };
-  const notation = await findAmountNotation(rows, AMOUNT_FIELDS, defaults, progress.slice(0.9, 1));
-  const reader = new CellReader({ ...notation, dateOrder });
+  const reader = new CellReader({ ...samples.findAmountNotation(defaults), dateOrder });
   const defaultCountryCode = preset?.countryCode ?? settings.senderCountryCode;
   return { fileName, source, preset, recordType, rows, reader, defaultCountryCode };
 }

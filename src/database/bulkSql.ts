@@ -7,8 +7,8 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { Database, DatabaseSchema, SyncedTableName, SyncedTables, TableName } from './schema';
 
-/** Bounds the memory that one statement's parameter and result need. */
-export const BATCH_SIZE = 1000;
+/** Bounds the memory that one statement's parameter, result and undo journal need. */
+export const BATCH_SIZE = 500;
 
 /** Returns the right-hand side of an `in` comparison. */
 export function toSqlList(values: readonly string[]): RawBuilder<string> {

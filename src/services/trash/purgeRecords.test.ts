@@ -1,4 +1,4 @@
-import { createPhotos, createPhotoTestContext } from '../../../test/helpers/photos';
+import { createPhotos } from '../../../test/helpers/photos';
 import {
   createCustomer,
   createOrder,
@@ -6,7 +6,14 @@ import {
   createStatus,
   updateOrder,
 } from '../../../test/helpers/records';
-import { parseLocalTime } from '../../../test/helpers/testContext';
+import {
+  createDevicePair,
+  goOffline,
+  goOnline,
+  readOrderTitle,
+  syncDevices,
+} from '../../../test/helpers/syncDevices';
+import { createTestContext, parseLocalTime } from '../../../test/helpers/testContext';
 import { runWrite } from '../../database/write/runWrite';
 import { DAY_MS } from '../../domain/dates';
 import { getDefaultReminderId } from '../../domain/reminders';
@@ -19,7 +26,7 @@ import { purgeExpiredRecords } from './purgeRecords';
 
 /** Creates an order with a line, a payment, a reminder and a photo. */
 async function createOrderWithChildren() {
-  const context = await createPhotoTestContext();
+  const context = await createTestContext();
   const deadline = parseLocalTime('2026-10-17T17:00');
   const id = await createOrder(context, { deadline, items: [{}] });
   const payment = { id: 'payment', orderId: id, amount: 500, paymentDate: '2026-10-14' };
@@ -76,8 +83,24 @@ test.each([
 });
 
 test('a deleted status is never purged', async () => {
-  const context = await createPhotoTestContext();
+  const context = await createTestContext();
   await deleteStatus(context, await createStatus(context), RECEIVED_STATUS_ID);
 
   expect(await purgeAfter(context, 365 * DAY_MS)).toEqual([]);
+});
+
+test('purging a customer keeps an offline edit of their order', async () => {
+  const { phone, tablet } = await createDevicePair();
+  const customerId = await createCustomer(phone);
+  const orderId = await createOrder(phone, { customerId });
+  await deleteRecord(phone, { tableName: 'customers', id: customerId });
+  await syncDevices(phone, tablet);
+  await goOffline(tablet);
+  tablet.clock.advanceBy(29 * DAY_MS);
+  await updateOrder(tablet, orderId, { title: 'Edited offline' });
+
+  await purgeAfter(phone, 30 * DAY_MS);
+  await goOnline(phone, tablet, phone);
+
+  expect(await readOrderTitle(phone, orderId)).toBe('Edited offline');
 });

@@ -98,15 +98,16 @@ async function purgeOrderChildren(writer: Writer, orderIds: readonly string[]): 
   }
 }
 
+/** The smallest step of `updatedAt` lets an edit that another device has not pushed yet win. */
 async function unlinkCustomerOrders(writer: Writer, customerIds: readonly string[]): Promise<void> {
   const orders = await writer.database
     .selectFrom('orders')
-    .select('id')
+    .selectAll()
     .where('customerId', 'in', toSqlList(customerIds))
     .execute();
-  await writer.updateRows(
+  await writer.saveVersions(
     'orders',
-    orders.map((order) => order.id),
-    { customerId: null },
+    orders.map((order) => ({ ...order, customerId: null, updatedAt: order.updatedAt + 1 })),
+    { shouldUpload: true },
   );
 }

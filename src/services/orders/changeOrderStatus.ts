@@ -1,8 +1,9 @@
 import { findRows } from '../../database/bulkSql';
+import { listAllStatuses } from '../../database/queries/statuses';
 import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
-import type { Order, Status } from '../../domain/entities';
-import { calculateShippedAt } from '../../domain/statuses';
+import type { Order, Status, Timestamp } from '../../domain/entities';
+import { calculateShippedAt, isShippedStatus, resolveStatus } from '../../domain/statuses';
 import { updateOrderReminders } from '../reminders/orderReminders';
 import type { ServiceContext } from '../serviceContext';
 import { getLiveStatus } from '../statuses/getLiveStatus';
@@ -37,12 +38,22 @@ export async function moveOrdersToStatus(
 ): Promise<StatusChange> {
   const orders = await findRows(writer.database, 'orders', orderIds);
   const movedOrders = orders.filter((order) => order.statusId !== status.id);
+  const allStatuses = await listAllStatuses(writer.database);
+
+  function calculateNextShippedAt({ statusId, shippedAt }: Order): Timestamp | null {
+    const previousStatus = resolveStatus(statusId, allStatuses);
+    // A shipped order without a date is a sale on its `orderDate`, and must not move to today.
+    const staysShipped =
+      previousStatus && isShippedStatus(previousStatus) && isShippedStatus(status);
+    return staysShipped ? shippedAt : calculateShippedAt(shippedAt, status, writer.now);
+  }
+
   await writer.saveRows(
     'orders',
     movedOrders.map((order) => ({
       ...order,
       statusId: status.id,
-      shippedAt: calculateShippedAt(order.shippedAt, status, writer.now),
+      shippedAt: calculateNextShippedAt(order),
     })),
   );
   await updateOrderReminders(

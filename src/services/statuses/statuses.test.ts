@@ -67,6 +67,15 @@ test('deleting a status moves its orders to the replacement', async () => {
   expect(await readOrderInput(context, orderId)).toMatchObject({ statusId: IN_PROGRESS_STATUS_ID });
 });
 
+test('replacing one shipped status with another moves no sale to today', async () => {
+  const { context, statusId, orderId } = await createStatusWithOrder();
+  await saveStatus(context, { id: statusId, input: buildStatusInput({ isFinished: true }) });
+
+  await deleteStatus(context, statusId, SHIPPED_STATUS_ID);
+
+  expect(await readOrderInput(context, orderId)).toMatchObject({ shippedAt: null });
+});
+
 test('undo restores the status and its orders', async () => {
   const { context, statusId, orderId } = await createStatusWithOrder();
   const statusChange = await deleteStatus(context, statusId, SHIPPED_STATUS_ID);

@@ -1,3 +1,4 @@
+import { exportZip, restoreFiles } from '../../../test/helpers/csvFiles';
 import { setTier } from '../../../test/helpers/entitlement';
 import {
   buildOrderInput,
@@ -6,6 +7,11 @@ import {
   updateOrder,
 } from '../../../test/helpers/records';
 import { createOrderReminder, listReminderTimes } from '../../../test/helpers/reminders';
+import {
+  createOfflineDevice,
+  createPairWithOrder,
+  goOnline,
+} from '../../../test/helpers/syncDevices';
 import { createTestContext, parseLocalTime } from '../../../test/helpers/testContext';
 import { listOrderReminders } from '../../database/queries/reminders';
 import { runWrite } from '../../database/write/runWrite';
@@ -144,4 +150,18 @@ test('the default is not added to a free order that has a reminder', async () =>
   await updateOrder(context, id, { deadline: parseLocalTime('2026-10-25T17:00') });
 
   expect(await listReminderTimes(context, id)).toEqual(['2026-10-18T12:00']);
+});
+
+test('restoring an old backup before the first pull keeps the newer reminder time', async () => {
+  const deadline = parseLocalTime('2026-10-20T17:00');
+  const { account, phone, orderId } = await createPairWithOrder({ deadline });
+  const backup = await exportZip(phone);
+  await updateOrder(phone, orderId, { deadline: parseLocalTime('2026-10-30T17:00') });
+  const newPhone = await createOfflineDevice(account);
+  newPhone.clock.advanceBy(DAY_MS);
+
+  await restoreFiles(newPhone, [backup]);
+  await goOnline(phone, newPhone);
+
+  expect(await listReminderTimes(newPhone, orderId)).toEqual(['2026-10-29T09:00']);
 });

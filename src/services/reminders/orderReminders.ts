@@ -21,7 +21,10 @@ import { hasProEntitlement } from '../entitlement/entitlement';
 import type { ServiceContext } from '../serviceContext';
 import { getSettings } from '../settings/settings';
 
-type DeadlineOrder = Pick<Order, 'id' | 'restoredAt'> & { deadline: Timestamp };
+type DeadlineOrder = Pick<Order, 'id' | 'updatedAt' | 'restoredAt'> & { deadline: Timestamp };
+
+/** Precedes every edit. 0 is reserved for the seeded statuses. */
+const EARLIEST_UPDATED_AT = 1;
 
 export function isOrderOpen(
   order: Pick<Order, 'statusId' | 'deletedAt'>,
@@ -55,16 +58,34 @@ export async function scheduleDefaultReminders(
     const handledIds = await findHandledDefaultIds(writer, orders);
     const remindersByOrderId = groupByOrderId(await listRemindersOfOrders(database, batchIds));
 
-    const defaultReminders = orders.flatMap((order): RowContent<'reminders'>[] => {
-      const id = getDefaultReminderId(order.id);
-      const reminders = remindersByOrderId[order.id] ?? [];
+    const newReminders: RowContent<'reminders'>[] = [];
+    const restoredReminders: Reminder[] = [];
+    for (const { id: orderId, deadline, updatedAt, restoredAt } of orders) {
+      const id = getDefaultReminderId(orderId);
+      const reminders = remindersByOrderId[orderId] ?? [];
       const upcomingCount = reminders.filter((reminder) => isUpcoming(reminder, now)).length;
-      if (handledIds.has(id) || findReminderLimit('deadline', upcomingCount, isPro)) return [];
-      const { id: orderId, restoredAt } = order;
-      const fireAt = getFireAt(order.deadline);
-      return [{ id, orderId, title: '', fireAt, kind: 'deadline', state: 'scheduled', restoredAt }];
-    });
-    await writer.saveRows('reminders', defaultReminders);
+      if (handledIds.has(id) || findReminderLimit('deadline', upcomingCount, isPro)) continue;
+
+      const fireAt = getFireAt(deadline);
+      const reminder = {
+        id,
+        orderId,
+        title: '',
+        fireAt,
+        kind: 'deadline',
+        state: 'scheduled',
+        restoredAt,
+      } as const;
+      // A restored order yields to a newer version in the cloud, so its reminder must yield too.
+      const isUneditedBackupRow = updatedAt < (restoredAt ?? 0);
+      if (isUneditedBackupRow && reminders.length === 0) {
+        restoredReminders.push({ ...reminder, updatedAt: EARLIEST_UPDATED_AT, deletedAt: null });
+      } else {
+        newReminders.push(reminder);
+      }
+    }
+    await writer.saveRows('reminders', newReminders);
+    await writer.saveVersions('reminders', restoredReminders, { shouldUpload: true });
   }
 }
 
@@ -112,7 +133,7 @@ async function listOpenOrdersDueAfter(
   const statuses = await listAllStatuses(database);
   const orders = await database
     .selectFrom('orders')
-    .select(['id', 'deadline', 'statusId', 'deletedAt', 'restoredAt'])
+    .select(['id', 'deadline', 'statusId', 'updatedAt', 'deletedAt', 'restoredAt'])
     .where('id', 'in', toSqlList(orderIds))
     .where('deadline', '>', now)
     .$narrowType<{ deadline: Timestamp }>()

@@ -2,7 +2,7 @@ import { findRows } from '../database/bulkSql';
 import type { SyncedTableName, SyncedTables } from '../database/schema';
 import type { Writer } from '../database/write/writer';
 import type { Edit } from '../domain/edits';
-import { ServiceError } from './serviceError';
+import { getStoredRow } from './getStoredRow';
 
 /**
  * Returns the stored row that `edit` applies to, or `undefined` when `edit` creates it. The row may
@@ -15,9 +15,7 @@ export async function findEditedRow<Name extends SyncedTableName>(
   tableName: Name,
   edit: Edit<unknown>,
 ): Promise<SyncedTables[Name] | undefined> {
+  if (edit.initialInput !== undefined) return getStoredRow(writer.database, tableName, edit.id);
   const [row] = await findRows(writer.database, tableName, [edit.id]);
-  if (!row && edit.initialInput !== undefined) {
-    throw new ServiceError('recordErased', `${tableName} has no row with id ${edit.id}`);
-  }
   return row;
 }

@@ -1,8 +1,7 @@
-import { findRows } from '../../database/bulkSql';
 import { runWrite } from '../../database/write/runWrite';
 import { orderInputSchema } from '../../domain/inputs';
+import { getStoredRow } from '../getStoredRow';
 import type { ServiceContext } from '../serviceContext';
-import { ServiceError } from '../serviceError';
 
 /** @throws ServiceError `recordErased` when the order has been purged. */
 export async function saveTrackingNumber(
@@ -12,8 +11,7 @@ export async function saveTrackingNumber(
 ): Promise<void> {
   const trackingNumber = orderInputSchema.shape.trackingNumber.parse(text);
   await runWrite(context, async (writer) => {
-    const [order] = await findRows(writer.database, 'orders', [orderId]);
-    if (!order) throw new ServiceError('recordErased', `orders has no row with id ${orderId}`);
+    const order = await getStoredRow(writer.database, 'orders', orderId);
     await writer.saveRows('orders', [{ ...order, trackingNumber }]);
   });
 }

@@ -1,6 +1,5 @@
 import { clamp } from 'es-toolkit/math';
 
-import { findRows } from '../../database/bulkSql';
 import { findLastSavedPayment } from '../../database/queries/payments';
 import { runWrite } from '../../database/write/runWrite';
 import { toCalendarDate } from '../../domain/dates';
@@ -13,8 +12,8 @@ import {
   type PaymentInput,
 } from '../../domain/payments';
 import { findEditedRow } from '../findEditedRow';
+import { getStoredRow } from '../getStoredRow';
 import type { ServiceContext } from '../serviceContext';
-import { ServiceError } from '../serviceError';
 import { saveCurrencyWithAmounts } from '../settings/currency';
 
 /** Returns what the form of a new payment opens with: the balance, today and the last method used. */
@@ -43,8 +42,7 @@ export async function savePayment(
   const { id, orderId } = edit;
   const input = paymentInputSchema.parse(edit.input);
   await runWrite(context, async (writer) => {
-    const [order] = await findRows(writer.database, 'orders', [orderId]);
-    if (!order) throw new ServiceError('recordErased', `orders has no row with id ${orderId}`);
+    await getStoredRow(writer.database, 'orders', orderId);
     const storedPayment = await findEditedRow(writer, 'payments', edit);
     const payment = storedPayment
       ? { ...storedPayment, ...getChangedFields(edit.initialInput, input), deletedAt: null }

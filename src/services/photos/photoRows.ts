@@ -1,15 +1,14 @@
 /** Writes to the photos table. A deleted photo keeps its file until the purge. */
-import { findRows } from '../../database/bulkSql';
 import { listOwnerPhotos } from '../../database/queries/photos';
 import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
-import type { Photo } from '../../domain/entities';
 import {
   captionSchema,
   getPhotoFilePath,
   MAX_PHOTOS_PER_RECORD,
   type PhotoOwner,
 } from '../../domain/photos';
+import { getStoredRow } from '../getStoredRow';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 
@@ -36,8 +35,7 @@ export async function attachPhotos(
   const addedPhotos = pendingPhotos.filter(({ id }) => !photos.some((photo) => photo.id === id));
   if (addedPhotos.length === 0) return;
   assertPhotoCount(photos.length + addedPhotos.length);
-  const [ownerRow] = await findRows(writer.database, OWNER_TABLES[ownerType], [ownerId]);
-  if (!ownerRow) throw new ServiceError('recordErased', `no ${ownerType} has id ${ownerId}`);
+  await getStoredRow(writer.database, OWNER_TABLES[ownerType], ownerId);
 
   // Photos are sorted by `createdAt`, so it must increase even within one millisecond.
   const firstCreatedAt = Math.max(writer.now, (photos.at(-1)?.createdAt ?? 0) + 1);
@@ -62,7 +60,7 @@ export async function savePhotoCaption(
 ): Promise<void> {
   const validCaption = captionSchema.parse(caption);
   await runWrite(context, async (writer) => {
-    const photo = await getPhoto(writer, photoId);
+    const photo = await getStoredRow(writer.database, 'photos', photoId);
     await writer.saveRows('photos', [{ ...photo, caption: validCaption }]);
   });
 }
@@ -76,17 +74,11 @@ export async function deletePhoto(context: ServiceContext, photoId: string): Pro
 /** @throws ServiceError `photoLimitReached`, or `recordErased` when the photo has been purged. */
 export async function undoPhotoDeletion(context: ServiceContext, photoId: string): Promise<void> {
   await runWrite(context, async (writer) => {
-    const photo = await getPhoto(writer, photoId);
+    const photo = await getStoredRow(writer.database, 'photos', photoId);
     if (photo.deletedAt === null) return;
     assertPhotoCount((await listOwnerPhotos(writer.database, photo)).length + 1);
     await writer.saveRows('photos', [{ ...photo, deletedAt: null }]);
   });
-}
-
-async function getPhoto(writer: Writer, photoId: string): Promise<Photo> {
-  const [photo] = await findRows(writer.database, 'photos', [photoId]);
-  if (!photo) throw new ServiceError('recordErased', `photos has no row with id ${photoId}`);
-  return photo;
 }
 
 function assertPhotoCount(photoCount: number): void {

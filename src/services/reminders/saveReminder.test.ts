@@ -9,6 +9,7 @@ import { createTestContext, parseLocalTime } from '../../../test/helpers/testCon
 import { findLiveRow } from '../../database/bulkSql';
 import { runWrite } from '../../database/write/runWrite';
 import { SHIPPED_STATUS_ID } from '../../domain/statuses';
+import { changeOrderStatus } from '../orders/changeOrderStatus';
 import { removeReminder, saveReminder, undoReminderRemoval } from './saveReminder';
 
 async function createContextWithOrder(tier, fields = {}) {
@@ -129,4 +130,27 @@ test('a removal cannot be undone past the limit', async () => {
   const undoing = undoReminderRemoval(context, id);
 
   await expect(undoing).rejects.toMatchObject({ code: 'freeReminderLimitReached' });
+});
+
+test('the removal of a fired reminder can be undone', async () => {
+  const { context, orderId } = await createContextWithOrder('free');
+  const id = await createOrderReminder(context, orderId, '2026-10-15T12:00');
+  context.clock.setTime(parseLocalTime('2026-10-16T12:00'));
+  await removeReminder(context, id);
+
+  await undoReminderRemoval(context, id);
+
+  expect(await findLiveRow(context.database, 'reminders', id)).toMatchObject({ id });
+});
+
+test('the removal of a cancelled reminder can be undone', async () => {
+  const { context, orderId } = await createContextWithOrder('free');
+  const id = await createOrderReminder(context, orderId, '2026-10-20T12:00');
+  await changeOrderStatus(context, [orderId], SHIPPED_STATUS_ID);
+  await removeReminder(context, id);
+
+  await undoReminderRemoval(context, id);
+
+  const reminder = await findLiveRow(context.database, 'reminders', id);
+  expect(reminder).toMatchObject({ state: 'cancelled' });
 });

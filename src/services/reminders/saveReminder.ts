@@ -1,5 +1,5 @@
 /** The reminders that the maker adds, edits and removes. */
-import { findLiveRow, findRows } from '../../database/bulkSql';
+import { findLiveRow } from '../../database/bulkSql';
 import { listOrderReminders } from '../../database/queries/reminders';
 import { listAllStatuses } from '../../database/queries/statuses';
 import type { Database } from '../../database/schema';
@@ -16,9 +16,10 @@ import {
 } from '../../domain/reminders';
 import { hasProEntitlement } from '../entitlement/entitlement';
 import { findEditedRow } from '../findEditedRow';
+import { getStoredRow } from '../getStoredRow';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
-import { isOrderOpen } from './orderReminders';
+import { isOrderOpen, updateOrderReminders } from './orderReminders';
 
 /** Returns the limit that a new reminder would exceed, or `null` when it can be added. */
 export async function findNewReminderLimit(
@@ -52,17 +53,19 @@ export async function removeReminder(context: ServiceContext, reminderId: string
   );
 }
 
-/** @throws ServiceError `recordErased`, or what `saveReminder` throws. */
+/** @throws ServiceError `recordErased` or, for an upcoming reminder, what `saveReminder` throws. */
 export async function undoReminderRemoval(
   context: ServiceContext,
   reminderId: string,
 ): Promise<void> {
   await runWrite(context, async (writer) => {
-    const [reminder] = await findRows(writer.database, 'reminders', [reminderId]);
-    if (!reminder) {
-      throw new ServiceError('recordErased', `reminders has no row with id ${reminderId}`);
+    const reminder = await getStoredRow(writer.database, 'reminders', reminderId);
+    if (isUpcoming(reminder, writer.now)) {
+      await scheduleReminder(writer, reminder, reminder);
+    } else {
+      await writer.updateRows('reminders', [reminderId], { deletedAt: null });
+      if (reminder.orderId !== null) await updateOrderReminders(writer, [reminder.orderId]);
     }
-    await scheduleReminder(writer, reminder, reminder);
   });
 }
 

@@ -1,11 +1,11 @@
 /** Soft deletion of orders, customers and products. */
-import { findLiveRow, findRows } from '../../database/bulkSql';
+import { findLiveRow } from '../../database/bulkSql';
 import type { RecordReference } from '../../database/queries/deletedRecords';
 import { runWrite } from '../../database/write/runWrite';
 import { assertOrderCapacity } from '../entitlement/orderLimit';
+import { getStoredRow } from '../getStoredRow';
 import { updateOrderReminders } from '../reminders/orderReminders';
 import type { ServiceContext } from '../serviceContext';
-import { ServiceError } from '../serviceError';
 
 /**
  * Marks only the record itself. An order's lines and the `customerId` of a customer's orders stay
@@ -31,8 +31,7 @@ export async function undeleteRecord(
   { tableName, id }: RecordReference,
 ): Promise<void> {
   await runWrite(context, async (writer) => {
-    const [row] = await findRows(writer.database, tableName, [id]);
-    if (!row) throw new ServiceError('recordErased', `${tableName} has no row with id ${id}`);
+    const row = await getStoredRow(writer.database, tableName, id);
     if (row.deletedAt === null) return;
     if (tableName === 'orders') await assertOrderCapacity(writer.database, 1);
     await writer.updateRows(tableName, [id], { deletedAt: null });

@@ -1,10 +1,4 @@
-import {
-  countCalendarDays,
-  getStartOfDay,
-  replaceCalendarDate,
-  toCalendarDate,
-  toLocalTimestamp,
-} from './dates';
+import { countCalendarDays, getStartOfDay, toCalendarDate, toLocalTimestamp } from './dates';
 
 test.each(['America/Los_Angeles', 'Asia/Tokyo', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
   'in %s, a calendar date survives conversion to a timestamp and back',
@@ -47,12 +41,6 @@ test.each([
   ['2026-10-31T12:00', '2026-11-02T12:00', 2],
 ])('from %s to %s is %d calendar days', (start, end, expectedCount) => {
   expect(countCalendarDays(Date.parse(start), Date.parse(end))).toBe(expectedCount);
-});
-
-test('replacing the date keeps the local time across a clock change', () => {
-  const timestamp = replaceCalendarDate(Date.parse('2026-01-31T17:30'), '2026-06-30');
-
-  expect(timestamp).toBe(Date.parse('2026-06-30T17:30'));
 });
 
 test('a timestamp out of range has no calendar date', () => {

@@ -29,12 +29,6 @@ export function countCalendarDays(start: Timestamp, end: Timestamp): number {
   return (Date.parse(toCalendarDate(end)) - Date.parse(toCalendarDate(start))) / DAY_MS;
 }
 
-/** Returns `timestamp` moved to `calendarDate`, at the same local time of day. */
-export function replaceCalendarDate(timestamp: Timestamp, calendarDate: CalendarDate): Timestamp {
-  const { year, month, day } = DateTime.fromISO(calendarDate);
-  return DateTime.fromMillis(timestamp).set({ year, month, day }).toMillis();
-}
-
 /** A local time occurs twice when daylight saving ends. In Cuba and the Azores, midnight does. */
 function getFirstOccurrence(dateTime: DateTime): Timestamp {
   return Math.min(...dateTime.getPossibleOffsets().map((occurrence) => occurrence.toMillis()));

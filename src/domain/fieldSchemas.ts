@@ -12,7 +12,7 @@ export const MAX_NOTES_LENGTH = 10_000;
 export const MAX_QUANTITY = 9999;
 export const MAX_ITEM_COUNT = 500;
 
-export const VALIDATION_CODES = [
+const VALIDATION_CODES = [
   'required',
   'nameTooLong',
   'textTooLong',

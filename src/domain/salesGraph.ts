@@ -74,15 +74,6 @@ export function buildGraphSeries(values: readonly MinorUnits[], layout: GraphLay
   return { points, xRange: { min: new Date(0), max: new Date(maxTime) } };
 }
 
-/** Returns the index of the bucket nearest to a point of `buildGraphSeries`. */
-export function findBucketIndex(
-  point: { date: Date },
-  { bucketCount, width }: GraphLayout,
-): number {
-  const x = point.date.getTime() / TIME_UNITS_PER_POINT;
-  return Math.round((x / width) * (bucketCount - 1));
-}
-
 /** Evaluates a cubic Hermite spline through `values` at the fractional index `position`. */
 function interpolateValue(
   values: readonly number[],

@@ -1,7 +1,6 @@
 /** A date picker's value as text: `2026-10-16` for a date, and `17:00` for a time. */
 import { DateTime } from 'luxon';
 
-import { replaceCalendarDate } from '../../src/domain/dates';
 import type { DatePickerProps } from '../../src/platform/nativeViews';
 
 export function formatPickerText({ mode, value }: DatePickerProps): string {
@@ -10,11 +9,8 @@ export function formatPickerText({ mode, value }: DatePickerProps): string {
 
 /** Incomplete text changes nothing. */
 export function applyPickerText({ mode, value, onChange }: DatePickerProps, text: string): void {
-  const { isValid, hour, minute } = DateTime.fromISO(text);
+  const { isValid, year, month, day, hour, minute } = DateTime.fromISO(text);
   if (!isValid) return;
-  onChange(
-    mode === 'date'
-      ? replaceCalendarDate(value, text)
-      : DateTime.fromMillis(value).set({ hour, minute }).toMillis(),
-  );
+  const changedUnits = mode === 'date' ? { year, month, day } : { hour, minute };
+  onChange(DateTime.fromMillis(value).set(changedUnits).toMillis());
 }

@@ -2,7 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { unzipSync } from 'fflate';
+import { sql } from 'kysely';
 
+import type { TableName } from '../../src/database/schema';
 import type { PickedFile } from '../../src/platform/filePicker';
 import { commitRestore, type MatchPolicy } from '../../src/services/backup/commitRestore';
 import { exportBackup } from '../../src/services/backup/exportBackup';
@@ -71,6 +73,10 @@ export async function createSpreadsheetRequest(text: string, recordType: RecordT
   return { source: 'spreadsheet', file, recordType, mapping } as const;
 }
 
-export function listRows(context: ServiceContext, tableName: string) {
-  return context.database.selectFrom(tableName).selectAll().orderBy('rowid').execute();
+export function listRows(context: ServiceContext, tableName: TableName) {
+  return context.database
+    .selectFrom(tableName)
+    .selectAll()
+    .orderBy(sql`rowid`)
+    .execute();
 }

@@ -1,13 +1,6 @@
 import type { PhotoOwner } from '../../src/domain/photos';
 import { addPhotos, type AddPhotosResult } from '../../src/services/photos/addPhotos';
-import { FakeFileStorage } from '../fakes/fakeFileStorage';
-import { FakePhotoSource } from '../fakes/fakePhotoSource';
-import { createTestContext } from './testContext';
-
-export function createPhotoTestContext() {
-  const fileStorage = new FakeFileStorage();
-  return createTestContext({ fileStorage, photoSource: new FakePhotoSource(fileStorage) });
-}
+import type { createTestContext } from './testContext';
 
 export function getAddedPhotos(result: AddPhotosResult) {
   if (result.type !== 'completed') throw new Error(`result.type is ${result.type}`);
@@ -16,7 +9,7 @@ export function getAddedPhotos(result: AddPhotosResult) {
 
 /** Adds `photoCount` photos from the library, and returns their ids. */
 export async function createPhotos(
-  context: Awaited<ReturnType<typeof createPhotoTestContext>>,
+  context: Awaited<ReturnType<typeof createTestContext>>,
   owner: PhotoOwner,
   photoCount = 1,
 ) {

@@ -9,8 +9,6 @@ import type { LabelOptions } from '../../src/services/printing/labels/labelOptio
 import type { ServiceContext } from '../../src/services/serviceContext';
 import { getSettings, writeSettings } from '../../src/services/settings/settings';
 import { US_LOCALE } from '../fakes/deviceLocales';
-import { FakePrinter } from '../fakes/fakePrinter';
-import { FakeSharing } from '../fakes/fakeSharing';
 import { buildCustomerInput } from './records';
 import { createTestContext } from './testContext';
 
@@ -83,8 +81,7 @@ export const LARGEST_CUSTOMER = buildCustomerInput({
 });
 
 export async function createPrintingContext(locale = US_LOCALE, settings: Partial<Settings> = {}) {
-  const printer = new FakePrinter();
-  const context = await createTestContext({ locale, printer, sharing: new FakeSharing() });
+  const context = await createTestContext({ locale });
   await runWrite(context, (writer) => writeSettings(writer, settings));
   return context;
 }

@@ -13,7 +13,6 @@ import { eraseRecord } from '../../src/services/trash/purgeRecords';
 import { FakeCloudAccount } from '../fakes/fakeCloudAccount';
 import { FakeCloudStore, type CloudOperation } from '../fakes/fakeCloudStore';
 import { FakeFileStorage } from '../fakes/fakeFileStorage';
-import { FakeNetworkMonitor } from '../fakes/fakeNetworkMonitor';
 import { createOrder } from './records';
 import { createTestContext } from './testContext';
 
@@ -24,13 +23,7 @@ export async function createOfflineDevice(account: FakeCloudAccount | null, over
   const fileStorage = new FakeFileStorage();
   const cloudStore = new FakeCloudStore(fileStorage, account);
   cloudStore.errorCode = 'networkUnavailable';
-  const networkMonitor = new FakeNetworkMonitor();
-  const context = await createTestContext({
-    ...overrides,
-    fileStorage,
-    cloudStore,
-    networkMonitor,
-  });
+  const context = await createTestContext({ ...overrides, fileStorage, cloudStore });
   const engine = startSyncEngine(context);
   await engine.waitUntilIdle();
   return { ...context, engine };

@@ -1,5 +1,6 @@
-import { createPhotos, createPhotoTestContext, getAddedPhotos } from '../../../test/helpers/photos';
+import { createPhotos, getAddedPhotos } from '../../../test/helpers/photos';
 import { buildProductInput, createOrder } from '../../../test/helpers/records';
+import { createTestContext } from '../../../test/helpers/testContext';
 import { saveProduct } from '../products/saveProduct';
 import { addPhotos, discardPendingPhotos, pickPendingPhotos } from './addPhotos';
 import { listPhotos } from './listPhotos';
@@ -7,7 +8,7 @@ import { listPhotos } from './listPhotos';
 const LIBRARY = { origin: 'library' };
 
 async function createOwner() {
-  const context = await createPhotoTestContext();
+  const context = await createTestContext();
   return { context, owner: { ownerType: 'order', ownerId: await createOrder(context) } };
 }
 
@@ -113,7 +114,7 @@ test('two concurrent additions store 20 photos and 20 files', async () => {
 });
 
 test('an erased owner leaves no file', async () => {
-  const context = await createPhotoTestContext();
+  const context = await createTestContext();
 
   const adding = addPhotos(context, { ownerType: 'order', ownerId: 'erased' }, LIBRARY);
 
@@ -125,7 +126,7 @@ describe('pending photos', () => {
   const OWNER = { ownerType: 'product', ownerId: 'product' };
 
   async function openProductForm() {
-    const context = await createPhotoTestContext();
+    const context = await createTestContext();
     context.photoSource.selectedImages = ['readable', 'readable'];
     const pendingPhotos = getAddedPhotos(await pickPendingPhotos(context, 0, LIBRARY));
     const edit = { id: OWNER.ownerId, currency: 'USD', input: buildProductInput(), pendingPhotos };

@@ -1,6 +1,7 @@
 import { waitForBackgroundTasks } from '../../../test/helpers/backgroundTasks';
-import { createPhotos, createPhotoTestContext, getAddedPhotos } from '../../../test/helpers/photos';
+import { createPhotos, getAddedPhotos } from '../../../test/helpers/photos';
 import { createOrder } from '../../../test/helpers/records';
+import { createTestContext } from '../../../test/helpers/testContext';
 import { runWrite } from '../../database/write/runWrite';
 import { getPhotoFilePath } from '../../domain/photos';
 import { deleteRecord } from '../trash/deleteRecord';
@@ -10,7 +11,7 @@ import { startPhotoFileCleanup } from './photoFileCleanup';
 import { deletePhoto } from './photoRows';
 
 async function createOrderWithPhoto() {
-  const context = await createPhotoTestContext();
+  const context = await createTestContext();
   const order = { tableName: 'orders', id: await createOrder(context) };
   const [photoId] = await createPhotos(context, { ownerType: 'order', ownerId: order.id });
   return { context, order, photoId };

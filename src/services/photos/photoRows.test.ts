@@ -1,11 +1,12 @@
-import { createPhotos, createPhotoTestContext } from '../../../test/helpers/photos';
+import { createPhotos } from '../../../test/helpers/photos';
 import { createProduct } from '../../../test/helpers/records';
+import { createTestContext } from '../../../test/helpers/testContext';
 import { getPhotoFilePath } from '../../domain/photos';
 import { findProductThumbnails, listPhotos } from './listPhotos';
 import { deletePhoto, savePhotoCaption, undoPhotoDeletion } from './photoRows';
 
 async function createProductWithPhotos(photoCount) {
-  const context = await createPhotoTestContext();
+  const context = await createTestContext();
   const owner = { ownerType: 'product', ownerId: await createProduct(context) };
   return { context, owner, photoIds: await createPhotos(context, owner, photoCount) };
 }

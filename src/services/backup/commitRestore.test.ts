@@ -194,6 +194,16 @@ test('the free order limit does not apply', async () => {
   expect(counts.orders).toBe(31);
 });
 
+test('progress reaches 1', async () => {
+  const context = await createTestContext();
+  const plan = getPlan(await prepareRestore(context, BACKUP_FILES));
+  const onProgress = jest.fn();
+
+  await commitRestore(context, plan, 'replace', { onProgress });
+
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
 test('cancelling midway writes nothing', async () => {
   const context = await createTestContext();
   const plan = getPlan(await prepareRestore(context, BACKUP_FILES));

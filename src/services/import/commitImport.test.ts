@@ -169,6 +169,16 @@ test('the preview says how many orders the free tier still allows', async () => 
   expect(getPlan(await prepareImport(context, ETSY_REQUEST)).remainingOrderCount).toBe(29);
 });
 
+test('progress reaches 1', async () => {
+  const context = await createTestContext();
+  const plan = getPlan(await prepareImport(context, ETSY_REQUEST));
+  const onProgress = jest.fn();
+
+  await commitImport(context, plan, { onProgress });
+
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
 test('cancelling midway writes nothing', async () => {
   const context = await createTestContext();
   const plan = getPlan(await prepareImport(context, ETSY_REQUEST));

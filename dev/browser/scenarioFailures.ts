@@ -45,7 +45,7 @@ function withDatabaseFailure(connection: SqlConnection, { database }: Scenario):
         return [{ user_version: 1000 }];
       if (database === 'full' && statement.includes('INTO "outbox"'))
         throw new Error('database or disk is full');
-      if (database === 'failingReads' && statement.includes('Listings'))
+      if (database === 'failingReads' && /Listings|statusCounts/.test(statement))
         throw new Error('disk I/O error');
       return connection.execute(statement, parameters);
     },

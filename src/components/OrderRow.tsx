@@ -34,6 +34,7 @@ export function OrderRow(props: OrderRowProps): ReactElement {
     <ListRow {...row}>
       <VStack isFlexible gap="xs">
         <SplitRow
+          minLeadingWidth="45%"
           leading={
             <Text weight="semibold" numberOfLines={1}>
               {order.title}
@@ -102,6 +103,6 @@ const styles = StyleSheet.create({
   stackedDetails: { flexDirection: 'column', alignItems: 'stretch' },
   // A long name gives way first: the date and the status say what to do next.
   customer: { flexShrink: 1 },
-  date: { flexGrow: 1 },
-  status: { maxWidth: '42%', marginStart: spacing.xs },
+  date: { flexGrow: 1, flexShrink: 0 },
+  status: { flexShrink: 0, maxWidth: '42%', marginStart: spacing.xs },
 });

@@ -12,26 +12,28 @@ interface ProductLineProps {
   description?: string | ReactElement;
   value: string;
   isDimmed?: boolean;
+  showsFullName?: boolean;
   /** Spans the width below the name and value. */
   children?: ReactNode;
 }
 
 /** A product's thumbnail and name with one figure: the content of any row about a product. */
 export function ProductLine(props: ProductLineProps): ReactElement {
-  const { productId, name, description, value, isDimmed, children } = props;
+  const { productId, name, description, value, isDimmed, showsFullName, children } = props;
   const color = isDimmed ? 'secondaryText' : 'text';
   return (
     <HStack gap="md" style={{ flexGrow: 1, flexShrink: 1 }}>
       <ProductThumbnail productId={productId} />
       <VStack isFlexible gap="sm">
         <SplitRow
+          minLeadingWidth="45%"
           leading={
             <>
-              <Text weight="medium" color={color} numberOfLines={3}>
+              <Text weight="medium" color={color} numberOfLines={showsFullName ? undefined : 2}>
                 {name}
               </Text>
               {Boolean(description) && (
-                <Text variant="callout" color="secondaryText">
+                <Text variant="callout" color="secondaryText" numberOfLines={2}>
                   {description}
                 </Text>
               )}

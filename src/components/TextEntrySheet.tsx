@@ -56,6 +56,8 @@ export function TextEntrySheet({
       <Card>
         <TextField
           label={title}
+          isLabelHidden
+          placeholder={title}
           value={text}
           onChangeText={setText}
           errorMessage={validationMessage ?? refusal}

@@ -8,6 +8,10 @@ import { ServiceError } from '../services/serviceError';
 /** SQLite's and the file systems' wordings for a full disk. */
 const DISK_FULL_MESSAGE = /disk is full|no space left|enough space/i;
 
+export function isDiskFullError(error: unknown): boolean {
+  return DISK_FULL_MESSAGE.test(String(error));
+}
+
 /** Returns what to tell the maker about a failed action. */
 export function getErrorMessage(t: TFunction, error: unknown): string {
   if (error instanceof ServiceError) {
@@ -17,5 +21,5 @@ export function getErrorMessage(t: TFunction, error: unknown): string {
       reminderLimit: MAX_REMINDERS_PER_ORDER,
     });
   }
-  return t(DISK_FULL_MESSAGE.test(String(error)) ? 'errors.storageFull' : 'errors.unexpected');
+  return t(isDiskFullError(error) ? 'errors.storageFull' : 'errors.unexpected');
 }

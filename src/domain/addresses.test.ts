@@ -19,6 +19,10 @@ test.each([
     buildAddress('JP', '1-2-3 Mihon', 'Shibuya', 'Tokyo', '150-0001'),
     ['1-2-3 Mihon', 'Shibuya, Tokyo 150-0001'],
   ],
+  [
+    { ...TOKYO_ADDRESS, postalCode: '1500001' },
+    ['〒150-0001', '東京都渋谷区見本町1-2-3', '101号室'],
+  ],
   [AUSTIN_ADDRESS, ['12 Birch Row', 'Apt 3', 'Austin, TX 78701']],
   [
     buildAddress('GB', '5 High St', 'Lewes', 'East Sussex', 'BN7 2AB'),

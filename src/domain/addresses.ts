@@ -103,7 +103,11 @@ function formatCountryLines(address: PostalAddress): string[] {
 function formatJapaneseLines(address: PostalAddress): string[] {
   const { postalCode, address1, address2, city, region } = address;
   if (usesEastAsianScript(address)) {
-    return [postalCode && `〒${postalCode}`, region + city + address1, address2];
+    return [
+      postalCode && `〒${postalCode.replace(/^(\d{3})(\d{4})$/, '$1-$2')}`,
+      region + city + address1,
+      address2,
+    ];
   }
   return [address1, address2, `${[city, region].filter(Boolean).join(', ')} ${postalCode}`];
 }

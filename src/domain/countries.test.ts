@@ -1,4 +1,4 @@
-import { getCountryName, listCountryCodes } from './countries';
+import { getCountryName, listCountryAliases, listCountryCodes } from './countries';
 
 test.each([
   ['US', 'en', 'United States'],
@@ -20,4 +20,8 @@ test.each(['en', 'ja'])('every listed country has a name of its own in %s', (lan
 
 test.each(['ZZ', ''])('the unassigned code "%s" is its own name', (countryCode) => {
   expect(getCountryName(countryCode, 'en')).toBe(countryCode);
+});
+
+test.each(['UK', 'Great Britain', '英国'])('%s is an alias of GB', (alias) => {
+  expect(listCountryAliases('GB')).toContain(alias);
 });

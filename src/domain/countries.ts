@@ -50,6 +50,16 @@ const SHORT_NAMES: Record<NameLanguage, Partial<Record<string, string>>> = {
   },
 };
 
+const JAPANESE_ALIASES: Partial<Record<string, string[]>> = { GB: ['英国'], US: ['米国'] };
+
+/** Returns every name that someone may search a country by, such as `UK` and `Great Britain`. */
+export function listCountryAliases(countryCode: string): string[] {
+  const names = (['en', 'ja'] as const).flatMap(
+    (language) => getName(countryCode, language, { select: 'all' }) ?? [],
+  );
+  return [...names, ...(JAPANESE_ALIASES[countryCode] ?? [])];
+}
+
 /** Returns every ISO 3166-1 alpha-2 code. */
 export function listCountryCodes(): string[] {
   return Object.keys(getAlpha2Codes());

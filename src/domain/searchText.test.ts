@@ -46,3 +46,7 @@ test('sort keys ignore case, accents and the kind of kana', () => {
 test('digits are extracted from a full-width telephone number', () => {
   expect(extractDigits('（０９０）0000-1234')).toBe('09000001234');
 });
+
+test('a query without accents equals the text with them', () => {
+  expect(normalizeSearchText('elodie')).toBe(normalizeSearchText('Élodie'));
+});

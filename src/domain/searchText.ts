@@ -1,14 +1,15 @@
+/** The kana voicing marks are outside this range. */
+const ACCENTS = /[\u0300-\u036f]/g;
 const KATAKANA = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
 /**
- * Case differences that `toLowerCase` leaves (it turns `İ` into `i` and a combining dot), and the
+ * Case differences that `toLowerCase` leaves, and the
  * curly quotation marks that the iOS keyboard types in place of straight ones.
  */
 const VARIANT_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
   ß: 'ss',
-  'i\u0307': 'i',
   '‘': "'",
   '’': "'",
   '“': '"',
@@ -20,13 +21,15 @@ const VARIANT_CHARACTERS = new RegExp(Object.keys(VARIANT_REPLACEMENTS).join('|'
 const FIELD_SEPARATOR = '\n';
 
 /**
- * Removes the differences that search ignores: case, width, whitespace, and katakana against
- * hiragana. Voicing marks and the long vowel mark stay significant.
+ * Removes the differences that search ignores: case, width, accents, whitespace, and katakana
+ * against hiragana. Voicing marks and the long vowel mark stay significant.
  */
 export function normalizeSearchText(text: string): string {
   return text
-    .normalize('NFKC')
+    .normalize('NFKD')
     .toLowerCase()
+    .replace(ACCENTS, '')
+    .normalize('NFC')
     .replace(VARIANT_CHARACTERS, (character) => VARIANT_REPLACEMENTS[character] ?? character)
     .replace(/\s+/g, '')
     .replace(KATAKANA, (character) =>
@@ -41,9 +44,7 @@ export function buildSearchKey(fields: readonly string[]): string {
 
 /** Returns a key whose binary order is alphabetical: `Émile` sorts under E, `ハナ` with `はな`. */
 export function buildSortKey(text: string): string {
-  return normalizeSearchText(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+  return normalizeSearchText(text).normalize('NFD');
 }
 
 export function extractDigits(text: string): string {

@@ -40,6 +40,8 @@ export interface Formatters {
   formatWeekdayDate: (timestamp: Timestamp, now: Timestamp) => string;
   /** `5:00 PM` */
   formatTime: DateFormatter;
+  /** `Fri, Oct 16, 5:00 PM`, with the year as in `formatWeekdayDate`. */
+  formatDateTime: (timestamp: Timestamp, now: Timestamp) => string;
   /** `2026` */
   formatYear: DateFormatter;
   /** `October 2026` */
@@ -93,6 +95,12 @@ export function createFormatters(locale: DeviceLocale, currency: string): Format
     day: 'numeric',
   });
 
+  const formatTime = createDateFormatter({ hour: 'numeric', minute: '2-digit' });
+
+  function formatWeekdayDate(timestamp: Timestamp, now: Timestamp): string {
+    return isSameYear(timestamp, now) ? formatWeekdayMonthDay(timestamp) : formatDate(timestamp);
+  }
+
   return {
     formatMoney: createMoneyFormatter(decimalCount),
     formatCompactMoney(amount) {
@@ -107,9 +115,12 @@ export function createFormatters(locale: DeviceLocale, currency: string): Format
     formatCalendarDate: (calendarDate) => formatDate(toLocalTimestamp(calendarDate)),
     formatShortDate: (timestamp, now) =>
       isSameYear(timestamp, now) ? formatMonthDay(timestamp) : formatDate(timestamp),
-    formatWeekdayDate: (timestamp, now) =>
-      isSameYear(timestamp, now) ? formatWeekdayMonthDay(timestamp) : formatDate(timestamp),
-    formatTime: createDateFormatter({ hour: 'numeric', minute: '2-digit' }),
+    formatWeekdayDate,
+    formatTime,
+    formatDateTime: (timestamp, now) =>
+      [formatWeekdayDate(timestamp, now), formatTime(timestamp)].join(
+        locale.language === 'ja' ? ' ' : ', ',
+      ),
     formatYear: createDateFormatter({ year: 'numeric' }),
     formatYearMonth: createDateFormatter({ year: 'numeric', month: 'long' }),
     formatMonth: createDateFormatter({ month: 'long' }),

@@ -44,5 +44,5 @@ function formatDueText(
   const dayCount = countCalendarDays(now, deadline);
   if (dayCount === 0) return t('reminders.dueToday', { time });
   if (dayCount === 1) return t('reminders.dueTomorrow', { time });
-  return t('orders.dueOn', { date: `${formatters.formatWeekdayDate(deadline, now)} ${time}` });
+  return t('orders.dueOn', { date: formatters.formatDateTime(deadline, now) });
 }

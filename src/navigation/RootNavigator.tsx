@@ -30,7 +30,7 @@ import { SenderFormScreen } from '../screens/settings/SenderFormScreen';
 import { StatusFormScreen } from '../screens/statuses/StatusFormScreen';
 import { useAppContext } from '../state/appContext';
 import { SheetHost } from '../ui/overlay/SheetHost';
-import { ToastView } from '../ui/overlay/toasts';
+import { ToastView, useToastDismissal } from '../ui/overlay/toasts';
 import { useColors, useIsDarkTheme } from '../ui/theme/colors';
 import { buildOrderDetailParams, useAppNavigation, type RootRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -89,14 +89,21 @@ export function RootNavigator(): ReactElement {
 function OverlayLayer({ children }: { children: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  // Otherwise pulling a sheet's list down past its top would close the modal behind it.
-  const lockModal = useCallback(
-    (isSheetOpen: boolean) => navigation.setOptions({ gestureEnabled: !isSheetOpen }),
-    [navigation],
+  const dismissToast = useToastDismissal();
+  const handleSheetChange = useCallback(
+    (isSheetOpen: boolean) => {
+      // Otherwise pulling a sheet's list down past its top would close the modal behind it.
+      navigation.setOptions({ gestureEnabled: !isSheetOpen });
+      if (isSheetOpen) dismissToast();
+    },
+    [navigation, dismissToast],
   );
+  // A toast's action belongs to the screen below a modal that has just opened.
+  useEffect(dismissToast, [dismissToast]);
+
   return (
     <SafeAreaProvider>
-      <SheetHost onOpenChange={lockModal}>{children}</SheetHost>
+      <SheetHost onOpenChange={handleSheetChange}>{children}</SheetHost>
       {isFocused && <ToastView />}
     </SafeAreaProvider>
   );

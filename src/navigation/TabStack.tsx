@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,7 @@ import { RecentlyDeletedScreen } from '../screens/settings/RecentlyDeletedScreen
 import { StatusesScreen } from '../screens/statuses/StatusesScreen';
 import { ReplacedVersionsScreen } from '../screens/sync/ReplacedVersionsScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
+import { ListStateStore } from '../state/listState';
 import { useColors } from '../ui/theme/colors';
 import { useLayout } from '../ui/theme/useLayout';
 import { DetailPaneContext, type DetailPane } from './detailPane';
@@ -37,6 +38,7 @@ interface TabStackProps {
 export function TabStack({ title, RootScreen, placeholder }: TabStackProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const [listState] = useState(() => new Map());
   const isSplit = useLayout().isWide && placeholder !== undefined;
 
   return (
@@ -72,14 +74,16 @@ export function TabStack({ title, RootScreen, placeholder }: TabStackProps): Rea
         };
         return (
           <DetailPaneContext value={detailPane}>
-            <View style={styles.panes}>
-              {isSplit && (
-                <View style={[styles.listPane, { borderColor: colors.separator }]}>
-                  <RootScreen />
-                </View>
-              )}
-              <View style={styles.stackPane}>{children}</View>
-            </View>
+            <ListStateStore value={listState}>
+              <View style={styles.panes}>
+                {isSplit && (
+                  <View style={[styles.listPane, { borderColor: colors.separator }]}>
+                    <RootScreen />
+                  </View>
+                )}
+                <View style={styles.stackPane}>{children}</View>
+              </View>
+            </ListStateStore>
           </DetailPaneContext>
         );
       }}

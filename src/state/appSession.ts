@@ -13,7 +13,7 @@ export interface AppSession {
   context: AppContext;
   queryClient: QueryClient;
   syncEngine: SyncEngine;
-  stop: () => void;
+  stop: () => Promise<void>;
 }
 
 export async function startAppSession(dependencies: Dependencies): Promise<AppSession> {
@@ -28,7 +28,14 @@ export async function startAppSession(dependencies: Dependencies): Promise<AppSe
     startEntitlementRefresh(context),
     context.changeFeed.subscribe(invalidateQueries),
     syncEngine.subscribeToPhotoDownloads(invalidateQueries),
-    () => void syncEngine.stop(),
   ];
-  return { context, queryClient, syncEngine, stop: () => stopFunctions.forEach((stop) => stop()) };
+
+  // Android can recreate the app's root view while the process, and this connection, live on.
+  async function stop(): Promise<void> {
+    for (const stopTask of stopFunctions) stopTask();
+    await syncEngine.stop();
+    await context.database.destroy();
+  }
+
+  return { context, queryClient, syncEngine, stop };
 }

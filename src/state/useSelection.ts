@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { xor } from 'es-toolkit/array';
-import { useState } from 'react';
 
 import { useAndroidBackButton } from '../ui/useAndroidBackButton';
+import { useListState } from './listState';
 
 export interface Selection {
   /** In the order of selection; `null` outside selection mode. */
@@ -14,7 +14,7 @@ export interface Selection {
 
 /** The multi-select state of a list. */
 export function useSelection(): Selection {
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const [selectedIds, setSelectedIds] = useListState<string[] | null>('selectedIds', null);
   const endSelection = (): void => setSelectedIds(null);
   useAndroidBackButton(useIsFocused() && selectedIds ? endSelection : null);
   return {

@@ -40,7 +40,9 @@ export function ColorChipButton(props: ColorChipButtonProps): ReactElement {
         <Text variant="callout" weight="semibold" style={[styles.label, { color: tint.text }]}>
           {props.label}
         </Text>
-        <ChevronDown color={tint.text} size={16} strokeWidth={2.25} />
+        <View>
+          <ChevronDown color={tint.text} size={16} strokeWidth={2.25} />
+        </View>
       </View>
     </Touchable>
   );

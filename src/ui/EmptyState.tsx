@@ -13,6 +13,8 @@ interface EmptyStateProps {
   icon: LucideIcon;
   /** Two more icons that turn `icon` into an illustration, for a screen's first impression. */
   sideIcons?: readonly [LucideIcon, LucideIcon];
+  /** Marks good news. */
+  isSuccess?: boolean;
   title: string;
   message?: string;
   /** The buttons that say what to do next. */
@@ -32,6 +34,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
 export function EmptyStateContent(props: EmptyStateProps): ReactElement {
   const { icon, sideIcons, title, message, children } = props;
   const colors = useColors();
+  const plainColor = props.isSuccess ? 'success' : 'secondaryText';
   return (
     <View style={styles.content}>
       <View aria-hidden style={styles.illustration}>
@@ -43,11 +46,7 @@ export function EmptyStateContent(props: EmptyStateProps): ReactElement {
             { backgroundColor: sideIcons ? colors.surface : colors.fill },
           ]}
         >
-          <Icon
-            icon={icon}
-            color={sideIcons ? 'accent' : 'secondaryText'}
-            size={sideIcons ? 46 : 30}
-          />
+          <Icon icon={icon} color={sideIcons ? 'accent' : plainColor} size={sideIcons ? 46 : 30} />
         </View>
         {sideIcons && <SideTile icon={sideIcons[1]} color="#B8605C" rotation="10deg" />}
       </View>
@@ -59,9 +58,11 @@ export function EmptyStateContent(props: EmptyStateProps): ReactElement {
           {message}
         </Text>
       )}
-      <VStack gap="sm" style={styles.actions}>
-        {children}
-      </VStack>
+      {children && (
+        <VStack gap="sm" style={styles.actions}>
+          {children}
+        </VStack>
+      )}
     </View>
   );
 }

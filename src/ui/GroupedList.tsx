@@ -1,12 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Separator } from './Card';
+import { ListCell } from './ListCell';
 import { ContentColumn } from './Screen';
 import { useColors } from './theme/colors';
 import { radii, spacing } from './theme/tokens';
+
+export interface GroupedListHandle {
+  scrollToTop: () => void;
+}
 
 export interface GroupedListProps<Item> {
   items: readonly Item[];
@@ -19,6 +24,7 @@ export interface GroupedListProps<Item> {
   /** Scrolls with the items, below them. */
   footer?: ReactElement | null;
   onEndReached?: () => void;
+  ref?: Ref<GroupedListHandle>;
 }
 
 type Entry<Item> =
@@ -29,11 +35,25 @@ type Entry<Item> =
 export function GroupedList<Item extends { id: string }>(
   props: GroupedListProps<Item>,
 ): ReactElement {
-  const { items, renderItem, getSectionKey, renderSectionHeader, header, footer } = props;
+  const {
+    items,
+    renderItem,
+    getSectionKey,
+    renderSectionHeader,
+    header,
+    footer,
+    onEndReached,
+    ref,
+  } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const entries = useMemo(() => buildEntries(items, getSectionKey), [items, getSectionKey]);
+
+  const list = useRef<FlashListRef<Entry<Item>>>(null);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+  }));
 
   function renderEntry({ item: entry }: { item: Entry<Item> }): ReactElement {
     if (entry.type === 'header') {
@@ -64,15 +84,17 @@ export function GroupedList<Item extends { id: string }>(
 
   return (
     <FlashList
+      ref={list}
       data={entries}
       renderItem={renderEntry}
+      CellRendererComponent={ListCell}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       ListHeaderComponent={header && <ContentColumn>{header}</ContentColumn>}
       ListFooterComponent={footer && <ContentColumn>{footer}</ContentColumn>}
       contentContainerStyle={{ paddingBottom: spacing.xxxl + insets.bottom }}
       drawDistance={height / 4}
-      onEndReached={props.onEndReached}
+      onEndReached={onEndReached}
       onEndReachedThreshold={1}
       // A record that sorts first must become visible, not be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}

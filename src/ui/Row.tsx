@@ -22,6 +22,8 @@ interface RowContentProps {
   leading?: ReactNode;
   /** Text is shown in the secondary colour. */
   value?: string | ReactElement;
+  /** `value` is a control that has the height of a touch target. */
+  hasControl?: boolean;
 }
 
 function RowContent(props: RowContentProps): ReactElement {
@@ -32,14 +34,14 @@ function RowContent(props: RowContentProps): ReactElement {
       <VStack isFlexible>
         <SplitRow
           leading={
-            <>
+            <View style={props.hasControl && styles.controlLabel}>
               <Text color={labelColor}>{label}</Text>
               {Boolean(description) && (
                 <Text variant="footnote" color="secondaryText">
                   {description}
                 </Text>
               )}
-            </>
+            </View>
           }
           trailing={
             typeof value === 'string' ? <Text color="secondaryText">{value}</Text> : (value ?? null)
@@ -62,7 +64,7 @@ export function Chevron(): ReactElement {
 }
 
 /** Shows a value, or holds a control in `value`. */
-export function Row(props: RowContentProps & { hasControl?: boolean }): ReactElement {
+export function Row(props: RowContentProps): ReactElement {
   return (
     <View style={[cardStyles.content, styles.row, props.hasControl && styles.controlRow]}>
       <RowContent {...props} />
@@ -147,6 +149,7 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 48 },
   controlRow: { paddingVertical: 2 },
+  controlLabel: { paddingVertical: spacing.sm },
   chevron: { marginStart: -spacing.sm, marginEnd: -spacing.xs },
   switch: { alignSelf: 'center', marginVertical: -spacing.xs },
 });

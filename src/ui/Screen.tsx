@@ -1,5 +1,5 @@
 /** The frames of the three kinds of screen. They own safe areas, the keyboard and scrolling. */
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import {
@@ -17,9 +17,6 @@ import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from './theme/toke
 
 /** Keeps the focused field and its error above the keyboard's toolbar. */
 const KEYBOARD_CLEARANCE = 96;
-
-/** Both ends of a modal's bar have the same minimum, which keeps the title centred. */
-const BAR_SIDE_WIDTH = 88;
 
 /** An iPad's keyboard has its own dismiss key, and its modals do not reach the window's bottom. */
 const NEEDS_KEYBOARD_TOOLBAR = !(Platform.OS === 'ios' && Platform.isPad);
@@ -86,6 +83,7 @@ interface ModalScreenProps {
 export function ModalScreen(props: ModalScreenProps): ReactElement {
   const { title, dismissAction, confirmAction, footer, children } = props;
   const insets = useSafeAreaInsets();
+  const [dismissWidth, setDismissWidth] = useState(MIN_TOUCH_SIZE);
   // iOS presents a modal as a card that already starts below the status bar.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
   const barText = { variant: 'body', maxFontSizeMultiplier: LIMITED_FONT_SCALE } as const;
@@ -94,19 +92,20 @@ export function ModalScreen(props: ModalScreenProps): ReactElement {
       style={[styles.fill, { paddingTop, paddingStart: insets.left, paddingEnd: insets.right }]}
     >
       <HStack gap="sm" style={[styles.column, styles.modalBar]}>
-        <View style={styles.barStart}>
+        <View onLayout={(event) => setDismissWidth(event.nativeEvent.layout.width)}>
           <TextButton {...dismissAction} {...barText} weight="regular" />
         </View>
         <Text
           role="heading"
           weight="semibold"
           numberOfLines={1}
+          isCentered
           style={styles.barTitle}
           {...barText}
         >
           {title}
         </Text>
-        <View style={styles.barEnd}>
+        <View style={[styles.barEnd, { width: dismissWidth }]}>
           {confirmAction && <TextButton {...confirmAction} {...barText} weight="semibold" />}
         </View>
       </HStack>
@@ -167,9 +166,9 @@ const styles = StyleSheet.create({
   rootHeader: { flexWrap: 'wrap', paddingTop: spacing.md, paddingBottom: spacing.sm },
   rootTitle: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 1 },
   modalBar: { minHeight: 56 },
-  barStart: { flexGrow: 1, flexBasis: 0, minWidth: BAR_SIDE_WIDTH, alignItems: 'flex-start' },
-  barEnd: { flexGrow: 1, flexBasis: 0, minWidth: BAR_SIDE_WIDTH, alignItems: 'flex-end' },
-  barTitle: { flexShrink: 1 },
+  // As wide as the other end, which centres the title, until a long title needs the room.
+  barEnd: { flexShrink: 1000, minWidth: 56, alignItems: 'flex-end' },
+  barTitle: { flexGrow: 1, flexShrink: 1 },
   bottomBar: { borderTopWidth: 1, paddingTop: spacing.md },
   bottomBarContent: { gap: spacing.xs },
 });

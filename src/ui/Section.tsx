@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HStack } from './Stack';
+import { HStack, SplitRow } from './Stack';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from './theme/tokens';
@@ -11,31 +11,33 @@ interface SectionHeaderProps {
   /** Shown after the title in a quieter colour, such as a count. */
   detail?: string;
   titleColor?: ColorName;
-  action?: ReactNode;
+  action?: ReactElement | false;
 }
 
 export function SectionHeader(props: SectionHeaderProps): ReactElement {
-  return (
-    <HStack gap="sm" style={styles.header}>
-      <HStack isFlexible style={styles.titleGroup}>
-        <Text
-          role="heading"
-          variant="callout"
-          weight="semibold"
-          color={props.titleColor}
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {props.title}
+  const title = (
+    <HStack style={styles.titleGroup}>
+      <Text
+        role="heading"
+        variant="callout"
+        weight="semibold"
+        color={props.titleColor}
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {props.title}
+      </Text>
+      {props.detail !== undefined && (
+        <Text variant="callout" color="secondaryText" isTabular>
+          {props.detail}
         </Text>
-        {props.detail !== undefined && (
-          <Text variant="callout" color="secondaryText" isTabular>
-            {props.detail}
-          </Text>
-        )}
-      </HStack>
-      {props.action}
+      )}
     </HStack>
+  );
+  return (
+    <View style={styles.header}>
+      <SplitRow leading={title} trailing={props.action || null} />
+    </View>
   );
 }
 
@@ -65,8 +67,8 @@ export function Section({ title, footer, children, ...header }: SectionProps): R
 const styles = StyleSheet.create({
   // The header is as tall as its action's touch target, which already separates it from above.
   titledSection: { marginTop: -spacing.xs },
-  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
-  titleGroup: { gap: 6 },
+  header: { marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
+  titleGroup: { gap: 6, minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.sm },
   title: { flexShrink: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

@@ -39,14 +39,24 @@ export function TileRow({ style, children }: Pick<ViewProps, 'style' | 'children
 interface SplitRowProps {
   leading: ReactElement;
   trailing: ReactElement | null;
+  /** The share of the row that `leading` keeps. If `trailing` needs more, it moves below. */
+  minLeadingWidth?: `${number}%`;
 }
 
 /** Puts `trailing` at the end of the row, or below `leading` when text is large or space is short. */
-export function SplitRow({ leading, trailing }: SplitRowProps): ReactElement {
+export function SplitRow({
+  leading,
+  trailing,
+  minLeadingWidth = '25%',
+}: SplitRowProps): ReactElement {
   const { hasLargeText } = useLayout();
   return (
     <View style={styles.split}>
-      <View style={hasLargeText ? styles.stackedLeading : styles.leading}>{leading}</View>
+      <View
+        style={hasLargeText ? styles.stackedLeading : { flexGrow: 1, flexBasis: minLeadingWidth }}
+      >
+        {leading}
+      </View>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
@@ -64,7 +74,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: 2,
   },
-  leading: { flexGrow: 1, flexBasis: '25%' },
   stackedLeading: { flexGrow: 1, maxWidth: '100%' },
   trailing: { maxWidth: '100%' },
 });

@@ -56,12 +56,11 @@ export function TabBar({ tabs, selectedIndex, onSelect }: TabBarProps): ReactEle
           >
             <Icon icon={icon} color={color} size={24} />
             <Text
-              variant="caption"
+              variant="tabLabel"
               color={color}
               weight={isSelected ? 'semibold' : 'medium'}
               maxFontSizeMultiplier={1}
               numberOfLines={1}
-              style={styles.label}
             >
               {title}
             </Text>
@@ -78,5 +77,4 @@ const styles = StyleSheet.create({
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   barTab: { flex: 1, height: TAB_BAR_HEIGHT },
   railTab: { width: 76, height: 60, borderRadius: radii.button },
-  label: { fontSize: 11, lineHeight: 14 },
 });

@@ -25,19 +25,23 @@ export function Text({
   isTabular,
   isCentered,
   numberOfLines,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, fontScale } = useLayout();
   const isTitle = variant === 'largeTitle' || variant === 'title';
-  const isScaleLimited = props.maxFontSizeMultiplier !== undefined;
+  const isScaleLimited = maxFontSizeMultiplier !== undefined;
+  // Reducing both sizes before the system scales them gives the same limit on every platform.
+  const maxScale = maxFontSizeMultiplier ?? (isTitle ? LIMITED_FONT_SCALE : fontScale);
+  const reduction = Math.min(1, maxScale / fontScale);
+  const { fontSize, lineHeight, fontWeight } = typography[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? LIMITED_FONT_SCALE : undefined}
       numberOfLines={hasLargeText && !isScaleLimited ? undefined : numberOfLines}
       style={[
-        typography[variant],
+        { fontSize: fontSize * reduction, lineHeight: lineHeight * reduction, fontWeight },
         { color: colors[color] },
         weight && { fontWeight: fontWeights[weight] },
         isTabular && { fontVariant: ['tabular-nums'] },

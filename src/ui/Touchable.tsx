@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useColors } from './theme/colors';
 
@@ -10,13 +16,20 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-export function Touchable({ feedback = 'dim', style, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  feedback = 'dim',
+  role = 'button',
+  style,
+  ...props
+}: TouchableProps): ReactElement {
   const colors = useColors();
   const pressedStyle = feedback === 'dim' ? { opacity: 0.6 } : { backgroundColor: colors.fill };
+  const isDimmed = props.disabled && !props['aria-busy'];
   return (
     <Pressable
-      role="button"
-      style={({ pressed }) => [style, pressed && pressedStyle, props.disabled && { opacity: 0.4 }]}
+      // VoiceOver has no trait for a tab, and would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+      style={({ pressed }) => [style, pressed && pressedStyle, isDimmed && { opacity: 0.4 }]}
       {...props}
     />
   );

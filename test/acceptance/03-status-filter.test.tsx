@@ -24,7 +24,7 @@ test('the In Progress filter shows the one order in that status', async () => {
 test('the filter offers All, then each status in its order, with counts', async () => {
   await launchWithThreeOrders();
 
-  const filters = screen.getAllByRole('tab', { name: /, \d+$/ });
+  const filters = screen.getAllByRole('button', { name: /, \d+$/ });
 
   expect(filters.map((filter) => filter.props.accessibilityLabel)).toEqual([
     'All, 3',

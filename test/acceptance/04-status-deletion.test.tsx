@@ -77,7 +77,7 @@ test('Undo brings back the status with its orders', async () => {
   await press('Undo');
 
   await openTab('Orders');
-  expect(screen.getByRole('tab', { name: 'Awaiting Payment, 2' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Awaiting Payment, 2' })).toBeOnTheScreen();
 });
 
 test('the order list returns to All when its filter status is deleted', async () => {
@@ -87,7 +87,7 @@ test('the order list returns to All when its filter status is deleted', async ()
   await deleteCustomStatus();
 
   await openTab('Orders');
-  expect(screen.getByRole('tab', { name: 'All, 2' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'All, 2' })).toBeSelected();
   expect(listTexts(/ mug$/)).toHaveLength(2);
 });
 

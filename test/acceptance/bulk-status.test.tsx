@@ -47,7 +47,7 @@ describe('selected orders', () => {
     await press('Status');
     await chooseOption('Shipped');
 
-    expect(screen.getByRole('tab', { name: 'Shipped, 2' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Shipped, 2' })).toBeOnTheScreen();
     expect(getRow('Red mug')).toHaveTextContent(/Received/);
   });
 

@@ -80,7 +80,7 @@ test('an order started from a day is due that day at 17:00', async () => {
   await openCalendar();
   await press('Oct 21, 2026');
 
-  await press('Order due this day');
+  await press('Add order');
 
   expect(screen.getByLabelText('Due date')).toHaveDisplayValue('2026-10-21');
   expect(screen.getByLabelText('Due date, time')).toHaveDisplayValue('17:00');
@@ -89,7 +89,7 @@ test('an order started from a day is due that day at 17:00', async () => {
 test('an order started from a day is listed there once saved', async () => {
   await openCalendar();
   await press('Oct 21, 2026');
-  await press('Order due this day');
+  await press('Add order');
 
   await enterText('Title', 'Birthday mug');
   await press('Save');

@@ -34,7 +34,7 @@ test('Sales says how many lines have no cost', async () => {
 
   await openTab('Sales');
 
-  expect(screen.getByText(/leaves out 2 lines that have no cost/)).toBeOnTheScreen();
+  expect(screen.getByText(/leaves out 2 items that have no cost/)).toBeOnTheScreen();
 });
 
 test('the cost of a product carries over to the order that uses it', async () => {

@@ -30,7 +30,14 @@ export async function runAndRender(action: () => unknown = () => undefined) {
 /** Launches the app on the database and the fakes of `context`, and waits for its first screen. */
 export async function launchApp(context) {
   launchedErrorLogs.add(context.errorLog);
-  await render(<App dependencies={{ ...context, nativeViews: fakeNativeViews }} />);
+  // The in-memory database must outlive the app, for a relaunch and for the test's own queries.
+  const openSqlConnection = async () => ({
+    ...(await context.openSqlConnection()),
+    close: async () => undefined,
+  });
+  await render(
+    <App dependencies={{ ...context, openSqlConnection, nativeViews: fakeNativeViews }} />,
+  );
   await screen.findAllByRole('heading');
   await runAndRender();
 }
@@ -45,8 +52,9 @@ export async function press(name: string | RegExp, role = 'button') {
   await runAndRender();
 }
 
+/** On iOS a tab has the role of a button. */
 export function openTab(name: string) {
-  return press(name, 'tab');
+  return press(name);
 }
 
 /** Presses an option of a picker. */

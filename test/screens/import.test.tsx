@@ -141,7 +141,7 @@ describe('a file in another currency', () => {
     const context = await chooseFile(/^minne/, MINNE_FILE);
 
     await press('Import 3 orders');
-    await answerDialog(context, 'Switch and import');
+    await answerDialog(context, 'Change currency and import');
     await findHeading('Import complete');
     await press('Done');
 
@@ -206,7 +206,7 @@ describe('another spreadsheet', () => {
     const context = await chooseSpreadsheet(text);
 
     await findHeading('Match your columns');
-    await press(recordType, 'tab');
+    await press(recordType);
     await press('Preview');
     await press(importLabel);
 

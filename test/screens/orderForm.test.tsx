@@ -123,6 +123,7 @@ describe('the lines', () => {
     });
     await openOrderForm(context);
 
+    await press('One fewer Mug');
     await press('Remove Mug');
     await press('Save');
 

@@ -145,7 +145,7 @@ test('two quick taps on Save create one order', async () => {
   await fireEvent.press(saveButton);
   await runAndRender();
 
-  expect(screen.getByRole('tab', { name: 'All, 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'All, 1' })).toBeOnTheScreen();
 });
 
 describe('while the form is open', () => {
@@ -231,6 +231,7 @@ describe('Cancel', () => {
     const context = await createTestContext();
     await createOrder(context, { items: [{ name: 'Mug' }] });
     await openOrderForm(context);
+    await press('One fewer Mug');
     await press('Remove Mug');
 
     await press('Cancel');

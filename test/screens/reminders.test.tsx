@@ -62,7 +62,7 @@ describe('an order’s reminders', () => {
     await openOrder(context);
 
     await press('Add reminder');
-    await press('3 days before', 'tab');
+    await press('3 days before');
     await press('Save');
 
     expect(await findButton(/^3 days before/)).toBeOnTheScreen();

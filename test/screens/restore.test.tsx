@@ -189,7 +189,7 @@ describe('a refusal', () => {
     await chooseBackup(await createTestContext(), [createPickedFile('notes.csv', 'a,b\n1,2')]);
     await screen.findByText(/^notes\.csv isn’t part of a Creator Orders backup/);
 
-    await press('Try again');
+    await press('Choose another file');
 
     expect(await findButton('Choose backup')).toBeOnTheScreen();
   });

@@ -43,7 +43,7 @@ describe('the figures', () => {
   test('the change is measured against the same span of the previous year', async () => {
     await openSales([...SALES, buildSale('2025-12-01', 50_000)]);
 
-    expect(await screen.findByText('+50% on this time last year')).toBeOnTheScreen();
+    expect(await screen.findByText('+50% vs. this time last year')).toBeOnTheScreen();
   });
 
   test('the top products are the five with the most revenue, highest first', async () => {
@@ -65,7 +65,7 @@ describe('the range', () => {
   test('Month shows the current month by day', async () => {
     await openSales(SALES);
 
-    await press('Month', 'tab');
+    await press('Month');
 
     expect(await findHeading('October 2026')).toBeOnTheScreen();
     expect(await findButton(/^Fri, Oct 2.*\$20\.00/)).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('the range', () => {
 
   test('steps forward again out of a month without sales', async () => {
     await openSales(SALES);
-    await press('Month', 'tab');
+    await press('Month');
     await press('Previous month');
     await findHeading('No sales in this period');
 
@@ -155,4 +155,14 @@ describe('the graph', () => {
 
     expect(await findGraphText('Oct · $20.00')).toBeOnTheScreen();
   });
+});
+
+test('in January, Sales opens on the month', async () => {
+  const context = await createTestContext();
+  context.clock.setTime(parseLocalTime('2027-01-10T10:00'));
+  await launchApp(context);
+
+  await openTab('Sales');
+
+  expect(await screen.findByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
 });

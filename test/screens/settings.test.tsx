@@ -64,7 +64,7 @@ describe('the currency', () => {
     const yenOption = screen.getByRole('radio', { name: /JPY/ });
 
     expect(yenOption).toBeDisabled();
-    expect(yenOption).toHaveTextContent(/Has 0 decimals/);
+    expect(yenOption).toHaveTextContent(/Has 0 decimal places/);
   });
 });
 

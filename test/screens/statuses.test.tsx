@@ -27,7 +27,7 @@ async function openStatuses() {
   return context;
 }
 
-test('a new status comes last', async () => {
+test('a new status comes before the finished ones', async () => {
   await openStatuses();
 
   await press('Add status');
@@ -37,9 +37,9 @@ test('a new status comes last', async () => {
   expect(listTexts(STATUS_NAMES)).toEqual([
     'Received',
     'In Progress',
+    'Glazing',
     'Shipped',
     'Cancelled',
-    'Glazing',
   ]);
 });
 
@@ -121,7 +121,7 @@ test('the arrows move a status one position each time', async () => {
   await press('Move Received down');
 
   await openTab('Orders');
-  const filters = screen.getAllByRole('tab', { name: /, \d+$/ });
+  const filters = screen.getAllByRole('button', { name: /, \d+$/ });
   expect(filters.map((filter) => filter.props.accessibilityLabel)).toEqual([
     'All, 1',
     'In Progress, 0',

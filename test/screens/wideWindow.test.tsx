@@ -109,3 +109,23 @@ test('narrowing the window keeps the open order, without the list', async () => 
   expect(screen.getByRole('heading', { name: 'Blue mug' })).toBeOnTheScreen();
   expect(screen.queryByText('Red mug')).toBeNull();
 });
+
+test('narrowing the window keeps the search', async () => {
+  await launchInWideWindow();
+  await enterText('Search orders', 'blue');
+
+  await setWindowWidth(390);
+
+  expect(screen.getByLabelText('Search orders')).toHaveDisplayValue('blue');
+});
+
+test('narrowing the window keeps the selected orders', async () => {
+  await launchInWideWindow();
+  await press('More for orders');
+  await press('Select orders');
+  await press(/Blue mug/, 'checkbox');
+
+  await setWindowWidth(390);
+
+  expect(screen.getByRole('checkbox', { name: /Blue mug/ })).toBeChecked();
+});

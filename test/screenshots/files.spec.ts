@@ -24,7 +24,7 @@ defineTour('backup and restore', async ({ preview, t, open, capture, pressRow })
     globSync('test/fixtures/csvBackup/order*.csv'),
   );
   await capture('restore-refused');
-  await preview.press(t('common.retry'));
+  await preview.press(t('backup.chooseAnother'));
   await preview.chooseFiles(t('backup.chooseFiles'), backupPath);
   await preview.find('button', t('backup.restoreNow')).waitFor();
   await capture('restore-preview');

@@ -77,7 +77,7 @@ function Interruption({
         title={t('backup.refusedTitle')}
         message={`${message}\n\n${t('backup.nothingChanged')}`}
       >
-        <Button label={t('common.retry')} onPress={onBack} />
+        <Button label={t('backup.chooseAnother')} onPress={onBack} />
       </EmptyState>
     );
   }

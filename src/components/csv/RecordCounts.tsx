@@ -36,6 +36,7 @@ export function CompletionStep({ title, counts }: { title: string; counts: Count
     <ScrollContent>
       <EmptyStateContent
         icon={CircleCheck}
+        isSuccess
         title={title}
         message={isUnchanged ? t('backup.alreadyHere') : undefined}
       />

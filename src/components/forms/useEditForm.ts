@@ -1,7 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  get,
+  useForm,
+  type FieldPath,
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useAppNavigation } from '../../navigation/routes';
@@ -17,6 +24,8 @@ interface EditFormOptions<Values extends FieldValues, Input> {
   save: (input: Input) => Promise<unknown>;
   /** Whether something outside the fields, such as a photo, would be lost by leaving. */
   hasOtherChanges?: boolean;
+  /** The inputs from top to bottom, for a form whose inputs do not mount in that order. */
+  listFieldNames?: (values: Values) => FieldPath<Values>[];
   /** Leaves the screen after a save. The default goes back. */
   leave?: () => void;
 }
@@ -35,7 +44,7 @@ interface EditForm<Values extends FieldValues, Input> {
 export function useEditForm<Values extends FieldValues, Input>(
   options: EditFormOptions<Values, Input>,
 ): EditForm<Values, Input> {
-  const { schema, initialValues, save, hasOtherChanges = false, leave } = options;
+  const { schema, initialValues, save, hasOtherChanges = false, listFieldNames, leave } = options;
   const { haptics } = useAppContext();
   const navigation = useAppNavigation();
   const confirmDiscard = useDiscardConfirmation();
@@ -44,6 +53,7 @@ export function useEditForm<Values extends FieldValues, Input>(
   const form = useForm<Values, unknown, Input>({
     resolver: zodResolver(schema),
     defaultValues: initialValues as DefaultValues<Values>,
+    shouldFocusError: !listFieldNames,
   });
 
   // The currency decides which amounts are valid, and a form can change it.
@@ -74,7 +84,11 @@ export function useEditForm<Values extends FieldValues, Input>(
       haptics.playFeedback('success');
       setIsFinished(true);
     },
-    () => haptics.playFeedback('error'),
+    (errors) => {
+      haptics.playFeedback('error');
+      const invalidName = listFieldNames?.(form.getValues()).find((name) => get(errors, name));
+      if (invalidName) form.setFocus(invalidName);
+    },
   );
 
   return {

@@ -13,6 +13,8 @@ interface CodeOption {
   /** The code. */
   id: string;
   name: string;
+  /** Other names that find the option. */
+  aliases?: string[];
   /** Why the option cannot be chosen. */
   disabledReason?: string;
 }
@@ -40,7 +42,7 @@ export function CodeSheet(props: CodeSheetProps): ReactElement {
       ...option,
       rank: suggestedCodes.includes(option.id) ? suggestedCodes.indexOf(option.id) : Infinity,
       sortKey: buildSortKey(option.name),
-      searchKey: buildSearchKey([option.name, option.id]),
+      searchKey: buildSearchKey([option.name, option.id, ...(option.aliases ?? [])]),
     }));
     return sortBy(keyedOptions, ['rank', 'sortKey']);
   }, [options, suggestedCodes]);

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getCountryName, listCountryCodes } from '../../domain/countries';
+import { getCountryName, listCountryAliases, listCountryCodes } from '../../domain/countries';
 import { useAppContext } from '../../state/appContext';
 import { useSheets } from '../../ui/overlay/SheetHost';
 import { LinkRow } from '../../ui/Row';
@@ -29,7 +29,12 @@ function CountrySheet({ countryCode, onSelect }: CountryRowProps): ReactElement 
   const { t } = useTranslation();
   const { language, regionCode } = useAppContext().locale;
   const options = useMemo(
-    () => listCountryCodes().map((id) => ({ id, name: getCountryName(id, language) })),
+    () =>
+      listCountryCodes().map((id) => ({
+        id,
+        name: getCountryName(id, language),
+        aliases: listCountryAliases(id),
+      })),
     [language],
   );
   return (

@@ -27,12 +27,12 @@ interface ReminderRowProps {
 export function ReminderRow({ reminder, title, detail }: ReminderRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatTime, formatWeekdayDate } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const now = useNow();
   const state = getReminderState(reminder, now);
   const permission = useNotificationAccess()?.permission ?? 'granted';
   const isBlocked = permission !== 'granted' && state === 'scheduled';
-  const time = `${formatWeekdayDate(reminder.fireAt, now)} ${formatTime(reminder.fireAt)}`;
+  const time = formatDateTime(reminder.fireAt, now);
   const details = [state === 'cancelled' ? t('reminders.cancelled') : time, detail];
 
   return (

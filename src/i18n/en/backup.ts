@@ -1,9 +1,9 @@
 export const backup = {
   title: 'Backup and restore',
   export: 'Export CSV backup',
-  exportDescription: 'One ZIP file that any spreadsheet can open',
+  exportDescription: 'Spreadsheet files, in one ZIP',
   exportHint:
-    'It holds your orders, payments, customers, products and statuses. Photos are not included.',
+    'It holds your orders, payments, customers, products and statuses. Photos, reminders and your sender address are not included.',
   exporting: 'Preparing your backup',
   restore: 'Restore from a backup',
   restoreDescription: 'On this device or a new one',
@@ -30,6 +30,7 @@ export const backup = {
   restored: 'Backup restored',
   alreadyHere: 'Everything in it was already here.',
   refusedTitle: 'This file can’t be used',
+  chooseAnother: 'Choose another file',
   nothingChanged: 'Nothing has been changed.',
   questions: {
     encoding: 'How was the file saved?',

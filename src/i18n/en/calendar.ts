@@ -1,5 +1,5 @@
 export const calendar = {
   title: 'Calendar',
-  newOrder: 'Order due this day',
+  newOrder: 'Add order',
   nothingDue: 'Nothing is due this day.',
 };

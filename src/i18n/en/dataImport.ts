@@ -35,7 +35,7 @@ export const dataImport = {
     products_one: 'Import {{count}} product',
     products_other: 'Import {{count, number}} products',
   },
-  switchAndImport: 'Switch and import',
+  switchAndImport: 'Change currency and import',
   nothingNew: 'Nothing new to import',
   done: 'Import complete',
 };

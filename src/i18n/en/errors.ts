@@ -39,7 +39,7 @@ export const errors = {
     lastStatus: 'The last status can’t be deleted. Add another one first.',
     currencyChanged: 'The currency has changed in the meantime. Check the amounts and try again.',
     currencyDecimalsDiffer:
-      'That currency has a different number of decimals, which would change your amounts.',
+      'That currency has a different number of decimal places, which would change your amounts.',
     orderLimitReached: 'The free plan holds {{orderLimit}} orders.',
     photoLimitReached: 'You can keep up to {{photoLimit}} photos here.',
     reminderInPast: 'Choose a time in the future.',

@@ -24,7 +24,7 @@ export const importFields: Record<MappableField, string> = {
   firstName: 'First name',
   lastName: 'Last name',
   reading: 'Name reading',
-  email: 'Email',
+  email: 'E-mail',
   phone: 'Phone',
   postalCode: 'Postal code',
   address1: 'Address',

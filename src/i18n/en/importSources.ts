@@ -17,7 +17,7 @@ export const importSources: Record<
     contents: 'Orders, customers or products',
     step1: 'In your Shopify admin, open Orders, Customers or Products.',
     step2: 'Choose Export, then what to include, as a CSV file.',
-    step3: 'Save the file to this device. Shopify sends larger exports by email.',
+    step3: 'Save the file to this device. Shopify sends larger exports by e-mail.',
   },
   minne: {
     name: 'minne',

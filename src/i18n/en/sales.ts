@@ -6,19 +6,20 @@ export const sales = {
   emptyMessage: 'An order counts on the day it ships, or until then on its order date.',
   average: 'Average',
   grossProfit: 'Profit',
-  uncostedItems_one: 'Gross profit leaves out 1 line that has no cost.',
-  uncostedItems_other: 'Gross profit leaves out {{count, number}} lines that have no cost.',
+  profitHint: 'Profit is item sales less your costs and discounts, without shipping.',
+  uncostedItems_one: 'It leaves out 1 item that has no cost.',
+  uncostedItems_other: 'It leaves out {{count, number}} items that have no cost.',
   topProducts: 'Top products',
   byMonth: 'By month',
   byDay: 'By day',
   comparison: {
     year: {
-      toDate: 'on this time last year',
-      whole: 'on the year before',
+      toDate: 'vs. this time last year',
+      whole: 'vs. the year before',
     },
     month: {
-      toDate: 'on this time last month',
-      whole: 'on the month before',
+      toDate: 'vs. this time last month',
+      whole: 'vs. the month before',
     },
   },
 };

@@ -9,8 +9,8 @@ export const settings = {
     confirmMessage: 'Amounts are not converted: 100 {{currency}} becomes 100 {{nextCurrency}}.',
     confirm: 'Change',
     limited:
-      'Your amounts are stored with {{decimalCount}} decimals. A currency with another number of decimals would change them, so it can’t be chosen.',
-    decimals: 'Has {{decimalCount}} decimals',
+      'Your amounts are stored with {{decimalCount}} decimal places. A currency with more or fewer would change them, so it can’t be chosen.',
+    decimals: 'Has {{decimalCount}} decimal places',
   },
   sender: {
     title: 'Sender address',
@@ -18,7 +18,8 @@ export const settings = {
     name: 'Your name or shop name',
     hint: 'Printed on your documents, and on labels when you include the sender.',
     footer: 'Document footer',
-    footerHint: 'Printed at the end of your documents: bank details, or a word of thanks.',
+    footerHint:
+      'Printed on every invoice, receipt and packing slip: bank details, or a word of thanks.',
   },
   about: {
     title: 'About and privacy',

@@ -7,6 +7,7 @@ export const sync = {
   waitingCount_one: '{{count}} change waiting',
   waitingCount_other: '{{count, number}} changes waiting',
   progress: {
+    checking: 'Checking for changes',
     pull: '{{completedCount}} received',
     push: '{{completedCount}} of {{totalCount}} sent',
     photos: '{{completedCount}} of {{totalCount}} photos',
@@ -89,7 +90,6 @@ export const sync = {
       'When the same thing is edited on two devices, the newer edit wins. The other is kept for {{dayCount}} days, and you can restore it.',
     emptyTitle: 'No replaced versions',
     editedAt: 'Edited {{time}}',
-    deletion: 'Deleted in this version',
     restoreNamed: 'Restore {{name}}',
   },
 };

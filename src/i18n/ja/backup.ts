@@ -5,7 +5,8 @@ export const backup: JapaneseText<typeof english> = {
   title: 'バックアップと復元',
   export: 'CSVバックアップを書き出す',
   exportDescription: '表計算ソフトで開けるCSVをZIPにまとめます',
-  exportHint: '注文・入金・顧客・商品・ステータスが含まれます。写真は含まれません。',
+  exportHint:
+    '注文・入金・顧客・商品・ステータスが含まれます。写真・リマインダー・差出人は含まれません。',
   exporting: 'バックアップを作成中',
   restore: 'バックアップから復元',
   restoreDescription: 'この端末にも、新しい端末にも',
@@ -30,6 +31,7 @@ export const backup: JapaneseText<typeof english> = {
   restored: '復元しました',
   alreadyHere: 'すべて登録済みでした。',
   refusedTitle: 'このファイルは使えません',
+  chooseAnother: '別のファイルを選ぶ',
   nothingChanged: 'データは変更されていません。',
   questions: {
     encoding: 'ファイルの文字コードを選んでください',

@@ -3,6 +3,6 @@ import type { JapaneseText } from '../japaneseText';
 
 export const calendar: JapaneseText<typeof english> = {
   title: 'カレンダー',
-  newOrder: 'この納期で注文を追加',
+  newOrder: '注文を追加',
   nothingDue: 'この日が納期の注文はありません。',
 };

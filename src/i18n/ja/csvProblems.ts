@@ -24,7 +24,7 @@ export const csvProblems: typeof englishCsvProblems = {
   notBackup:
     '{{fileName}}はCreator Ordersのバックアップではありません。販売サイトのファイルやご自身の表は「取り込み」から選んでください。',
   wrongSource:
-    '{{fileName}}には、この販売サイトのファイルにあるはずの列がありません。選んだ販売サイトを確かめるか、「その他の表」を選んでください。',
+    '{{fileName}}には、この販売サイトのファイルにあるはずの列がありません。選んだ販売サイトを確かめるか、「その他のCSV」を選んでください。',
   etsyOrdersExport:
     '{{fileName}}はEtsyの「Orders」ファイルで、商品名が入っていません。「Order Items」をダウンロードしてください。',
   missingColumn: `${AT_LINE}「{{column}}」の列がありません。列を元に戻すか、書き出し直してください。`,

@@ -4,12 +4,12 @@ import type { JapaneseText } from '../japaneseText';
 export const dataImport: JapaneseText<typeof english> = {
   title: '取り込み',
   fromMarketplace: '販売サイトから取り込む',
-  chooseSource: 'どこのファイルですか？',
+  chooseSource: '取り込み元を選んでください',
   sourceHint: '同じファイルをもう一度取り込んでも重複せず、編集した内容も残ります。',
   previewFirst: '追加する前に、内容を確認できます。',
   chooseFile: 'ファイルを選ぶ',
   recordType: '取り込む内容',
-  matchColumns: '列を対応づける',
+  matchColumns: '列の割り当て',
   columnNumber: '{{number}}列目',
   missingFields: '列を選んでください：{{fields}}',
   preview: '内容を確認',
@@ -31,7 +31,7 @@ export const dataImport: JapaneseText<typeof english> = {
     customers_other: '顧客{{count, number}}件を取り込む',
     products_other: '商品{{count, number}}件を取り込む',
   },
-  switchAndImport: '変更して取り込む',
+  switchAndImport: '通貨を変更して取り込む',
   nothingNew: '新しく取り込むものはありません',
   done: '取り込みました',
 };

@@ -44,7 +44,7 @@ export const errors: JapaneseText<typeof english> = {
       '小数点以下の桁数が異なる通貨には変更できません。金額が変わってしまいます。',
     orderLimitReached: '無料プランで登録できる注文は{{orderLimit}}件までです。',
     photoLimitReached: '写真は{{photoLimit}}枚まで追加できます。',
-    reminderInPast: 'これから先の日時を選んでください。',
+    reminderInPast: '現在より後の日時を選んでください。',
     reminderOrderClosed: '完了した注文にはリマインダーを設定できません。',
     reminderLimitReached: 'リマインダーは1件の注文につき{{reminderLimit}}件までです。',
     freeReminderLimitReached: '2件目以降のリマインダーにはProが必要です。',

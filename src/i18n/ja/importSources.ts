@@ -30,7 +30,7 @@ export const importSources: typeof englishImportSources = {
     step3: 'ファイルを編集せずに、この端末に保存します。',
   },
   spreadsheet: {
-    name: 'その他の表',
+    name: 'その他のCSV',
     contents: 'Excel、Numbers、Googleスプレッドシート、BASE、STORES',
     step1: '各列に見出しを付け、明細・顧客・商品を1行に1件ずつ入力します。',
     step2: '表をCSV形式で保存するか、書き出します。',

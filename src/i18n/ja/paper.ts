@@ -23,7 +23,7 @@ export const paper: typeof englishPaper = {
     receipt: {
       title: '領収書',
       pluralTitle: '領収書',
-      recipient: 'お支払者',
+      recipient: '宛名',
       date: '領収日',
       message: '上記の金額を正に領収いたしました。',
     },
@@ -32,7 +32,7 @@ export const paper: typeof englishPaper = {
   orderDate: 'ご注文日',
   trackingNumber: '追跡番号',
   formatSubject: (orderTitle) => `件名：${orderTitle}`,
-  formatReceiptSubject: (orderTitle) => `但し　${orderTitle} の代金として`,
+  formatReceiptSubject: (orderTitle) => `但し　${orderTitle}の代金として`,
   amountDue: 'ご請求金額',
   paidInFull: 'お支払い済み',
   amountReceived: '領収金額',

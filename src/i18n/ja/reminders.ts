@@ -17,7 +17,7 @@ export const reminders: JapaneseText<typeof english> = {
   noneUpcoming: '予定されているリマインダーはありません',
   noneUpcomingHint: '注文に納期を設定すると、ここに表示されます。',
   cancelled: '取り消し済み',
-  notDelivered: '通知されません — 通知がオフです',
+  notDelivered: '通知がオフのため届きません',
   defaultOn: '納期の前に通知する',
   defaultHint: '注文に納期を設定すると、{{time}}に通知するリマインダーが追加されます。',
   when: 'タイミング',

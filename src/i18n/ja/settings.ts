@@ -21,7 +21,7 @@ export const settings: JapaneseText<typeof english> = {
     name: '名前または屋号',
     hint: '書類と、差出人を含めたラベルに印刷されます。',
     footer: '書類のフッター',
-    footerHint: '書類の末尾に印刷されます。振込先やお礼の言葉にどうぞ。',
+    footerHint: '請求書・領収書・納品書の末尾に印刷されます。振込先やお礼の言葉にどうぞ。',
   },
   about: {
     title: 'このアプリとプライバシー',

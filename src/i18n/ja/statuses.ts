@@ -9,7 +9,7 @@ export const statuses: JapaneseText<typeof english> = {
   delete: 'ステータスを削除',
   name: '名前',
   color: '色',
-  order: '進行の順',
+  order: '進行順',
   orderHint:
     '新しい注文は、「完了」ではない最初のステータスから始まります。注文をスワイプすると、売上に含める次のステータスに進みます。',
   reorder: '並べ替え',

@@ -9,6 +9,7 @@ export const sync: JapaneseText<typeof english> = {
   waiting: '送信待ちの変更',
   waitingCount_other: '{{count, number}}件が送信待ち',
   progress: {
+    checking: '変更を確認しています',
     pull: '{{completedCount}}件を受信',
     push: '{{completedCount}}/{{totalCount}}件を送信',
     photos: '写真 {{completedCount}}/{{totalCount}}枚',
@@ -88,7 +89,6 @@ export const sync: JapaneseText<typeof english> = {
       '同じ項目を2台の端末で編集すると、新しいほうが残ります。もう一方は{{dayCount}}日間保管され、復元できます。',
     emptyTitle: '置き換えられた編集はありません',
     editedAt: '{{time}}に編集',
-    deletion: 'この版では削除されています',
     restoreNamed: '「{{name}}」を復元',
   },
 };

@@ -33,7 +33,7 @@ export const upgrade: JapaneseText<typeof english> = {
       message: 'これまでの注文をすべて残せます',
     },
     reminders: {
-      title: '注文ごとに最大{{reminderLimit}}件の通知',
+      title: 'リマインダーを注文ごとに{{reminderLimit}}件まで',
       message: '1週間前、前日、当日の朝にも',
     },
     customReminders: {

@@ -8,15 +8,14 @@ import { NotesSection } from '../../components/NotesSection';
 import { OrderList } from '../../components/OrderList';
 import { PhotoSection } from '../../components/photos/PhotoSection';
 import { QueryView } from '../../components/QueryView';
+import { useAddressLines } from '../../components/useAddressLines';
 import { useRecordDeletion } from '../../components/useRecordDeletion';
 import { findCustomerDetail, type CustomerDetail } from '../../database/queries/customers';
-import { formatAddressLines, hasStreetAddress } from '../../domain/addresses';
-import { getCountryName } from '../../domain/countries';
+import { hasStreetAddress } from '../../domain/addresses';
 import type { Customer } from '../../domain/entities';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { useAppContext } from '../../state/appContext';
 import { useDatabaseQuery } from '../../state/queries';
-import { useFormatters, useSettings } from '../../state/settings';
+import { useFormatters } from '../../state/settings';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { ActionRow, DetailRow } from '../../ui/Row';
@@ -100,13 +99,8 @@ function CustomerContent({ customer, orderCount, lifetimeTotal }: CustomerDetail
 function ContactCard({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { locale } = useAppContext();
-  const { senderCountryCode } = useSettings();
-  const { id, countryCode, phone, email } = customer;
-  const addressLines = formatAddressLines(customer);
-  if (addressLines.length > 0 && countryCode !== '' && countryCode !== senderCountryCode) {
-    addressLines.push(getCountryName(countryCode, locale.language));
-  }
+  const { id, phone, email } = customer;
+  const addressLines = useAddressLines(customer);
 
   return (
     <Card>

@@ -4,7 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CustomerRow } from '../../components/CustomerRow';
@@ -13,6 +13,7 @@ import { SelectionBar } from '../../components/SelectionBar';
 import { listCustomers } from '../../database/queries/customers';
 import { useDetailPane } from '../../navigation/detailPane';
 import { useAppNavigation } from '../../navigation/routes';
+import { useListState } from '../../state/listState';
 import { usePagedQuery } from '../../state/queries';
 import { useSelection } from '../../state/useSelection';
 import { Button, IconButton, TextButton } from '../../ui/Button';
@@ -25,7 +26,7 @@ export function CustomersScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { openDetail, openRecordId } = useDetailPane();
   const { selectedIds, startSelection, endSelection, toggleId } = useSelection();
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useListState('searchText', '');
   const query = usePagedQuery(['customers', searchText], ({ database }, range) =>
     listCustomers(database, searchText, range),
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useConfirmation } from '../../components/useConfirmation';
+import type { MinorUnits } from '../../domain/entities';
 import { createFormatters } from '../../i18n/formatters';
 import type { CsvProblem } from '../../services/csv/csvProblem';
 import { FREE_ORDER_LIMIT } from '../../services/entitlement/orderLimit';
@@ -24,7 +25,7 @@ import { spacing } from '../../ui/theme/tokens';
 type PreviewEntry = { id: string } & (
   | { section: 'rejectedRows' | 'notices'; problem: CsvProblem }
   | { section: 'orders'; order: PlannedOrder }
-  | { section: 'customers' | 'products'; name: string }
+  | { section: 'customers' | 'products'; name: string; unitPrice?: MinorUnits }
 );
 
 function listPreviewEntries(plan: ImportPlan): PreviewEntry[] {
@@ -35,7 +36,7 @@ function listPreviewEntries(plan: ImportPlan): PreviewEntry[] {
   const recordEntries: PreviewEntry[] =
     section === 'orders'
       ? plan.orders.map((order) => ({ id: order.id, section, order }))
-      : plan[section].map(({ id, name }) => ({ id, section, name }));
+      : plan[section].map((record) => ({ ...record, section }));
   return [...problemEntries, ...recordEntries];
 }
 
@@ -72,7 +73,12 @@ export function ImportPreview({
   }
 
   function renderEntry(entry: PreviewEntry): ReactElement {
-    if ('name' in entry) return <Row label={entry.name} />;
+    if ('name' in entry) {
+      const { name, unitPrice } = entry;
+      return (
+        <Row label={name} value={unitPrice === undefined ? undefined : formatMoney(unitPrice)} />
+      );
+    }
     if ('order' in entry) {
       const { order, customerName, total } = entry.order;
       const description = [customerName, formatCalendarDate(order.orderDate)]

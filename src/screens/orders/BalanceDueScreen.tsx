@@ -38,6 +38,7 @@ export function BalanceDueScreen(): ReactElement {
             emptyState={
               <EmptyState
                 icon={CircleCheck}
+                isSuccess
                 title={t('payments.allPaidTitle')}
                 message={t('payments.allPaidMessage')}
               />

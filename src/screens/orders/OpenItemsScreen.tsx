@@ -64,6 +64,7 @@ function OpenItemRow({ group }: { group: OpenItemGroup }): ReactElement {
       <ProductLine
         productId={productId}
         name={name}
+        showsFullName
         value={`× ${formatNumber(group.quantity)}`}
         description={
           <>

@@ -47,6 +47,7 @@ export function LabelOptionsCard({ options, onChange }: LabelOptionsCardProps): 
       <Card>
         <PickerRow
           title={t('labels.layout')}
+          description={LABEL_SHEETS[sheetId].productName ?? undefined}
           choices={sheetChoices}
           selectedValue={sheetId}
           onSelect={(value) => onChange({ sheetId: value, startIndex: 0 })}

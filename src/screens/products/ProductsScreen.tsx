@@ -2,7 +2,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Gem from 'lucide-react-native/icons/gem';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/PagedList';
@@ -10,6 +10,7 @@ import { ProductRow } from '../../components/ProductRow';
 import { listProducts } from '../../database/queries/products';
 import { useDetailPane } from '../../navigation/detailPane';
 import { useAppNavigation } from '../../navigation/routes';
+import { useListState } from '../../state/listState';
 import { usePagedQuery } from '../../state/queries';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -20,7 +21,7 @@ export function ProductsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openDetail, openRecordId } = useDetailPane();
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useListState('searchText', '');
   const query = usePagedQuery(['products', searchText], ({ database }, range) =>
     listProducts(database, { searchText, includesInactive: true }, range),
   );

@@ -48,7 +48,7 @@ export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): Reac
 function ReminderForm({ id, isNew, input: loadedInput, order }: ReminderFormData): ReactElement {
   const { t } = useTranslation();
   const context = useAppContext();
-  const { formatTime, formatWeekdayDate } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const showUndoToast = useUndoToast();
   const { runAction } = useAction();
   const now = useNow();
@@ -72,9 +72,7 @@ function ReminderForm({ id, isNew, input: loadedInput, order }: ReminderFormData
   }
 
   const deadlineText =
-    deadline === null
-      ? undefined
-      : t('orders.dueOn', { date: `${formatWeekdayDate(deadline, now)} ${formatTime(deadline)}` });
+    deadline === null ? undefined : t('orders.dueOn', { date: formatDateTime(deadline, now) });
   return (
     <FormScreen title={t(isNew ? 'reminders.new' : 'reminders.edit')} onSubmit={submit}>
       <Section footer={deadline === null ? undefined : t('reminders.followsDeadline')}>

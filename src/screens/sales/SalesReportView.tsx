@@ -79,12 +79,12 @@ function SalesFigures({ report }: { report: SalesReport }): ReactElement {
   const { formatMoney, formatNumber } = useFormatters();
   const { grossProfit } = report;
   const uncostedItemCount = grossProfit?.uncostedItemCount ?? 0;
+  const notes = [
+    t('sales.profitHint'),
+    uncostedItemCount > 0 && t('sales.uncostedItems', { count: uncostedItemCount }),
+  ];
   return (
-    <Section
-      footer={
-        uncostedItemCount > 0 ? t('sales.uncostedItems', { count: uncostedItemCount }) : undefined
-      }
-    >
+    <Section footer={grossProfit ? notes.filter(Boolean).join(' ') : undefined}>
       <TileRow>
         <StatTile label={t('orders.title')} value={formatNumber(report.orderCount)} />
         <StatTile label={t('sales.average')} value={formatMoney(report.averageOrderValue)} />

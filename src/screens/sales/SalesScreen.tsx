@@ -12,7 +12,9 @@ import { SalesReportView } from './SalesReportView';
 export function SalesScreen(): ReactElement {
   const { t } = useTranslation();
   const today = toCalendarDate(useNow());
-  const [period, setPeriod] = useState(() => getPeriod('year', today));
+  // In January a year has one point and no line, so its days say more.
+  const isJanuary = today.slice(5, 7) === '01';
+  const [period, setPeriod] = useState(() => getPeriod(isJanuary ? 'month' : 'year', today));
 
   function selectUnit(unit: PeriodUnit): void {
     // Of a past year, the last month is shown; of this year, this month.

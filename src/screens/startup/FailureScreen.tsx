@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { isDiskFullError } from '../../components/errorMessages';
 import { NewerDatabaseError } from '../../database/openDatabase';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -26,7 +27,7 @@ export function FailureScreen({ stage, error, onRetry }: FailureScreenProps): Re
       <EmptyState
         icon={cause === 'newerVersion' ? Download : CircleAlert}
         title={t(`errors.${cause}.title`)}
-        message={t(`errors.${cause}.message`)}
+        message={t(isDiskFullError(error) ? 'errors.storageFull' : `errors.${cause}.message`)}
       >
         {cause !== 'newerVersion' && (
           <>

@@ -19,7 +19,7 @@ import { IconButton, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ColorDot } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
-import { ActionRow, LinkRow } from '../../ui/Row';
+import { ActionRow } from '../../ui/Row';
 import { ScrollContent } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { HStack, VStack } from '../../ui/Stack';
@@ -53,7 +53,8 @@ function StatusList({ statuses }: { statuses: Status[] }): ReactElement {
       <Card>
         <HStack>
           <VStack isFlexible>
-            <LinkRow
+            <ActionRow
+              labelColor="text"
               leading={<ColorDot color={color} />}
               label={name}
               description={flags.filter(Boolean).join(' · ')}
@@ -77,7 +78,7 @@ function StatusList({ statuses }: { statuses: Status[] }): ReactElement {
             </>
           ) : (
             <Sortable.Handle>
-              <View testID={`drag-handle-${index}`} style={styles.handle}>
+              <View testID="drag-handle" style={styles.handle}>
                 <Icon icon={GripVertical} color="secondaryText" />
               </View>
             </Sortable.Handle>

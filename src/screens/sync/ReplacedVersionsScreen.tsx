@@ -48,12 +48,11 @@ function VersionRow({ version }: { version: ReplacedVersion }): ReactElement {
   const showToast = useToast();
   const { runAction } = useAction();
   const now = useNow();
-  const { updatedAt, deletedAt } = version.row;
+  const { updatedAt } = version.row;
   const kind = t(`common.recordKinds.${version.tableName}`);
   const name = version.name || version.orderTitle || kind;
-  const content =
-    deletedAt === null ? describeVersion(t, formatters, version) : t('sync.replaced.deletion');
-  const editTime = `${formatters.formatShortDate(updatedAt, now)} ${formatters.formatTime(updatedAt)}`;
+  const content = describeVersion(t, formatters, version);
+  const editTime = formatters.formatDateTime(updatedAt, now);
 
   async function restore(): Promise<void> {
     await restoreReplacedVersion(context, version.id);

@@ -46,7 +46,7 @@ function listVersionDetails(
     case 'payments':
       return [formatMoney(version.row.amount), formatCalendarDate(version.row.paymentDate)];
     case 'reminders':
-      return [`${formatDate(version.row.fireAt)} ${formatTime(version.row.fireAt)}`];
+      return [formatDate(version.row.fireAt), formatTime(version.row.fireAt)];
     case 'statuses':
       return [
         t(version.row.countsAsSales ? 'statuses.countsAsSales' : 'statuses.notSales'),

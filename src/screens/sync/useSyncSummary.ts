@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { countCalendarDays } from '../../domain/dates';
+import type { Timestamp } from '../../domain/entities';
+import type { SyncProgress } from '../../services/sync/syncRun';
 import { useNow } from '../../state/currentTime';
 import { useFormatters } from '../../state/settings';
 import { useSyncState } from '../../state/sync';
@@ -16,28 +18,26 @@ interface SyncSummaryText {
 
 export function useSyncSummary(): SyncSummaryText {
   const { t } = useTranslation();
-  const { formatNumber, formatShortDate, formatTime } = useFormatters();
+  const { formatNumber, formatDateTime, formatTime } = useFormatters();
   const now = useNow();
   const state = useSyncState();
   const { kind, lastSyncAt, pendingCount } = state;
 
+  function formatSyncTime(time: Timestamp): string {
+    return countCalendarDays(time, now) === 0 ? formatTime(time) : formatDateTime(time, now);
+  }
+
+  function formatProgress({ phase, completedCount, totalCount }: SyncProgress): string {
+    if (phase === 'pull' && completedCount === 0) return t('sync.progress.checking');
+    return t(`sync.progress.${phase}`, {
+      completedCount: formatNumber(completedCount),
+      totalCount: formatNumber(totalCount ?? 0),
+    });
+  }
+
   const title = t(`sync.states.${kind}.title`);
-  const lastSyncText =
-    lastSyncAt === null
-      ? null
-      : [
-          countCalendarDays(lastSyncAt, now) !== 0 && formatShortDate(lastSyncAt, now),
-          formatTime(lastSyncAt),
-        ]
-          .filter(Boolean)
-          .join(' ');
-  const progressText =
-    state.kind === 'syncing'
-      ? t(`sync.progress.${state.phase}`, {
-          completedCount: formatNumber(state.completedCount),
-          totalCount: formatNumber(state.totalCount ?? 0),
-        })
-      : null;
+  const lastSyncText = lastSyncAt === null ? null : formatSyncTime(lastSyncAt);
+  const progressText = state.kind === 'syncing' ? formatProgress(state) : null;
   const isWaiting = ['offline', 'retrying', 'storageFull'].includes(kind) && pendingCount > 0;
   const details = [
     title,

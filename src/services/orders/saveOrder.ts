@@ -7,7 +7,11 @@ import { calculateShippedAt } from '../../domain/statuses';
 import { assertOrderCapacity } from '../entitlement/orderLimit';
 import { findEditedRow } from '../findEditedRow';
 import { scheduleDefaultReminders, updateOrderReminders } from '../reminders/orderReminders';
-import { getReminderOutcome, type ReminderOutcome } from '../reminders/reminderOutcome';
+import {
+  countUpcomingReminders,
+  getReminderOutcome,
+  type ReminderOutcome,
+} from '../reminders/reminderOutcome';
 import type { ServiceContext } from '../serviceContext';
 import { saveCurrencyWithAmounts } from '../settings/currency';
 import { getLiveStatus } from '../statuses/getLiveStatus';
@@ -42,11 +46,17 @@ export async function saveOrder(
     await writer.saveRows('orders', [order]);
     await saveOrderItems(writer, order.id, items, edit.initialInput?.items ?? []);
 
+    const previousCount = await countUpcomingReminders(writer.database, order.id, writer.now);
     const previousDeadlines = new Map([[order.id, storedOrder?.deadline ?? null]]);
     await updateOrderReminders(writer, [order.id], previousDeadlines);
     await scheduleDefaultReminders(context, writer, [order.id]);
     const isDeadlineNew = fields.deadline !== edit.initialInput?.deadline;
-    return { reminderOutcome: await getReminderOutcome(context, writer, order, isDeadlineNew) };
+    return {
+      reminderOutcome: await getReminderOutcome(context, writer, order, {
+        isDeadlineNew,
+        previousCount,
+      }),
+    };
   });
 }
 

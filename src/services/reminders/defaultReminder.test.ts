@@ -165,3 +165,16 @@ test('restoring an old backup before the first pull keeps the newer reminder tim
 
   expect(await listReminderTimes(newPhone, orderId)).toEqual(['2026-10-29T09:00']);
 });
+
+test('saving reports a reminder that the new deadline moved into the past', async () => {
+  const context = await createTestContext();
+  await setTier(context, 'pro');
+  const id = await createOrderDue(context, '2026-10-21T17:00');
+  await createOrderReminder(context, id, '2026-10-18T09:00');
+  const initialInput = await readOrderInput(context, id);
+  const input = { ...initialInput, deadline: parseLocalTime('2026-10-16T17:00') };
+
+  const result = await saveOrder(context, { id, currency: 'USD', initialInput, input });
+
+  expect(result).toEqual({ reminderOutcome: 'partlyCancelled' });
+});

@@ -1,6 +1,5 @@
 /** The reminders that the maker adds, edits and removes. */
 import { findLiveRow } from '../../database/bulkSql';
-import { listOrderReminders } from '../../database/queries/reminders';
 import { listAllStatuses } from '../../database/queries/statuses';
 import type { Database } from '../../database/schema';
 import { runWrite } from '../../database/write/runWrite';
@@ -20,6 +19,7 @@ import { getStoredRow } from '../getStoredRow';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 import { isOrderOpen, updateOrderReminders } from './orderReminders';
+import { countUpcomingReminders } from './reminderOutcome';
 
 /** Returns the limit that a new reminder would exceed, or `null` when it can be added. */
 export async function findNewReminderLimit(
@@ -27,8 +27,7 @@ export async function findNewReminderLimit(
   { kind, orderId }: Pick<Reminder, 'kind' | 'orderId'>,
   now: Timestamp,
 ): Promise<ReminderLimit | null> {
-  const reminders = orderId === null ? [] : await listOrderReminders(database, orderId);
-  const upcomingCount = reminders.filter((reminder) => isUpcoming(reminder, now)).length;
+  const upcomingCount = orderId === null ? 0 : await countUpcomingReminders(database, orderId, now);
   return findReminderLimit(kind, upcomingCount, await hasProEntitlement(database));
 }
 

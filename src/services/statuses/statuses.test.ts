@@ -35,8 +35,24 @@ async function listStatusIds(context) {
   return (await listStatuses(context.database)).map((status) => status.id);
 }
 
-test('a new status goes last', async () => {
-  const { context, statusId } = await createStatusWithOrder();
+test('a new open status goes before the finished ones', async () => {
+  const context = await createTestContext();
+
+  const statusId = await createStatus(context, { isFinished: false });
+
+  expect(await listStatusIds(context)).toEqual([
+    RECEIVED_STATUS_ID,
+    IN_PROGRESS_STATUS_ID,
+    statusId,
+    SHIPPED_STATUS_ID,
+    CANCELLED_STATUS_ID,
+  ]);
+});
+
+test('a new finished status goes last', async () => {
+  const context = await createTestContext();
+
+  const statusId = await createStatus(context, { isFinished: true });
 
   expect(await listStatusIds(context)).toEqual([...SEEDED_IDS, statusId]);
 });

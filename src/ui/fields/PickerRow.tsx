@@ -5,12 +5,16 @@ import { useSheets } from '../overlay/SheetHost';
 import { LinkRow } from '../Row';
 
 /** A row that shows the selected option and opens the others in a sheet. */
-export function PickerRow<Value>(props: ChoiceSheetProps<Value>): ReactElement {
+export function PickerRow<Value>({
+  description,
+  ...props
+}: ChoiceSheetProps<Value> & { description?: string }): ReactElement {
   const { openSheet } = useSheets();
   const selectedChoice = props.choices.find((choice) => choice.value === props.selectedValue);
   return (
     <LinkRow
       label={props.title}
+      description={description}
       value={selectedChoice?.label}
       onPress={() => openSheet(<ChoiceSheet {...props} />)}
     />

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { useColors } from '../theme/colors';
 import { MIN_TOUCH_SIZE, radii } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
-type StepAction = ButtonAction & { isDisabled?: boolean };
+type StepAction = Omit<ButtonAction, 'icon'> & { isDisabled?: boolean };
 
 interface StepperProps {
   decrement: StepAction;
@@ -30,7 +31,12 @@ export function Stepper({ decrement, increment, children }: StepperProps): React
   );
 }
 
-function StepButton({ label, icon, onPress, isDisabled }: StepAction): ReactElement {
+function StepButton({
+  label,
+  icon,
+  onPress,
+  isDisabled,
+}: StepAction & { icon: LucideIcon }): ReactElement {
   return (
     <Touchable
       aria-label={label}
@@ -39,7 +45,7 @@ function StepButton({ label, icon, onPress, isDisabled }: StepAction): ReactElem
       hitSlop={{ left: 4, right: 4 }}
       style={styles.button}
     >
-      {icon && <Icon icon={icon} size={16} />}
+      <Icon icon={icon} size={16} />
     </Touchable>
   );
 }

@@ -9,6 +9,8 @@ import { Input, type InputProps } from './Input';
 
 export interface TextFieldProps extends InputProps {
   label: string;
+  /** For a field under a title that already names it. */
+  isLabelHidden?: boolean;
   errorMessage?: string;
 }
 
@@ -19,17 +21,28 @@ const RETURN_KEY_MOVES_ON: InputProps = {
 };
 
 /** A row of a `Card` with its label above the input. */
-export function TextField({ label, errorMessage, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden,
+  errorMessage,
+  ...input
+}: TextFieldProps): ReactElement {
   // A phone pad has no return key, and iOS would add a second toolbar to supply one.
   const hasReturnKey = !input.multiline && input.keyboardType !== 'phone-pad';
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="footnote" color={errorMessage ? 'danger' : 'secondaryText'}>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="footnote" color={errorMessage ? 'danger' : 'secondaryText'}>
+          {label}
+        </Text>
+      )}
       <Input
         aria-label={label}
-        style={[styles.input, input.multiline && styles.multilineInput]}
+        style={[
+          styles.input,
+          input.multiline && styles.multilineInput,
+          isLabelHidden && styles.unlabelledInput,
+        ]}
         accessibilityHint={errorMessage}
         {...(input.multiline && { scrollEnabled: false })}
         {...(hasReturnKey && RETURN_KEY_MOVES_ON)}
@@ -49,5 +62,6 @@ const styles = StyleSheet.create({
     paddingTop: 28,
     paddingBottom: 10,
   },
+  unlabelledInput: { minHeight: 48, marginTop: -10, paddingTop: 10 },
   multilineInput: { minHeight: 108, paddingTop: 30, textAlignVertical: 'top' },
 });

@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
@@ -59,6 +67,12 @@ function useScreenReader(): boolean {
 /** Returns the function that shows a toast in place of the current one. */
 export function useToast(): (toast: Toast) => void {
   return use(SetToastContext);
+}
+
+/** Returns the function that removes the current toast. */
+export function useToastDismissal(): () => void {
+  const setToast = use(SetToastContext);
+  return useCallback(() => setToast(null), [setToast]);
 }
 
 /** Floats above the tab bar, or above the footer of a modal. */

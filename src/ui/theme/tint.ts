@@ -1,6 +1,6 @@
 import { colord, extend } from 'colord';
 import accessibilityPlugin from 'colord/plugins/a11y';
-import { useMemo } from 'react';
+import { memoize } from 'es-toolkit/function';
 
 import { useIsDarkTheme } from './colors';
 
@@ -25,7 +25,10 @@ export function deriveTint(color: string, isDark: boolean): Tint {
   return { fill: fill.toHex(), text: text.toHex() };
 }
 
+// Recycled list rows change colour often, and a shop has few colours.
+const getLightTint = memoize((color: string) => deriveTint(color, false));
+const getDarkTint = memoize((color: string) => deriveTint(color, true));
+
 export function useTint(color: string): Tint {
-  const isDark = useIsDarkTheme();
-  return useMemo(() => deriveTint(color, isDark), [color, isDark]);
+  return useIsDarkTheme() ? getDarkTint(color) : getLightTint(color);
 }

@@ -18,6 +18,7 @@ export const typography = {
   callout: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
   footnote: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
 
 export const fontWeights = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;

@@ -8,6 +8,7 @@ interface Layout {
   isWide: boolean;
   /** The system's text size is large enough that rows stack their parts. */
   hasLargeText: boolean;
+  fontScale: number;
 }
 
 export function useLayout(): Layout {
@@ -15,5 +16,6 @@ export function useLayout(): Layout {
   return {
     isWide: width >= MIN_WIDE_WINDOW_WIDTH,
     hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
+    fontScale,
   };
 }

@@ -142,12 +142,12 @@ function getDotColor({ overdueCount, openCount }: CalendarDay, dotIndex: number)
 const styles = StyleSheet.create({
   weekdays: { paddingBottom: spacing.xs },
   cell: { flex: 1 },
-  day: { alignItems: 'center', gap: 2, paddingBottom: spacing.xs },
+  day: { alignItems: 'center', gap: 1, paddingBottom: spacing.sm },
   number: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 36,
-    height: 36,
+    width: 34,
+    height: 34,
     borderRadius: radii.round,
   },
   dots: { gap: 2, height: 6 },

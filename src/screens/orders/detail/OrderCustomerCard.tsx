@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAddressLines } from '../../../components/useAddressLines';
 import type { OrderDetail } from '../../../database/queries/orders';
-import { formatAddressLines, hasStreetAddress } from '../../../domain/addresses';
+import { hasStreetAddress } from '../../../domain/addresses';
 import type { Customer } from '../../../domain/entities';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Avatar } from '../../../ui/Avatar';
@@ -71,7 +72,7 @@ export function OrderCustomerCard({
 
 function CustomerLink({ customer }: { customer: Customer }): ReactElement {
   const navigation = useAppNavigation();
-  const summary = formatAddressLines(customer).join(customer.countryCode === 'JP' ? ' ' : ', ');
+  const summary = useAddressLines(customer).join(customer.countryCode === 'JP' ? ' ' : ', ');
   const description = summary || customer.email || customer.phone;
   return (
     <RowButton onPress={() => navigation.navigate('CustomerDetail', { id: customer.id })}>

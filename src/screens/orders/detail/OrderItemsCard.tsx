@@ -25,6 +25,7 @@ export function OrderItemsCard({ detail }: { detail: OrderDetail }): ReactElemen
           <ProductLine
             productId={item.productId}
             name={item.name}
+            showsFullName
             description={`${formatNumber(item.quantity)} × ${formatMoney(item.unitPrice)}`}
             value={formatMoney(calculateItemTotal(item))}
           />

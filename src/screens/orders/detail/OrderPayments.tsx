@@ -42,7 +42,11 @@ export function OrderPayments({ detail }: { detail: OrderDetail }): ReactElement
   }
   return (
     <CardContent style={styles.payments}>
-      <SplitRow leading={<Balance detail={detail} />} trailing={recordButton} />
+      <SplitRow
+        minLeadingWidth="50%"
+        leading={<Balance detail={detail} />}
+        trailing={recordButton}
+      />
       <LoadErrorBanner query={query} />
       {query.data?.map(({ id, amount, paymentDate, paymentMethod }) => (
         <Touchable key={id} onPress={() => navigation.navigate('PaymentForm', { id, orderId })}>

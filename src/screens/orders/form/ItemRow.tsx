@@ -1,5 +1,4 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Trash from 'lucide-react-native/icons/trash';
+import { clamp } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +15,8 @@ import { fontWeights, MIN_TOUCH_SIZE, spacing } from '../../../ui/theme/tokens';
 import { useLayout } from '../../../ui/theme/useLayout';
 import { readQuantity, type OrderControl } from './orderFormValues';
 
+const DIGIT_WIDTH = 12;
+
 interface ItemRowProps {
   control: OrderControl;
   index: number;
@@ -25,7 +26,7 @@ interface ItemRowProps {
 /** One line of the order, edited in place. Its cost and Remove appear once the line is touched. */
 export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const { hasLargeText } = useLayout();
+  const { fontScale } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const name = useTextInput({ control, name: `items.${index}.name` });
   const quantity = useTextInput({ control, name: `items.${index}.quantity` });
@@ -33,6 +34,7 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
   const unitCost = useAmountInput({ control, name: `items.${index}.unitCost` });
 
   const count = readQuantity(quantity.input.value);
+  const digitCount = clamp(quantity.input.value.length, 3, 5);
   const itemName = name.input.value || t('orders.itemNumber', { number: index + 1 });
   const expand = (): void => setIsExpanded(true);
   const priceText = unitPrice.input.formattedText;
@@ -45,8 +47,13 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
         aria-label={t('orders.itemName', { number: index + 1 })}
         placeholder={t('orders.itemNamePlaceholder')}
         onFocus={expand}
+        multiline
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
         style={styles.name}
       />
+      <FieldError message={name.errorMessage} />
       <FormattedInput
         {...unitPrice.input}
         aria-label={t('orders.itemPrice', { itemName })}
@@ -61,15 +68,11 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
   );
   const stepper = (
     <Stepper
-      decrement={
-        count === 1
-          ? { icon: Trash, label: t('orders.removeItem', { itemName }), onPress: onRemove }
-          : {
-              icon: Minus,
-              label: t('orders.decrease', { itemName }),
-              onPress: () => quantity.input.onChangeText(String(Math.max(1, count - 1))),
-            }
-      }
+      decrement={{
+        label: t('orders.decrease', { itemName }),
+        // At 1 it reveals Remove instead, so that one tap too many deletes nothing.
+        onPress: count > 1 ? () => quantity.input.onChangeText(String(count - 1)) : expand,
+      }}
       increment={{
         label: t('orders.increase', { itemName }),
         isDisabled: count >= MAX_QUANTITY,
@@ -82,14 +85,7 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
         keyboardType="number-pad"
         selectTextOnFocus
         onFocus={expand}
-        style={[
-          styles.quantity,
-          {
-            width:
-              Math.max(3, Math.min(5, quantity.input.value.length + 0.5)) *
-              (hasLargeText ? 24 : 11),
-          },
-        ]}
+        style={[styles.quantity, { width: digitCount * DIGIT_WIDTH * fontScale }]}
       />
     </Stepper>
   );
@@ -97,7 +93,6 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
   return (
     <View style={styles.row}>
       <SplitRow leading={nameAndPrice} trailing={stepper} />
-      <FieldError message={name.errorMessage} />
       <FieldError message={unitPrice.errorMessage} />
       <FieldError message={quantity.errorMessage} />
       {isExpanded && (
@@ -115,7 +110,7 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
           </View>
           <TextButton
             label={t('common.remove')}
-            accessibilityLabel={t('orders.removeLine', { itemName })}
+            accessibilityLabel={t('orders.removeItem', { itemName })}
             color="danger"
             onPress={onRemove}
           />
@@ -128,7 +123,12 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingBottom: 2 },
-  name: { minHeight: 38, paddingTop: spacing.md, fontWeight: fontWeights.medium },
+  name: {
+    minHeight: 36,
+    paddingTop: spacing.md,
+    textAlignVertical: 'top',
+    fontWeight: fontWeights.medium,
+  },
   price: { minHeight: 32 },
   quantity: { minHeight: MIN_TOUCH_SIZE, textAlign: 'center', fontWeight: fontWeights.semibold },
   extras: { marginTop: -spacing.xs },

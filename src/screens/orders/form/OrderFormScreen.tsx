@@ -26,6 +26,7 @@ import { loadOrderForm, type OrderFormData } from './loadOrderForm';
 import {
   calculateTypedTotal,
   createOrderFormSchema,
+  listOrderFieldNames,
   toOrderValues,
   type OrderControl,
 } from './orderFormValues';
@@ -51,6 +52,7 @@ function OrderForm({ data, createdCustomerId }: OrderFormProps): ReactElement {
     schema: useMemo(() => createOrderFormSchema(notation), [notation]),
     initialValues: toOrderValues(data.input, notation),
     save: useOrderSaving(data),
+    listFieldNames: listOrderFieldNames,
   });
   const { control, setValue } = form;
 
@@ -129,6 +131,8 @@ function useOrderSaving({
       onPress: () => navigation.navigate('Tabs', buildOrderDetailParams(id), { pop: true }),
     };
     if (reminderOutcome === 'timePassed') showToast({ message: t('orders.savedWithoutReminder') });
+    else if (reminderOutcome === 'partlyCancelled')
+      showToast({ message: t('orders.savedWithCancelledReminder') });
     else if (isNew) showToast({ message: t('orders.added'), action: viewAction });
   };
 }

@@ -1,5 +1,5 @@
 /** The order form's values as typed, and their conversion to and from `OrderInput`. */
-import type { Control } from 'react-hook-form';
+import type { Control, FieldPath } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
@@ -62,6 +62,16 @@ export function toOrderValues(input: OrderInput, notation: AmountNotation): Orde
     shippingFee: toAmountText(input.shippingFee, notation),
     discount: toAmountText(input.discount, notation),
   };
+}
+
+/** Returns the form's text inputs from top to bottom. */
+export function listOrderFieldNames({ items }: OrderValues): FieldPath<OrderValues>[] {
+  const itemFieldNames = items.flatMap((_item, index) =>
+    (['name', 'unitPrice', 'quantity', 'unitCost'] as const).map(
+      (name) => `items.${index}.${name}` as const,
+    ),
+  );
+  return ['title', ...itemFieldNames, 'shippingFee', 'discount', 'notes', 'trackingNumber'];
 }
 
 /** Returns 0 for text that is not a valid quantity yet. */

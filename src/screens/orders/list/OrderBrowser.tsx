@@ -1,6 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../../components/PagedList';
@@ -8,6 +8,7 @@ import { listOrders, ORDER_SORTS, type OrderSort } from '../../../database/queri
 import type { Status } from '../../../domain/entities';
 import { findNextStatus } from '../../../domain/statuses';
 import { useDetailPane } from '../../../navigation/detailPane';
+import { useListState } from '../../../state/listState';
 import { usePagedQuery } from '../../../state/queries';
 import type { Selection } from '../../../state/useSelection';
 import { TextButton } from '../../../ui/Button';
@@ -38,9 +39,12 @@ export function OrderBrowser({
   const { openDetail, openRecordId } = useDetailPane();
   const { openSheet } = useSheets();
   const { moveToNextStatus } = useStatusChange();
-  const [searchText, setSearchText] = useState('');
-  const [sort, setSort] = useState<OrderSort>('deadline');
-  const [chosenStatusId, setChosenStatusId] = useState<string>();
+  const [searchText, setSearchText] = useListState('searchText', '');
+  const [sort, setSort] = useListState<OrderSort>('sort', 'deadline');
+  const [chosenStatusId, setChosenStatusId] = useListState<string | undefined>(
+    'statusId',
+    undefined,
+  );
   // The chosen status can be deleted while it is the filter.
   const status = statuses.find(({ id }) => id === chosenStatusId);
   const filter = { statusId: status?.id, searchText };

@@ -25,6 +25,8 @@ export function SwipeableOrderRow(props: SwipeableOrderRowProps): ReactElement {
   const { nextStatus, onAdvance, ...row } = props;
   const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
+  // With a mouse, releasing a dragged row also counts as a press.
+  const isDragged = useRef(false);
   if (!nextStatus) return <OrderRow {...row} />;
 
   return (
@@ -34,6 +36,12 @@ export function SwipeableOrderRow(props: SwipeableOrderRowProps): ReactElement {
       overshootRight={false}
       enableTrackpadTwoFingerGesture
       renderRightActions={() => <NextStatusHint status={nextStatus} />}
+      onSwipeableOpenStartDrag={() => {
+        isDragged.current = true;
+      }}
+      onSwipeableClose={() => {
+        isDragged.current = false;
+      }}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onAdvance();
@@ -41,6 +49,9 @@ export function SwipeableOrderRow(props: SwipeableOrderRowProps): ReactElement {
     >
       <OrderRow
         {...row}
+        onPress={() => {
+          if (!isDragged.current) row.onPress();
+        }}
         accessibilityActions={[
           { name: 'advance', label: t('orders.moveTo', { status: nextStatus.name }) },
         ]}

@@ -17,7 +17,7 @@ test('the command prints the imported orders as JSON', () => {
   expect(JSON.parse(stdout)).toEqual({
     orders: [
       {
-        title: "Potter's mug, speckled +1",
+        title: "Potter's mug, speckled (+1)",
         customerName: 'Ada Fern',
         postalCode: '01002',
         orderDate: '2026-03-04',

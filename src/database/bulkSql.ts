@@ -2,7 +2,7 @@
  * Statements over many rows. Values travel as one JSON parameter, so the SQL text has a constant
  * size, compiles quickly without a JIT, and never reaches SQLite's parameter limit.
  */
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database, DatabaseSchema, SyncedTableName, SyncedTables, TableName } from './schema';
@@ -66,4 +66,15 @@ export async function findLiveRow<Name extends SyncedTableName>(
 ): Promise<SyncedTables[Name] | null> {
   const [row] = await findRows(database, tableName, [id]);
   return row?.deletedAt === null ? row : null;
+}
+
+/** Returns the rows in the order of `ids`, without those that are missing or deleted. */
+export async function listLiveRows<Name extends SyncedTableName>(
+  database: Database,
+  tableName: Name,
+  ids: readonly string[],
+): Promise<SyncedTables[Name][]> {
+  const rows = await findRows(database, tableName, ids);
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return ids.flatMap((id) => rowsById.get(id) ?? []).filter((row) => row.deletedAt === null);
 }

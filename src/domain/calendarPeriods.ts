@@ -1,6 +1,6 @@
 /** Years, months and ranges of days. Only `toTimeRange` depends on the time zone. */
-import { chunk } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import { DateTime } from 'luxon';
 
 import { toLocalTimestamp } from './dates';

@@ -9,7 +9,8 @@
  *
  * A reminder that the maker removed has `deletedAt`, and no rule here applies to it.
  */
-import { partition, sortBy } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 

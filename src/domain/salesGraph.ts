@@ -1,5 +1,6 @@
 /** The points and the axis of the sales graph. */
-import { clamp, range } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 
 import type { MinorUnits } from './entities';
 

@@ -1,6 +1,7 @@
 /** Pages and counts of orders, read from the listings. */
-import { sum, sumBy } from 'es-toolkit/math';
-import { isUndefined } from 'es-toolkit/predicate';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { isUndefined } from 'es-toolkit/predicate/isUndefined';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import { toDayRange } from '../../domain/calendarPeriods';

@@ -1,9 +1,10 @@
-import { groupBy, keyBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { sql } from 'kysely';
 
 import type { Customer, Order, OrderItem, Payment } from '../../domain/entities';
-import { findRows } from '../bulkSql';
-import type { Database, SyncedTableName, SyncedTables } from '../schema';
+import { listLiveRows } from '../bulkSql';
+import type { Database } from '../schema';
 import { listLiveChildIds } from './liveIds';
 
 export interface AddressedOrder {
@@ -16,17 +17,6 @@ export interface PrintedOrder extends AddressedOrder {
   items: OrderItem[];
   /** Oldest first. */
   payments: Payment[];
-}
-
-/** Returns the rows in the order of `ids`, without those that are missing or deleted. */
-export async function listLiveRows<Name extends SyncedTableName>(
-  database: Database,
-  tableName: Name,
-  ids: readonly string[],
-): Promise<SyncedTables[Name][]> {
-  const rows = await findRows(database, tableName, ids);
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return ids.flatMap((id) => rowsById.get(id) ?? []).filter((row) => row.deletedAt === null);
 }
 
 export async function listAddressedOrders(

@@ -1,5 +1,6 @@
 /** Keeps the listing tables equal to what the synced tables imply. */
-import { chunk, groupBy } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { calculateDeadlineSortKey } from '../../domain/deadlines';
 import type { Customer, Product, Status } from '../../domain/entities';

@@ -1,4 +1,6 @@
 /** How each type of field is written to a backup cell and read back. */
+import { memoize } from 'es-toolkit/function/memoize';
+import { FixedOffsetZone } from 'luxon';
 import type { z } from 'zod';
 
 import type { CalendarDate, MinorUnits, Timestamp } from '../../domain/entities';
@@ -80,9 +82,23 @@ export const calendarDateCodec: ColumnCodec<CalendarDate> = {
   read: (row, column, reader) => reader.readDate(row, column).calendarDate,
 };
 
+/**
+ * ISO 8601 in the device's offset, so that a spreadsheet shows the day that the app shows. A luxon
+ * `DateTime` for each cell would take seconds without a JIT.
+ */
+function formatLocalTimestamp(timestamp: Timestamp): string {
+  const offsetMinutes = -Math.trunc(new Date(timestamp).getTimezoneOffset());
+  const localTime = new Date(timestamp + offsetMinutes * 60_000).toISOString().slice(0, -1);
+  return localTime + formatOffset(offsetMinutes);
+}
+
+const formatOffset = memoize((offsetMinutes: number) =>
+  offsetMinutes === 0 ? 'Z' : FixedOffsetZone.instance(offsetMinutes).formatOffset(0, 'short'),
+);
+
 export const timestampCodec: ColumnCodec<Timestamp> = {
   kind: 'date',
-  format: (timestamp) => new Date(timestamp).toISOString(),
+  format: formatLocalTimestamp,
   read: (row, column, reader) => reader.readTimestamp(row, column),
 };
 

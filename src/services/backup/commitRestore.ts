@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { findRows } from '../../database/bulkSql';
 import { listLiveChildIds } from '../../database/queries/liveIds';
@@ -8,6 +8,7 @@ import type { SyncedTables } from '../../database/schema';
 import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
 import type { OrderItem, Payment, Status } from '../../domain/entities';
+import { EARLIEST_UPDATED_AT } from '../../domain/rowVersions';
 import { findInitialStatus } from '../../domain/statuses';
 import { adoptCurrency } from '../csv/fileCurrency';
 import { Progress, type ProgressOptions } from '../csv/progress';
@@ -22,7 +23,7 @@ export type MatchPolicy = 'replace' | 'skip';
 
 export interface RestoreResult {
   /** The records that were written. */
-  counts: Record<'orders' | 'customers' | 'products' | 'statuses', number>;
+  counts: Record<'orders' | 'customers' | 'products' | 'statuses' | 'payments', number>;
 }
 
 type Action = 'insert' | 'overwrite' | 'skip';
@@ -57,7 +58,7 @@ export function commitRestore(
 
   return runWrite(context, async (writer) => {
     if (currencySource) await adoptCurrency(context, writer, currencySource.currency);
-    const counts = { orders: 0, customers: 0, products: 0, statuses: 0 };
+    const counts = { customers: 0, products: 0, statuses: 0 };
     for (const [index, tableName] of (['statuses', 'customers', 'products'] as const).entries()) {
       const step = progress.slice(0, 0.1).getStep(index, 3);
       await step.forEachBatch<SyncedTables[typeof tableName]>(rows[tableName], async (batch) => {
@@ -65,10 +66,16 @@ export function commitRestore(
         counts[tableName] += inserted.length + overwritten.length;
       });
     }
-    counts.orders = await restoreOrders(context, writer, backup, policy, progress.slice(0.1, 0.7));
+    const orderCounts = await restoreOrders(
+      context,
+      writer,
+      backup,
+      policy,
+      progress.slice(0.1, 0.7),
+    );
     await deleteUnusedSeededStatuses(writer, rows.statuses);
     await writer.refreshListings((fraction) => progress.slice(0.7, 1).report(fraction));
-    return { counts };
+    return { counts: { ...counts, ...orderCounts } };
   });
 }
 
@@ -94,14 +101,14 @@ function chooseAction(state: RowState | undefined, policy: MatchPolicy | 'overwr
   return 'insert';
 }
 
-/** An order is restored or skipped whole, with its lines and payments. Returns the restored count. */
+/** An order is restored or skipped whole, with its lines and payments. Returns the written counts. */
 async function restoreOrders(
   context: ServiceContext,
   writer: Writer,
   { rows, hasPaymentsFile }: Backup,
   policy: MatchPolicy,
   progress: Progress,
-): Promise<number> {
+): Promise<{ orders: number; payments: number }> {
   const insertedIds = new Set<string>();
   const overwrittenIds = new Set<string>();
   await progress.slice(0, 0.35).forEachBatch(rows.orders, async (orders) => {
@@ -121,7 +128,10 @@ async function restoreOrders(
   if (hasPaymentsFile) {
     await restoreChildren(writer, 'payments', rows.payments, parents, progress.slice(0.8, 1));
   }
-  return insertedIds.size + overwrittenIds.size;
+  const payments = rows.payments.filter(
+    ({ orderId }) => insertedIds.has(orderId) || overwrittenIds.has(orderId),
+  );
+  return { orders: insertedIds.size + overwrittenIds.size, payments: payments.length };
 }
 
 /** An overwritten order ends up with exactly the backup's children. */
@@ -163,8 +173,12 @@ async function deleteUnusedSeededStatuses(
       .executeTakeFirst();
     if (!replacement || order) continue;
 
-    // `updatedAt` 1 supersedes the seeded version only, and loses to any edit in the cloud.
-    const deletion = { updatedAt: 1, deletedAt: writer.now, replacementStatusId: replacement.id };
+    // This supersedes the seeded version only, and loses to any edit in the cloud.
+    const deletion = {
+      updatedAt: EARLIEST_UPDATED_AT,
+      deletedAt: writer.now,
+      replacementStatusId: replacement.id,
+    };
     await writer.saveVersions('statuses', [{ ...status, ...deletion }], { shouldUpload: true });
   }
 }

@@ -171,3 +171,13 @@ test('export then restore reproduces the tables exactly', async () => {
     { seed: 6, numRuns: 60 },
   );
 });
+
+test('a deadline is written on its local day', async () => {
+  setTimeZone('America/Los_Angeles');
+  const context = await createTestContext();
+  await createOrder(context, { deadline: Date.parse('2026-10-17T00:00Z') });
+
+  const texts = await exportTexts(context);
+
+  expect(texts['orders.csv']).toContain('2026-10-16T17:00:00.000-07:00');
+});

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { toCalendarDate } from '../../domain/dates';
 import type { Order, OrderItem } from '../../domain/entities';

@@ -23,6 +23,7 @@ function removeLastLine(text: string) {
 }
 
 test('the stored backup restores, and exports as the same files', async () => {
+  setTimeZone('UTC');
   const context = await createTestContext();
 
   await restoreFiles(context, toPickedFiles(BACKUP));

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { listDeadlineCounts, type DeadlineCount } from '../../database/queries/deadlines';
 import { getPeriod, splitPeriod, toTimeRange } from '../../domain/calendarPeriods';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { toLocalTimestamp } from '../../domain/dates';
 import { createDeadlineOnDate } from '../../domain/deadlines';

@@ -1,6 +1,6 @@
 /** Finds a file's delimiter and header row, and the columns that a layout names. */
-import { maxBy } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { CsvError, type CsvProblemCode } from './csvProblem';
 import type { TextFile } from './openFiles';

@@ -16,6 +16,8 @@ type DateParts = [year: string, month: string, day: string];
 
 /** Longer text is no date, and would make the patterns backtrack. */
 const MAX_DATE_LENGTH = 80;
+/** The last day of 9999 is outside the range of a cloud record's timestamps. */
+const MAX_YEAR = 9998;
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
@@ -57,6 +59,7 @@ export function parseDate(text: string, dateOrder: DateOrder): ParsedDate | null
   const day = Number(dayText);
 
   const date = new Date(Date.UTC(year, monthIndex, day));
+  if (year > MAX_YEAR) return null;
   if (date.getUTCFullYear() !== year || date.getUTCMonth() !== monthIndex) return null;
   const calendarDate = date.toISOString().slice(0, 10);
   if (match.timeText === '') return { calendarDate, timestamp: null };

@@ -1,6 +1,6 @@
 /** Progress, cancellation and cooperative scheduling for long work on the JavaScript thread. */
-import { chunk } from 'es-toolkit/array';
-import { delay } from 'es-toolkit/promise';
+import { chunk } from 'es-toolkit/array/chunk';
+import { delay } from 'es-toolkit/promise/delay';
 
 /** How long the work may hold the thread before the user interface gets a turn. */
 const TIME_SLICE_MS = 25;

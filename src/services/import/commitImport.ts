@@ -1,4 +1,7 @@
+import type { SyncedTableName, SyncedTables } from '../../database/schema';
 import { runWrite } from '../../database/write/runWrite';
+import type { RowContent, Writer } from '../../database/write/writer';
+import { EARLIEST_UPDATED_AT } from '../../domain/rowVersions';
 import { adoptCurrency } from '../csv/fileCurrency';
 import { Progress, type ProgressOptions } from '../csv/progress';
 import { assertOrderCapacity } from '../entitlement/orderLimit';
@@ -36,18 +39,25 @@ export function commitImport(
     if (orders.length + products.length > 0) await adoptCurrency(context, writer, plan.currency);
 
     const recordProgress = progress.slice(0.05, orders.length > 0 ? 0.15 : 0.7);
-    await recordProgress.forEachBatch(products, (batch) => writer.saveRows('products', batch));
-    await recordProgress.forEachBatch(customers, (batch) => writer.saveRows('customers', batch));
+    await recordProgress.forEachBatch(products, (batch) =>
+      saveImportedRows(writer, 'products', batch),
+    );
+    await recordProgress.forEachBatch(customers, (batch) =>
+      saveImportedRows(writer, 'customers', batch),
+    );
     await progress.slice(0.15, 0.7).forEachBatch(orders, async (batch) => {
-      await writer.saveRows(
+      await saveImportedRows(
+        writer,
         'orders',
         batch.map(({ order }) => order),
       );
-      await writer.saveRows(
+      await saveImportedRows(
+        writer,
         'orderItems',
         batch.flatMap(({ items }) => items),
       );
-      await writer.saveRows(
+      await saveImportedRows(
+        writer,
         'payments',
         batch.flatMap(({ payments }) => payments),
       );
@@ -62,4 +72,19 @@ export function commitImport(
       counts: { orders: orders.length, customers: customers.length, products: products.length },
     };
   });
+}
+
+/**
+ * Another device may have imported the same records, which have the same ids, and edited them.
+ * Dating the rows before every edit lets those edits win when the devices sync.
+ */
+function saveImportedRows<Name extends SyncedTableName>(
+  writer: Writer,
+  tableName: Name,
+  contents: readonly RowContent<Name>[],
+): Promise<void> {
+  const version = { updatedAt: EARLIEST_UPDATED_AT, deletedAt: null, restoredAt: null };
+  // TypeScript cannot see that a generic `RowContent` with these three fields is a whole row.
+  const rows = contents.map((content) => ({ ...content, ...version }) as SyncedTables[Name]);
+  return writer.saveVersions(tableName, rows, { shouldUpload: true });
 }

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import englishNames from 'i18n-iso-countries/langs/en.json';
 import japaneseNames from 'i18n-iso-countries/langs/ja.json';
 

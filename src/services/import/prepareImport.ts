@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { MinorUnits } from '../../domain/entities';
 import { findCurrencySwitch, type CurrencySwitch } from '../csv/fileCurrency';

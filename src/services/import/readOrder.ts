@@ -1,6 +1,6 @@
 /** Reads one order from its rows. Any problem throws `CsvError`, which rejects the whole order. */
-import { uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { DAY_MS } from '../../domain/dates';
 import type {
@@ -143,7 +143,7 @@ function readSharedAmount({ reader }: ImportFile, rows: OrderRows, field: Import
 function buildTitle(file: ImportFile, rows: OrderRows): string {
   const title = getCleanLine(file, findRowWith(rows, 'title') ?? rows[0], 'title');
   if (title !== '') return shortenText(title, MAX_NAME_LENGTH);
-  const suffix = rows.length > 1 ? ` +${rows.length - 1}` : '';
+  const suffix = rows.length > 1 ? ` (+${rows.length - 1})` : '';
   const itemName = getCleanLine(file, rows[0], 'itemName');
   return shortenText(itemName, MAX_NAME_LENGTH - suffix.length) + suffix;
 }

@@ -1,6 +1,7 @@
 /** Finds the header of a spreadsheet of unknown layout, and suggests what its columns hold. */
-import { maxBy } from 'es-toolkit/array';
-import { mapValues, pick } from 'es-toolkit/object';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
 
 import {
   listHeaderCandidates,

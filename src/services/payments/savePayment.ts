@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { findLastSavedPayment } from '../../database/queries/payments';
 import { runWrite } from '../../database/write/runWrite';

@@ -3,8 +3,8 @@
  * geometry does not depend on the engine: WebKit scales CSS millimetres when it prints, ignores
  * `@page` margins, and does not repeat table headers.
  */
-import { round } from 'es-toolkit/math';
-import { escape } from 'es-toolkit/string';
+import { round } from 'es-toolkit/math/round';
+import { escape } from 'es-toolkit/string/escape';
 
 import type { Language } from '../../platform/deviceLocale';
 import type { Printer, PrintJob } from '../../platform/printer';

@@ -2,7 +2,7 @@
  * What the system allows notifications to do. The system announces no change, so the last answer is
  * stored on this device: screens and the notification scheduler then follow it like any other write.
  */
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 import { readLocalValue } from '../../database/queries/settings';

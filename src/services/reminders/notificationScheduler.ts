@@ -1,5 +1,5 @@
 /** Keeps the system's pending notifications equal to the soonest reminders in the database. */
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { listUpcomingReminders, type UpcomingReminder } from '../../database/queries/reminders';
 import type { TableName } from '../../database/schema';

@@ -1,6 +1,8 @@
 /** Keeps reminders consistent with their orders. Call these after writing the orders. */
-import { chunk, groupBy, keyBy } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { BATCH_SIZE, findRows, toSqlList } from '../../database/bulkSql';
 import { listRemindersOfOrders } from '../../database/queries/reminders';
@@ -16,15 +18,13 @@ import {
   isPermanentlyCancelled,
   isUpcoming,
 } from '../../domain/reminders';
+import { EARLIEST_UPDATED_AT, isUneditedCopy } from '../../domain/rowVersions';
 import { resolveStatus } from '../../domain/statuses';
 import { hasProEntitlement } from '../entitlement/entitlement';
 import type { ServiceContext } from '../serviceContext';
 import { getSettings } from '../settings/settings';
 
 type DeadlineOrder = Pick<Order, 'id' | 'updatedAt' | 'restoredAt'> & { deadline: Timestamp };
-
-/** Precedes every edit. 0 is reserved for the seeded statuses. */
-const EARLIEST_UPDATED_AT = 1;
 
 export function isOrderOpen(
   order: Pick<Order, 'statusId' | 'deletedAt'>,
@@ -59,7 +59,7 @@ export async function scheduleDefaultReminders(
     const remindersByOrderId = groupByOrderId(await listRemindersOfOrders(database, batchIds));
 
     const newReminders: RowContent<'reminders'>[] = [];
-    const restoredReminders: Reminder[] = [];
+    const yieldingReminders: Reminder[] = [];
     for (const { id: orderId, deadline, updatedAt, restoredAt } of orders) {
       const id = getDefaultReminderId(orderId);
       const reminders = remindersByOrderId[orderId] ?? [];
@@ -76,16 +76,15 @@ export async function scheduleDefaultReminders(
         state: 'scheduled',
         restoredAt,
       } as const;
-      // A restored order yields to a newer version in the cloud, so its reminder must yield too.
-      const isUneditedBackupRow = updatedAt < (restoredAt ?? 0);
-      if (isUneditedBackupRow && reminders.length === 0) {
-        restoredReminders.push({ ...reminder, updatedAt: EARLIEST_UPDATED_AT, deletedAt: null });
+      // A restored or imported order yields to an edit in the cloud, so its reminder must too.
+      if (isUneditedCopy({ updatedAt, restoredAt }) && reminders.length === 0) {
+        yieldingReminders.push({ ...reminder, updatedAt: EARLIEST_UPDATED_AT, deletedAt: null });
       } else {
         newReminders.push(reminder);
       }
     }
     await writer.saveRows('reminders', newReminders);
-    await writer.saveVersions('reminders', restoredReminders, { shouldUpload: true });
+    await writer.saveVersions('reminders', yieldingReminders, { shouldUpload: true });
   }
 }
 

@@ -7,7 +7,12 @@ import { runWrite, type WriteContext } from '../../database/write/runWrite';
 import { getDecimalCount } from '../../domain/money';
 import { writeSettings } from '../settings/settings';
 import { CURRENCY_SETTING_ID, getRecordName, type CloudVersion } from './recordFormat';
-import { resolveVersions, type Resolution, type VersionPair } from './resolveVersions';
+import {
+  isCloudAncestor,
+  resolveVersions,
+  type Resolution,
+  type VersionPair,
+} from './resolveVersions';
 
 export const CURRENCY_RECORD_NAME = getRecordName('settings', CURRENCY_SETTING_ID);
 
@@ -35,8 +40,7 @@ export async function resolveCurrencyVersions(
   mergedState: CloudRecordState,
 ): Promise<Resolution> {
   const { local, cloud, state } = pair;
-  const isKnownVersion = [state?.mergedPushId, state?.sentPushId].includes(cloud.pushId);
-  if (!local?.fields || isKnownVersion) return resolveVersions(pair);
+  if (!local?.fields || isCloudAncestor(pair)) return resolveVersions(pair);
 
   const deviceCurrency = readCurrency(local);
   const cloudCurrency = readCurrency(cloud);

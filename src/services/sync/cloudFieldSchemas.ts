@@ -86,7 +86,8 @@ export const CLOUD_FIELD_SCHEMAS: {
   payments: z.strictObject({
     ...syncFields,
     orderId: requiredText,
-    amount: amountSchema,
+    // An imported payment equals its order's total, which can exceed the limit of a single amount.
+    amount: z.int().min(0),
     paymentDate: calendarDateSchema,
     paymentMethod: z.enum(PAYMENT_METHODS),
   }),

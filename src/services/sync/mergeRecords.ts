@@ -1,5 +1,6 @@
 /** Merges cloud records into the database, whether a pull or a push conflict delivered them. */
-import { groupBy, partition } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import { deleteRows, replaceRows } from '../../database/bulkSql';
 import { listAllStatuses } from '../../database/queries/statuses';
@@ -12,14 +13,15 @@ import {
 } from '../../database/queries/syncRecords';
 import type { CloudRecordState, SyncedTableName } from '../../database/schema';
 import type { Writer } from '../../database/write/writer';
-import type { Status } from '../../domain/entities';
+import type { Order, Status } from '../../domain/entities';
 import type { CloudRecord } from '../../platform/cloudStore';
 import type { ServiceContext } from '../serviceContext';
 import { CURRENCY_RECORD_NAME, resolveCurrencyVersions } from './cloudCurrency';
 import { SYNCED_TABLE_NAMES } from './cloudFieldSchemas';
 import { decodeRecord, type CloudVersion } from './recordFormat';
+import { alignRemindersWithWinner } from './reminderConflicts';
 import { keepReplacedVersions } from './replacedVersions';
-import { resolveVersions } from './resolveVersions';
+import { isCloudAncestor, resolveVersions } from './resolveVersions';
 
 interface IncomingVersion {
   cloud: CloudVersion;
@@ -110,6 +112,7 @@ async function mergeTable(
   const cloudWinners: RecordVersion[] = [];
   const localWinners: RecordVersion[] = [];
   const replacedVersions: RecordVersion[] = [];
+  const orderConflicts: { winner: Order; loser: Order; isLocalWinner: boolean }[] = [];
   for (const { cloud, state, mergedState } of incomingVersions) {
     const local = localVersions.get(cloud.id);
     const pair = { cloud, local, state, isPending: pendingIds.has(cloud.id) };
@@ -119,6 +122,14 @@ async function mergeTable(
         : resolveVersions(pair);
     (winner === cloud ? cloudWinners : localWinners).push(winner);
     if (replacedVersion) replacedVersions.push(replacedVersion);
+
+    const isConflict = pair.isPending && !isCloudAncestor(pair);
+    if (tableName === 'orders' && isConflict && local?.fields && cloud.fields) {
+      const isLocalWinner = winner === local;
+      // `toRow` returns the row type of `tableName`.
+      const loser = toRow(isLocalWinner ? cloud : local) as Order;
+      orderConflicts.push({ winner: toRow(winner) as Order, loser, isLocalWinner });
+    }
   }
 
   const [rows, tombstones] = partition(cloudWinners, (version) => version.fields !== null);
@@ -126,6 +137,7 @@ async function mergeTable(
   await writer.saveTombstones(tableName, tombstones, { shouldUpload: false });
   await writer.queueVersions(tableName, localWinners);
   await keepReplacedVersions(context, writer, replacedVersions);
+  for (const conflict of orderConflicts) await alignRemindersWithWinner(writer, conflict);
 }
 
 /** Two devices can each delete the status that the other kept. Both then revive the same one. */

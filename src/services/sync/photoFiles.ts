@@ -1,5 +1,5 @@
 /** Moves photo files to and from the cloud. Each file is recorded as it completes. */
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { deleteRows, findRows, replaceRows } from '../../database/bulkSql';
 import {

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import { deleteRows, toSqlList } from '../../database/bulkSql';
 import { runWrite } from '../../database/write/runWrite';

@@ -1,5 +1,5 @@
 /** The versions that lost a sync conflict. They stay on the device that resolved it. */
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 
 import { findRows } from '../../database/bulkSql';
 import { toRecordVersion, toRow, type RecordVersion } from '../../database/queries/syncRecords';
@@ -8,6 +8,7 @@ import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
 import type { Order } from '../../domain/entities';
 import { assertOrderCapacity } from '../entitlement/orderLimit';
+import { getStoredRow } from '../getStoredRow';
 import { updateOrderReminders } from '../reminders/orderReminders';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
@@ -42,7 +43,9 @@ export async function restoreReplacedVersion(
     if (tableName === 'photos' && !currentRow) {
       throw new ServiceError('recordErased', `the file of photo ${row.id} has been purged`);
     }
-    if ('orderId' in row && row.orderId !== null) await assertOrderExists(writer, row.orderId);
+    if ('orderId' in row && row.orderId !== null) {
+      await getStoredRow(writer.database, 'orders', row.orderId);
+    }
 
     await writer.saveRows(tableName, [omit(row, ['updatedAt', 'restoredAt'])]);
     await updateReminders(writer, tableName, row, currentRow);
@@ -66,11 +69,6 @@ export async function keepReplacedVersions(
       replacedAt: writer.now,
     })),
   );
-}
-
-async function assertOrderExists({ database }: Writer, orderId: string): Promise<void> {
-  const [order] = await findRows(database, 'orders', [orderId]);
-  if (!order) throw new ServiceError('recordErased', `orders has no row with id ${orderId}`);
 }
 
 async function updateReminders(

@@ -1,8 +1,9 @@
 /** The conflict rules: which of a local and a cloud version of one record stays. */
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { RecordVersion } from '../../database/queries/syncRecords';
 import type { CloudRecordState } from '../../database/schema';
+import { isUneditedCopy } from '../../domain/rowVersions';
 import { CURRENCY_SETTING_ID, type CloudVersion } from './recordFormat';
 
 export interface VersionPair {
@@ -26,9 +27,7 @@ const BOOKKEEPING_FIELDS = ['createdAt', 'restoredAt'];
 export function resolveVersions({ cloud, local, isPending, state }: VersionPair): Resolution {
   if (!local || isSameVersion(local, cloud)) return { winner: cloud, replacedVersion: null };
 
-  const isCloudAncestor =
-    cloud.pushId === state?.mergedPushId || cloud.pushId === state?.sentPushId;
-  if (isCloudAncestor) return { winner: local, replacedVersion: null };
+  if (isCloudAncestor({ cloud, state })) return { winner: local, replacedVersion: null };
 
   const isLocalAncestor = !isPending && typeof state?.changeTag === 'string';
   if (isLocalAncestor) return { winner: cloud, replacedVersion: null };
@@ -37,6 +36,11 @@ export function resolveVersions({ cloud, local, isPending, state }: VersionPair)
   // After a token has expired, an unedited row that loses has merely missed later edits.
   const isConflict = isPending || state === undefined || winner === local;
   return { winner, replacedVersion: isConflict && shouldKeepLoser(loser, winner) ? loser : null };
+}
+
+/** Returns whether this device has already merged or sent `cloud`. */
+export function isCloudAncestor({ cloud, state }: Pick<VersionPair, 'cloud' | 'state'>): boolean {
+  return cloud.pushId === state?.mergedPushId || cloud.pushId === state?.sentPushId;
 }
 
 export function isSameVersion(left: RecordVersion, right: RecordVersion): boolean {
@@ -67,9 +71,11 @@ function serializeContent({ fields }: RecordVersion, omittedFields: string[] = [
 
 function shouldKeepLoser(loser: RecordVersion, winner: RecordVersion): boolean {
   const isDeletion = loser.fields?.deletedAt !== null || loser.fields.state === 'cancelled';
-  const isSeeded = loser.updatedAt === 0;
-  const isUneditedBackupRow = loser.updatedAt < getRestoreTime(loser);
-  if (isDeletion || isSeeded || isUneditedBackupRow) return false;
+  const isUnedited = isUneditedCopy({
+    updatedAt: loser.updatedAt,
+    restoredAt: getRestoreTime(loser),
+  });
+  if (isDeletion || isUnedited) return false;
 
   // Restoring a currency could rescale the stored amounts.
   if (loser.tableName === 'settings' && loser.id === CURRENCY_SETTING_ID) return false;

@@ -1,5 +1,5 @@
 /** Decides what a document says. The layout decides where. */
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { PrintedOrder } from '../../../database/queries/printing';
 import type { MailingAddress } from '../../../domain/addresses';

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 
 import { TEXT_COLOR } from '../textFitting';
 import { estimateWidthEm } from '../textWidth';

@@ -1,5 +1,5 @@
 /** The one layout from which both the preview and the paper are drawn. */
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import type { SenderInput } from '../../../domain/inputs';
 import { formatMailingAddresses, hasSender, type Addressee } from '../mailingAddresses';

@@ -1,4 +1,5 @@
-import { listAddressedOrders, listLiveRows } from '../../../database/queries/printing';
+import { listLiveRows } from '../../../database/bulkSql';
+import { listAddressedOrders } from '../../../database/queries/printing';
 import type { Database } from '../../../database/schema';
 import { hasStreetAddress } from '../../../domain/addresses';
 import type { Customer } from '../../../domain/entities';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { toCalendarDate } from '../../../domain/dates';
 import type { Printer, PrintJob } from '../../../platform/printer';

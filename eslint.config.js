@@ -42,6 +42,11 @@ const ICON_ROOT_IMPORT = {
   message: 'Import lucide-react-native/icons/<name>; the root import bundles every icon.',
 };
 
+const TOOLKIT_BARREL_IMPORTS = {
+  regex: '^es-toolkit(/\\w+)?$',
+  message: 'Import es-toolkit/<category>/<name>; a category import bundles all its functions.',
+};
+
 function restrictReactNativeImports(importNames) {
   const reactNativeImports = {
     name: 'react-native',
@@ -50,7 +55,10 @@ function restrictReactNativeImports(importNames) {
   };
   return [
     'error',
-    { paths: [ICON_ROOT_IMPORT, reactNativeImports], patterns: [NATIVE_SERVICE_IMPORTS] },
+    {
+      paths: [ICON_ROOT_IMPORT, reactNativeImports],
+      patterns: [NATIVE_SERVICE_IMPORTS, TOOLKIT_BARREL_IMPORTS],
+    },
   ];
 }
 

@@ -7,7 +7,7 @@ const BUNDLE_PATH =
   '/index.ts.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable';
 
 /** Set it to the address of a running `npm run dev` to use that instead of starting a server. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL as string | undefined;
 
 export default defineConfig({
   projects: [

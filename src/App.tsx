@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,30 +20,39 @@ import { SettingsProvider, useFormatters } from './state/settings';
 import { SyncEngineProvider } from './state/sync';
 import { ToastProvider } from './ui/overlay/toasts';
 import { useColors } from './ui/theme/colors';
+import { ThemeProvider } from './ui/theme/ThemeProvider';
 
 interface AppProps {
   dependencies: Dependencies;
 }
 
 export function App({ dependencies }: AppProps): ReactElement {
-  const colors = useColors();
   const [translator] = useState(() => createTranslator(dependencies.locale));
   const [attemptNumber, setAttemptNumber] = useState(1);
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <I18nextProvider i18n={translator}>
-            <StatusBar style="auto" />
-            <Startup
-              key={attemptNumber}
-              dependencies={dependencies}
-              onRetry={() => setAttemptNumber(attemptNumber + 1)}
-            />
-          </I18nextProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider>
+      <Background>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <I18nextProvider i18n={translator}>
+              <StatusBar style="auto" />
+              <Startup
+                key={attemptNumber}
+                dependencies={dependencies}
+                onRetry={() => setAttemptNumber(attemptNumber + 1)}
+              />
+            </I18nextProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </Background>
+    </ThemeProvider>
+  );
+}
+
+function Background({ children }: { children: ReactNode }): ReactElement {
+  const backgroundColor = useColors().background;
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>{children}</GestureHandlerRootView>
   );
 }
 

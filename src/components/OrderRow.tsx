@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { OrderSummary } from '../database/queries/orderLists';
 import { countCalendarDays, toLocalTimestamp } from '../domain/dates';
@@ -9,11 +8,10 @@ import type { MinorUnits } from '../domain/entities';
 import { useNow } from '../state/currentTime';
 import { useFormatters } from '../state/settings';
 import { ColorChip } from '../ui/Chip';
+import { DottedLine } from '../ui/DottedLine';
 import { ListRow, type ListRowState } from '../ui/ListRow';
 import { SplitRow, VStack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { spacing } from '../ui/theme/tokens';
-import { useLayout } from '../ui/theme/useLayout';
 
 interface OrderRowProps extends ListRowState {
   order: OrderSummary;
@@ -25,7 +23,6 @@ interface OrderRowProps extends ListRowState {
 export function OrderRow(props: OrderRowProps): ReactElement {
   const { order, showsCustomer = true, amount = order.total, ...row } = props;
   const { formatMoney } = useFormatters();
-  const { hasLargeText } = useLayout();
   const isLate = isOverdue(order, useNow());
   const customerName = showsCustomer ? order.customerName : null;
   const dateText = useOrderDateText(order, customerName === null);
@@ -46,29 +43,26 @@ export function OrderRow(props: OrderRowProps): ReactElement {
             </Text>
           }
         />
-        <View style={[styles.details, hasLargeText && styles.stackedDetails]}>
-          {customerName !== null && (
-            <Text variant="callout" color="secondaryText" numberOfLines={1} style={styles.customer}>
-              {customerName}
-            </Text>
-          )}
-          {customerName !== null && !hasLargeText && (
-            <Text aria-hidden variant="callout" color="secondaryText">
-              ·
-            </Text>
-          )}
-          <Text
-            variant="callout"
-            color={isLate ? 'danger' : 'secondaryText'}
-            weight={isLate ? 'medium' : 'regular'}
-            style={styles.date}
-          >
-            {dateText}
-          </Text>
-          <View style={!hasLargeText && styles.status}>
-            <ColorChip label={order.statusName} color={order.statusColor} />
-          </View>
-        </View>
+        <SplitRow
+          minLeadingWidth="45%"
+          leading={
+            <DottedLine>
+              {customerName !== null && (
+                <Text variant="callout" color="secondaryText" numberOfLines={1}>
+                  {customerName}
+                </Text>
+              )}
+              <Text
+                variant="callout"
+                color={isLate ? 'danger' : 'secondaryText'}
+                weight={isLate ? 'medium' : 'regular'}
+              >
+                {dateText}
+              </Text>
+            </DottedLine>
+          }
+          trailing={<ColorChip label={order.statusName} color={order.statusColor} />}
+        />
       </VStack>
     </ListRow>
   );
@@ -97,12 +91,3 @@ function useOrderDateText(order: OrderSummary, isLabelled: boolean): string {
   const date = dayCount === 0 ? formatTime(deadline) : formatWeekdayDate(deadline, now);
   return isLabelled ? t('orders.dueOn', { date }) : date;
 }
-
-const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  stackedDetails: { flexDirection: 'column', alignItems: 'stretch' },
-  // A long name gives way first: the date and the status say what to do next.
-  customer: { flexShrink: 1 },
-  date: { flexGrow: 1, flexShrink: 0 },
-  status: { flexShrink: 0, maxWidth: '42%', marginStart: spacing.xs },
-});

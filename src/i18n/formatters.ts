@@ -1,5 +1,5 @@
 /** Dates, times and amounts as the maker reads them. */
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 
 import { toLocalTimestamp } from '../domain/dates';
 import type { CalendarDate, MinorUnits, Timestamp } from '../domain/entities';

@@ -152,6 +152,6 @@ export function TabStack({ title, RootScreen, placeholder }: TabStackProps): Rea
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '38%', minWidth: 320, maxWidth: 400, borderEndWidth: 1 },
+  listPane: { width: '50%', maxWidth: 393, borderEndWidth: 1 },
   stackPane: { flex: 1 },
 });

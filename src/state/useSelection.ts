@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 
 import { useAndroidBackButton } from '../ui/useAndroidBackButton';
 import { useListState } from './listState';

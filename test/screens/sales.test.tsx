@@ -5,7 +5,7 @@ import { launchApp, listTexts, openTab, press } from '../helpers/app';
 import { createOrder, createProduct } from '../helpers/records';
 import { findGraphText, layOutGraph, touchGraph } from '../helpers/salesGraph';
 import { findButton, findHeading } from '../helpers/screenActions';
-import { createTestContext } from '../helpers/testContext';
+import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
 const SALES = [
   buildSale('2025-02-10', 4000),

@@ -42,7 +42,12 @@ export function defineTour(title: string, visit: (tour: Tour) => Promise<void>) 
     VARIANTS,
   )) {
     test.describe(variantName, () => {
-      test.use({ ...options, actionTimeout: 20_000, deviceScaleFactor: 2, allowsConsoleErrors: true });
+      test.use({
+        ...options,
+        actionTimeout: 20_000,
+        deviceScaleFactor: 2,
+        allowsConsoleErrors: true,
+      });
 
       test(title, async ({ preview, page }) => {
         async function capture(name: string) {

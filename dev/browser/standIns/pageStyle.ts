@@ -6,6 +6,8 @@ import type { Scenario } from '../scenario';
 const PAGE_CSS = `
   body, body * { font-family: Inter, 'Noto Sans CJK JP', 'Hiragino Sans', sans-serif !important; }
   #root * { letter-spacing: -0.014em; scrollbar-width: none; }
+  /* A phone keeps the layout of a covered screen. Without it, a list lays all its rows out again. */
+  #root div[style*='display: none'] { display: flex !important; visibility: hidden; }
   input:focus, textarea:focus { outline: none; }
   textarea { field-sizing: content; }
   div:has(> input[role='switch']) { width: 51px !important; height: 31px !important; }
@@ -13,7 +15,7 @@ const PAGE_CSS = `
   div:has(> input[role='switch']) > div:nth-child(2) { width: 27px !important; height: 27px !important;
     margin-inline-start: 2px !important; background: white !important; }
   div:has(> input[role='switch']:checked) > div:nth-child(2) { margin-inline-start: -29px !important; }
-  dialog { color-scheme: light dark; width: 270px; padding: 0; border: 0; border-radius: 14px; text-align: center; }
+  dialog { color-scheme: light dark; background: light-dark(#fff, #2b2b2f); width: 270px; padding: 0; border: 0; border-radius: 14px; text-align: center; }
   dialog::backdrop { background: #0006; }
   dialog h2 { margin: 20px 16px 4px; font-size: 17px; font-weight: 600; overflow-wrap: anywhere; }
   dialog p { margin: 0 16px 18px; font-size: 13px; line-height: 18px; }

@@ -24,7 +24,7 @@ import { useSheets } from '../../ui/overlay/SheetHost';
 import { PagingButtons } from '../../ui/PagingButtons';
 import { HStack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { DarkThemeScope } from '../../ui/theme/colors';
+import { DarkThemeContext } from '../../ui/theme/colors';
 import { GUTTER, MIN_TOUCH_SIZE, spacing } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { FullPhoto } from './FullPhoto';
@@ -40,7 +40,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
   });
 
   return (
-    <DarkThemeScope value>
+    <DarkThemeContext value>
       <StatusBar style="light" />
       <View
         style={[
@@ -65,7 +65,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
           />
         </View>
       </View>
-    </DarkThemeScope>
+    </DarkThemeContext>
   );
 }
 

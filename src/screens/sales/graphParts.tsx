@@ -1,5 +1,5 @@
 /** The axes and the marker of the sales graph, which react-native-graph does not draw. */
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,4 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
 
 export const lightColors = {
   background: '#F6F5F2',
@@ -41,12 +40,11 @@ export const darkColors: Colors = {
   scrim: '#000000A6',
 };
 
-/** With `value` set, its subtree is dark whatever the system's appearance. */
-export const DarkThemeScope = createContext(false);
+/** `ThemeProvider` sets it from the system's appearance. A screen that is always dark overrides it. */
+export const DarkThemeContext = createContext(false);
 
 export function useIsDarkTheme(): boolean {
-  const isScopeDark = use(DarkThemeScope);
-  return useColorScheme() === 'dark' || isScopeDark;
+  return use(DarkThemeContext);
 }
 
 export function useColors(): Colors {

@@ -1,6 +1,6 @@
 import { colord, extend } from 'colord';
 import accessibilityPlugin from 'colord/plugins/a11y';
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { useIsDarkTheme } from './colors';
 

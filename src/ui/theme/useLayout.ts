@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
 
 const MIN_WIDE_WINDOW_WIDTH = 768;
 const MIN_LARGE_FONT_SCALE = 1.35;
@@ -11,11 +11,16 @@ interface Layout {
   fontScale: number;
 }
 
-export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+export function calculateLayout(width: number, fontScale: number): Layout {
   return {
     isWide: width >= MIN_WIDE_WINDOW_WIDTH,
     hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
     fontScale,
   };
+}
+
+export const LayoutContext = createContext(calculateLayout(0, 1));
+
+export function useLayout(): Layout {
+  return use(LayoutContext);
 }

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 import { findOrderDetail } from '../../../database/queries/orders';
 import { hasStoredAmounts } from '../../../database/queries/settings';

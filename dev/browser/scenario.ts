@@ -20,7 +20,7 @@ const scenarioSchema = z.object({
   textScale: z.coerce.number().min(1).max(3).default(1),
   notifications: z.enum(['granted', 'denied', 'undetermined']).default('granted'),
   photos: z
-    .enum(['permissionDenied', 'noCamera', 'unreadable', 'storageFull', 'notDownloaded'])
+    .enum(['permissionDenied', 'noCamera', 'unreadable', 'storageFull', 'notDownloaded', 'adding'])
     .optional(),
   store: z.enum(['loading', 'unreachable', 'cancelled', 'refused', 'deferred']).optional(),
   /** The fake cloud lives in memory, so any state but `cloudOff` keeps no changes. */

@@ -32,6 +32,7 @@ function createPhotoFailures(
   photoSource.isPermissionDenied = photos === 'permissionDenied';
   photoSource.hasCamera = photos !== 'noCamera';
   photoSource.selectedImages = ['unreadable'];
+  if (photos === 'adding') photoSource.encodeImage = () => new Promise(() => undefined);
   const fullStorage = { ...fileStorage, getAvailableByteCount: async () => 0 };
   return { photoSource, fileStorage: photos === 'storageFull' ? fullStorage : fileStorage };
 }

@@ -26,6 +26,15 @@ export function OrderRow(props: OrderRowProps): ReactElement {
   const isLate = isOverdue(order, useNow());
   const customerName = showsCustomer ? order.customerName : null;
   const dateText = useOrderDateText(order, customerName === null);
+  const date = (
+    <Text
+      variant="callout"
+      color={isLate ? 'danger' : 'secondaryText'}
+      weight={isLate ? 'medium' : 'regular'}
+    >
+      {dateText}
+    </Text>
+  );
 
   return (
     <ListRow {...row}>
@@ -46,20 +55,7 @@ export function OrderRow(props: OrderRowProps): ReactElement {
         <SplitRow
           minLeadingWidth="45%"
           leading={
-            <DottedLine>
-              {customerName !== null && (
-                <Text variant="callout" color="secondaryText" numberOfLines={1}>
-                  {customerName}
-                </Text>
-              )}
-              <Text
-                variant="callout"
-                color={isLate ? 'danger' : 'secondaryText'}
-                weight={isLate ? 'medium' : 'regular'}
-              >
-                {dateText}
-              </Text>
-            </DottedLine>
+            customerName === null ? date : <DottedLine prefix={customerName}>{date}</DottedLine>
           }
           trailing={<ColorChip label={order.statusName} color={order.statusColor} />}
         />

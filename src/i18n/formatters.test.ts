@@ -12,7 +12,8 @@ test.each([
 
 test.each([
   [US_LOCALE, 'USD', 0, '$0'],
-  [US_LOCALE, 'USD', 150000, '$1,500'],
+  [US_LOCALE, 'USD', 150000, '$1.5k'],
+  [US_LOCALE, 'USD', 125000, '$1,250'],
   [US_LOCALE, 'USD', 200000, '$2k'],
   [JAPAN_LOCALE, 'JPY', 150000, '¥15万'],
   [GERMANY_LOCALE, 'EUR', 200000, '2k\u00a0€'],

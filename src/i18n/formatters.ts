@@ -26,7 +26,7 @@ const COMPACT_UNITS: Record<Language, [size: number, suffix: string][]> = {
 export interface Formatters {
   /** `$1,234.50` */
   formatMoney: (amount: MinorUnits) => string;
-  /** `$2k` or `¥15万`, for the round amounts of an axis. */
+  /** `$1.5k` or `¥15万`, for the round amounts of an axis. */
   formatCompactMoney: (amount: MinorUnits) => string;
   /** `1,234` */
   formatNumber: (value: number) => string;
@@ -61,14 +61,17 @@ export interface Formatters {
 export function createFormatters(locale: DeviceLocale, currency: string): Formatters {
   const decimalCount = getDecimalCount(currency);
 
-  function createMoneyFormatter(fractionDigitCount: number): (amount: MinorUnits) => string {
+  function createMoneyFormatter(
+    minimumFractionDigits: number,
+    maximumFractionDigits: number,
+  ): (amount: MinorUnits) => string {
     const getFormat = once(
       () =>
         new Intl.NumberFormat(locale.languageTag, {
           style: 'currency',
           currency,
-          minimumFractionDigits: fractionDigitCount,
-          maximumFractionDigits: fractionDigitCount,
+          minimumFractionDigits,
+          maximumFractionDigits,
         }),
     );
     // Some systems write the yen sign full-width in Japanese, which misaligns columns of amounts.
@@ -85,7 +88,7 @@ export function createFormatters(locale: DeviceLocale, currency: string): Format
     return (timestamp) => getFormat().format(timestamp);
   }
 
-  const formatWholeMoney = createMoneyFormatter(0);
+  const formatShortMoney = createMoneyFormatter(0, 1);
   const getNumberFormat = once(() => new Intl.NumberFormat(locale.languageTag));
   const formatDate = createDateFormatter({ year: 'numeric', month: 'short', day: 'numeric' });
   const formatMonthDay = createDateFormatter({ month: 'short', day: 'numeric' });
@@ -102,13 +105,13 @@ export function createFormatters(locale: DeviceLocale, currency: string): Format
   }
 
   return {
-    formatMoney: createMoneyFormatter(decimalCount),
+    formatMoney: createMoneyFormatter(decimalCount, decimalCount),
     formatCompactMoney(amount) {
       const majorAmount = amount / 10 ** decimalCount;
       const [size, suffix] = COMPACT_UNITS[locale.language].find(
-        ([unitSize]) => majorAmount >= unitSize && majorAmount % unitSize === 0,
+        ([unitSize]) => majorAmount >= unitSize && majorAmount % (unitSize / 10) === 0,
       ) ?? [1, ''];
-      return formatWholeMoney(amount / size).replace(/\d(?!.*\d)/, `$&${suffix}`);
+      return formatShortMoney(amount / size).replace(/\d(?!.*\d)/, `$&${suffix}`);
     },
     formatNumber: (value) => getNumberFormat().format(value),
     formatDate,

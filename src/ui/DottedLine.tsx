@@ -1,33 +1,39 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
 const SEPARATOR_WIDTH = 12;
 
+interface DottedLineProps {
+  /** Cut off at the end of its line. */
+  prefix: string;
+  children: ReactElement;
+}
+
 /**
- * Joins texts with middle dots, and wraps between them when they do not fit. Every text has a dot
- * before it, and the dot that starts a line lies outside the clipped area.
+ * Joins `prefix` and `children` with a middle dot, and wraps between them when they do not fit. A
+ * dot that starts a line lies outside the clipped area.
  */
-export function DottedLine({ children }: { children: ReactNode }): ReactElement {
-  const parts = Children.toArray(children).filter(isValidElement);
+export function DottedLine({ prefix, children }: DottedLineProps): ReactElement {
   return (
     <View style={styles.clip}>
       <View style={styles.line}>
-        {parts.map((part) => (
-          <View key={part.key} style={styles.part}>
-            <Text
-              aria-hidden
-              variant="callout"
-              color="secondaryText"
-              isCentered
-              style={styles.separator}
-            >
-              ·
-            </Text>
-            <View style={styles.text}>{part}</View>
-          </View>
-        ))}
+        <Text variant="callout" color="secondaryText" numberOfLines={1} style={styles.prefix}>
+          {prefix}
+        </Text>
+        <View style={styles.suffix}>
+          <Text
+            aria-hidden
+            variant="callout"
+            color="secondaryText"
+            isCentered
+            style={styles.separator}
+          >
+            ·
+          </Text>
+          {children}
+        </View>
       </View>
     </View>
   );
@@ -36,7 +42,7 @@ export function DottedLine({ children }: { children: ReactNode }): ReactElement 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
   line: { flexDirection: 'row', flexWrap: 'wrap', marginStart: -SEPARATOR_WIDTH },
-  part: { flexDirection: 'row', maxWidth: '100%' },
+  prefix: { maxWidth: '100%', paddingStart: SEPARATOR_WIDTH },
+  suffix: { flexDirection: 'row' },
   separator: { width: SEPARATOR_WIDTH },
-  text: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Separator } from './Card';
@@ -9,6 +9,9 @@ import { ContentColumn } from './Screen';
 import { useColors } from './theme/colors';
 import { radii, spacing } from './theme/tokens';
 
+/** About two rows. Every row beyond the viewport is rendered again for each search keystroke. */
+const DRAW_DISTANCE = 150;
+
 export interface GroupedListHandle {
   scrollToTop: () => void;
 }
@@ -16,6 +19,8 @@ export interface GroupedListHandle {
 export interface GroupedListProps<Item> {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
+  /** Rows of one kind have the same structure, so the list can reuse one for another. */
+  getRowKind?: (item: Item) => string;
   /** Consecutive items with the same key share one card. Without it, all items do. */
   getSectionKey?: (item: Item) => string;
   renderSectionHeader?: (firstItem: Item, isFirstSection: boolean) => ReactElement;
@@ -47,7 +52,6 @@ export function GroupedList<Item extends { id: string }>(
   } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const entries = useMemo(() => buildEntries(items, getSectionKey), [items, getSectionKey]);
 
   const list = useRef<FlashListRef<Entry<Item>>>(null);
@@ -89,11 +93,13 @@ export function GroupedList<Item extends { id: string }>(
       renderItem={renderEntry}
       CellRendererComponent={ListCell}
       keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
+      getItemType={(entry) =>
+        entry.type === 'item' ? (props.getRowKind?.(entry.item) ?? entry.type) : entry.type
+      }
       ListHeaderComponent={header && <ContentColumn>{header}</ContentColumn>}
       ListFooterComponent={footer && <ContentColumn>{footer}</ContentColumn>}
       contentContainerStyle={{ paddingBottom: spacing.xxxl + insets.bottom }}
-      drawDistance={height / 4}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       // A record that sorts first must become visible, not be inserted above the viewport.

@@ -174,9 +174,11 @@ describe('the list', () => {
   const ROW_HEIGHT = 100;
 
   function scrollToRow(rowIndex) {
-    const [row] = screen.getAllByText(/^Cup/);
+    const [scrollView] = screen.container
+      .queryAll(({ type }) => type === 'RCTScrollView')
+      .slice(-1);
     const nativeEvent = { contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT } };
-    return runAndRender(() => fireEvent.scroll(row, { nativeEvent }));
+    return runAndRender(() => fireEvent.scroll(scrollView, { nativeEvent }));
   }
 
   test('marks an inactive product', async () => {

@@ -53,13 +53,15 @@ defineTour(
   },
 );
 
-for (const problem of ['permissionDenied', 'noCamera', 'unreadable', 'storageFull']) {
+for (const problem of ['permissionDenied', 'noCamera', 'unreadable', 'storageFull', 'adding']) {
   defineTour(`photo problem ${problem}`, async ({ preview, t, shop, open, capture, pressRow }) => {
     await open(`photos=${problem}`);
     await pressRow(shop.orders.portrait.title);
     await preview.press(t('photos.add'));
     await preview.press(t('photos.takePhoto'));
-    await preview.page.getByRole('alert').scrollIntoViewIfNeeded();
+    await preview.page
+      .getByRole(problem === 'adding' ? 'status' : 'alert')
+      .scrollIntoViewIfNeeded();
     await capture(`photos-${problem}`);
   });
 }
@@ -79,6 +81,20 @@ for (const failure of ['newer', 'unreadable', 'failingReads']) {
     await capture(`database-${failure}`);
   });
 }
+
+defineTour('a record deleted meanwhile', async ({ preview, t, shop, open, capture, pressRow }) => {
+  await open();
+  await pressRow(shop.orders.mugSet.title);
+  await preview.openTab(t('products.title'));
+  await pressRow(shop.products.mug.name);
+  await pressRow(t('products.orders'));
+  await pressRow(shop.orders.mugSet.title);
+  await preview.press(t('common.more'));
+  await preview.press(t('orders.delete'));
+  await preview.answerDialog(t('common.delete'));
+  await preview.openTab(t('orders.title'));
+  await capture('order-deleted-meanwhile');
+});
 
 defineTour('failed save', async ({ preview, t, open, capture }) => {
   await open('data=empty&database=full');

@@ -93,6 +93,7 @@ export function OrderBrowser({
             message={t('orders.noneInStatusMessage')}
           />
         }
+        getRowKind={(order) => (order.isFinished ? 'finished' : 'open')}
         getSectionKey={getSectionKey}
         renderSectionHeader={(order, isFirst) => (
           <SectionHeader {...getSectionHeader(order)} action={isFirst && sortButton} />

@@ -1,5 +1,5 @@
 import { sum } from 'es-toolkit/math/sum';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Status } from '../../../domain/entities';
@@ -14,7 +14,8 @@ interface StatusFilterProps {
   onSelect: (statusId: string | undefined) => void;
 }
 
-export function StatusFilter(props: StatusFilterProps): ReactElement {
+/** Memoised, because its parent renders for each search keystroke. */
+export const StatusFilter = memo(function StatusFilter(props: StatusFilterProps): ReactElement {
   const { statuses, statusCounts, selectedStatusId, onSelect } = props;
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -37,4 +38,4 @@ export function StatusFilter(props: StatusFilterProps): ReactElement {
       ))}
     </ChipRow>
   );
-}
+});

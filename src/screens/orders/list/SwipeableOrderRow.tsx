@@ -61,9 +61,9 @@ function NextStatusHint({ status }: { status: Status }): ReactElement {
 
 const styles = StyleSheet.create({
   hint: {
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'center',
     flex: 1,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.lg,
   },
 });

@@ -6,10 +6,11 @@ import { hasCloudErrorCode, type CloudPage, type CloudRecord } from '../../platf
 import { CURRENCY_RECORD_NAME } from './cloudCurrency';
 import { queueMissingRecords, readCloudLink, resetCloudLink, updateCloudLink } from './cloudLink';
 import { mergeRecords } from './mergeRecords';
+import { pullBatch } from './pullBatch';
 import { decodeRecord } from './recordFormat';
 import { assertRunActive, type SyncContext, type SyncRun } from './syncRun';
 
-/** Merges every change since the stored token. An interrupted pull resumes after its last page. */
+/** Merges every change since the stored token. An interrupted pull resumes after its last batch. */
 export async function pullChanges(run: SyncRun): Promise<void> {
   try {
     await pullPages(run);
@@ -29,7 +30,7 @@ async function pullPages(run: SyncRun): Promise<void> {
   let page: CloudPage;
   do {
     controller.handleProgress({ phase: 'pull', completedCount, totalCount: null });
-    page = await context.cloudStore.pull(changeToken);
+    page = await pullBatch(context.cloudStore, changeToken, completedCount);
     // Pages are unordered, and no amount may be merged before the currency has been checked.
     if (page.hasMore && !isCurrencyChecked) {
       const currency = await context.cloudStore.fetchRecord(CURRENCY_RECORD_NAME);

@@ -8,6 +8,7 @@ import { DateTimeInput } from '../../components/forms/DateTimeInput';
 import { FormTextField } from '../../components/forms/FormFields';
 import { FormLoader, FormScreen } from '../../components/forms/FormScreen';
 import { useEditForm } from '../../components/forms/useEditForm';
+import { usePermissionPrompt } from '../../components/reminders/usePermissionPrompt';
 import { useAction } from '../../components/useAction';
 import { useUndoToast } from '../../components/useUndoToast';
 import type { Timestamp } from '../../domain/entities';
@@ -18,7 +19,6 @@ import {
 } from '../../domain/reminders';
 import { formatDaysBefore } from '../../i18n/reminderText';
 import type { ScreenProps } from '../../navigation/routes';
-import { requestNotificationPermission } from '../../services/reminders/notificationAccess';
 import {
   removeReminder,
   saveReminder,
@@ -50,6 +50,7 @@ function ReminderForm({ id, isNew, input: loadedInput, order }: ReminderFormData
   const context = useAppContext();
   const { formatDateTime } = useFormatters();
   const showUndoToast = useUndoToast();
+  const promptForPermission = usePermissionPrompt();
   const { runAction } = useAction();
   const now = useNow();
   const deadline = order?.deadline ?? null;
@@ -60,7 +61,7 @@ function ReminderForm({ id, isNew, input: loadedInput, order }: ReminderFormData
     initialValues: loadedInput,
     async save(input) {
       await saveReminder(context, { id, input, initialInput: isNew ? undefined : loadedInput });
-      requestNotificationPermission(context).catch((error) => context.errorLog.logError(error));
+      promptForPermission();
     },
   });
   const { control } = form;

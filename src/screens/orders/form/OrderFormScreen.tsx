@@ -6,6 +6,7 @@ import { FormAmountField, FormDateRow, FormTextField } from '../../../components
 import { FormLoader, FormScreen } from '../../../components/forms/FormScreen';
 import { useEditForm } from '../../../components/forms/useEditForm';
 import { CurrencyRow } from '../../../components/pickers/CurrencyRow';
+import { usePermissionPrompt } from '../../../components/reminders/usePermissionPrompt';
 import type { OrderInput } from '../../../domain/inputs';
 import {
   buildOrderDetailParams,
@@ -13,7 +14,6 @@ import {
   type ScreenProps,
 } from '../../../navigation/routes';
 import { saveOrder } from '../../../services/orders/saveOrder';
-import { requestNotificationPermission } from '../../../services/reminders/notificationAccess';
 import { useAppContext } from '../../../state/appContext';
 import { useAmountNotation, useSettings } from '../../../state/settings';
 import { Card } from '../../../ui/Card';
@@ -118,14 +118,13 @@ function useOrderSaving({
   const context = useAppContext();
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const promptForPermission = usePermissionPrompt();
   const { currency } = useSettings();
 
   return async (input) => {
     const initialInput = isNew ? undefined : loadedInput;
     const { reminderOutcome } = await saveOrder(context, { id, currency, input, initialInput });
-    if (reminderOutcome === 'scheduled') {
-      requestNotificationPermission(context).catch((error) => context.errorLog.logError(error));
-    }
+    if (reminderOutcome === 'scheduled') promptForPermission();
     const viewAction = {
       label: t('common.view'),
       onPress: () => navigation.navigate('Tabs', buildOrderDetailParams(id), { pop: true }),

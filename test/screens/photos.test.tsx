@@ -236,6 +236,19 @@ describe('the form of a new product', () => {
     expect(await listRows(context, 'photos')).toHaveLength(2);
   });
 
+  test('saves a photo with the caption that it was given', async () => {
+    const context = await openNewProduct();
+    await addPhotos();
+
+    await press('Photo 1');
+    await press('Add a caption');
+    await enterText('Caption', 'Before glazing');
+    await press('Save');
+    await press('Save');
+
+    expect(await listRows(context, 'photos')).toMatchObject([{ caption: 'Before glazing' }]);
+  });
+
   test('keeps no file of a photo that was removed before saving', async () => {
     const context = await openNewProduct();
     context.photoSource.selectedImages = ['readable', 'readable'];

@@ -9,6 +9,7 @@ export const photos = {
   position: '{{number}} of {{total}}',
   caption: 'Caption',
   addCaption: 'Add a caption',
+  editCaption: 'Edit caption',
   delete: 'Delete photo',
   deleted: 'Photo deleted',
   missingTitle: 'Not on this device yet',

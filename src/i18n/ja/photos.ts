@@ -12,6 +12,7 @@ export const photos: JapaneseText<typeof english> = {
   position: '{{number}} / {{total}}',
   caption: 'キャプション',
   addCaption: 'キャプションを追加',
+  editCaption: 'キャプションを編集',
   delete: '写真を削除',
   deleted: '写真を削除しました',
   missingTitle: 'まだこの端末にありません',

@@ -66,7 +66,7 @@ function ProductForm({ id, initialInput, hasAmounts }: ProductFormData): ReactEl
   const context = useAppContext();
   const { currency } = useSettings();
   const notation = useAmountNotation();
-  const { photos, hasPhotos, addPhotos, offerRemoval, waitForPhotos } = usePendingPhotos();
+  const { photos, hasPhotos, addPhotos, openPhotoMenu, waitForPhotos } = usePendingPhotos();
   const product = initialInput ?? EMPTY_PRODUCT;
   const { form, submit } = useEditForm({
     schema: useMemo(
@@ -146,7 +146,7 @@ function ProductForm({ id, initialInput, hasAmounts }: ProductFormData): ReactEl
         />
       </Card>
       {!initialInput && (
-        <PhotoGrid photos={photos} onPressPhoto={offerRemoval} addPhotos={addPhotos} />
+        <PhotoGrid photos={photos} onPressPhoto={openPhotoMenu} addPhotos={addPhotos} />
       )}
     </FormScreen>
   );

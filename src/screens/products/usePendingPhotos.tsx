@@ -1,7 +1,10 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextEntrySheet } from '../../components/TextEntrySheet';
+import { captionSchema } from '../../domain/photos';
 import {
   discardPendingPhotos,
   pickPendingPhotos,
@@ -18,7 +21,8 @@ interface PendingPhotos {
   /** Whether closing the form would lose a photo, including one that is still being stored. */
   hasPhotos: boolean;
   addPhotos: (request: PhotoRequest) => Promise<AddPhotosResult>;
-  offerRemoval: (photoId: string) => void;
+  /** Offers to caption or remove the photo. */
+  openPhotoMenu: (photoId: string) => void;
   /** Returns the photos to save, once every selected image has been stored. */
   waitForPhotos: () => Promise<PendingPhoto[]>;
 }
@@ -32,8 +36,8 @@ export function usePendingPhotos(): PendingPhotos {
   const [addedPhotos, setAddedPhotos] = useState<PendingPhoto[]>([]);
   const [removedIds, setRemovedIds] = useState<string[]>([]);
   const [isAdding, setIsAdding] = useState(false);
-  const isKept = ({ id }: PendingPhoto): boolean => !removedIds.includes(id);
-  const photos = addedPhotos.filter(isKept);
+  const [captionsById, setCaptionsById] = useState<Record<string, string>>({});
+  const photos = applyEdits(addedPhotos);
 
   useEffect(() => {
     const startedRequests = requests.current;
@@ -44,10 +48,43 @@ export function usePendingPhotos(): PendingPhotos {
     };
   }, [context]);
 
+  function applyEdits(allPhotos: PendingPhoto[]): PendingPhoto[] {
+    return allPhotos
+      .filter(({ id }) => !removedIds.includes(id))
+      .map((photo) => ({ ...photo, caption: captionsById[photo.id] ?? '' }));
+  }
+
+  function openPhotoMenu(photoId: string): void {
+    const caption = captionsById[photoId] ?? '';
+    const captionSheet = (
+      <TextEntrySheet
+        title={t('photos.caption')}
+        initialText={caption}
+        schema={captionSchema}
+        save={async (text) => setCaptionsById({ ...captionsById, [photoId]: text })}
+      />
+    );
+    const actions = [
+      {
+        label: t(caption ? 'photos.editCaption' : 'photos.addCaption'),
+        description: caption,
+        icon: Pencil,
+        onPress: () => openSheet(captionSheet),
+      },
+      {
+        label: t('common.remove'),
+        icon: Trash,
+        isDestructive: true,
+        onPress: () => setRemovedIds([...removedIds, photoId]),
+      },
+    ];
+    openSheet(<MenuSheet title={t('photos.photo')} actions={actions} />);
+  }
+
   return {
     photos,
     hasPhotos: photos.length > 0 || isAdding,
-    waitForPhotos: async () => (await collectAddedPhotos(requests.current)).filter(isKept),
+    waitForPhotos: async () => applyEdits(await collectAddedPhotos(requests.current)),
     async addPhotos(photoRequest) {
       const request = pickPendingPhotos(context, photos.length, photoRequest);
       requests.current.push(request);
@@ -56,15 +93,7 @@ export function usePendingPhotos(): PendingPhotos {
       setIsAdding(false);
       return request;
     },
-    offerRemoval(photoId) {
-      const onPress = (): void => setRemovedIds([...removedIds, photoId]);
-      openSheet(
-        <MenuSheet
-          title={t('photos.photo')}
-          actions={[{ label: t('common.remove'), icon: Trash, isDestructive: true, onPress }]}
-        />,
-      );
-    },
+    openPhotoMenu,
   };
 }
 

@@ -15,6 +15,7 @@ export const MAX_ITEM_COUNT = 500;
 const VALIDATION_CODES = [
   'required',
   'nameTooLong',
+  'duplicateStatusName',
   'textTooLong',
   'notesTooLong',
   'tooManyItems',

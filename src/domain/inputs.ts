@@ -16,6 +16,7 @@ import {
   timestampSchema,
 } from './fieldSchemas';
 import { findPostalCodeError, postalCodeSchema } from './postalCodes';
+import { normalizeSearchText } from './searchText';
 
 export const orderItemInputSchema = z.object({
   id: idSchema,
@@ -79,6 +80,23 @@ export const statusInputSchema = z.object({
   countsAsSales: z.boolean(),
   isFinished: z.boolean(),
 });
+
+/**
+ * Also refuses a name that search could not tell from one of `otherNames`. Sync can still deliver
+ * two statuses of one name, so `currentName` is always accepted and either of them can be edited.
+ */
+export function createStatusFormSchema(
+  currentName: string,
+  otherNames: readonly string[],
+): typeof statusInputSchema {
+  const usedNames = otherNames.map(normalizeSearchText);
+  return statusInputSchema.extend({
+    name: nameSchema.refine(
+      (name) => name === currentName || !usedNames.includes(normalizeSearchText(name)),
+      'duplicateStatusName',
+    ),
+  });
+}
 
 export const senderInputSchema = z
   .object({

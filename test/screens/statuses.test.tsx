@@ -10,9 +10,11 @@ import {
   listTexts,
   openTab,
   press,
+  runAndRender,
   setSwitch,
 } from '../helpers/app';
-import { createOrder } from '../helpers/records';
+import { createOrder, createStatus } from '../helpers/records';
+import { createGate } from '../helpers/screenActions';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
 const STATUS_NAMES = /^(Received|In Progress|Shipped|Cancelled|Glazing)$/;
@@ -20,11 +22,23 @@ const STATUS_NAMES = /^(Received|In Progress|Shipped|Cancelled|Glazing)$/;
 /** The shop has one overdue order in Received. */
 async function openStatuses() {
   const context = await createTestContext();
+  jest.spyOn(await context.openSqlConnection(), 'execute');
   await createOrder(context, { deadline: parseLocalTime('2026-10-12T17:00'), items: [{}] });
   await launchApp(context);
   await openTab('Settings');
   await press('Statuses');
   return context;
+}
+
+/** Makes the next SQL statement wait until the returned gate is released. */
+async function delayNextStatement(context) {
+  const gate = createGate();
+  const { execute } = await context.openSqlConnection();
+  execute.mockImplementationOnce(async (...parameters) => {
+    await gate.promise;
+    return execute(...parameters);
+  });
+  return gate;
 }
 
 test('a new status comes before the finished ones', async () => {
@@ -50,6 +64,94 @@ test('a status needs a name', async () => {
   await press('Save');
 
   expect(getFieldError('Name')).toHaveTextContent('This can’t be empty.');
+});
+
+test.each(['Shipped', 'shipped ', 'Ｓｈｉｐｐｅｄ'])(
+  'a new status cannot be named "%s" like another one',
+  async (name) => {
+    await openStatuses();
+    await press('Add status');
+
+    await enterText('Name', name);
+    await press('Save');
+
+    expect(getFieldError('Name')).toHaveTextContent('Another status already has this name.');
+  },
+);
+
+test('a status cannot be renamed to the name of another one', async () => {
+  await openStatuses();
+  await press(/^Received/);
+
+  await enterText('Name', 'In Progress');
+  await press('Save');
+
+  expect(getFieldError('Name')).toHaveTextContent('Another status already has this name.');
+});
+
+test('a status can take the name of a deleted one', async () => {
+  await openStatuses();
+  await press(/^Cancelled/);
+  await press('Delete status');
+  await chooseOption('Received');
+  await press('Add status');
+
+  await enterText('Name', 'Cancelled');
+  await press('Save');
+
+  expect(listTexts(/^Cancelled$/)).toHaveLength(1);
+});
+
+test('a status that already shares its name can still be edited', async () => {
+  const context = await openStatuses();
+  await runAndRender(() => createStatus(context, { name: 'Received', countsAsSales: false }));
+  await press(/^Received.*Counts as sales/);
+
+  await chooseOption('Pink');
+  await press('Save');
+
+  const [status] = await listStatuses(context.database);
+  expect(status.color).toBe(STATUS_COLORS.pink);
+});
+
+test('a slow save shows that orders are being updated', async () => {
+  const context = await openStatuses();
+  await press(/^Received/);
+  await setSwitch('Finished', true);
+  const gate = await delayNextStatement(context);
+
+  await press('Save');
+
+  expect(screen.getByText('Updating orders…')).toBeOnTheScreen();
+  await gate.release();
+  expect(screen.queryByText('Updating orders…')).toBeNull();
+});
+
+test('a slow deletion shows that orders are being updated', async () => {
+  const context = await openStatuses();
+  await press(/^Received/);
+  await press('Delete status');
+  const gate = await delayNextStatement(context);
+
+  await chooseOption('In Progress');
+
+  expect(screen.getByText('Updating orders…')).toBeOnTheScreen();
+  await gate.release();
+  expect(screen.queryByText('Updating orders…')).toBeNull();
+});
+
+test('a slow Undo of a deletion shows that orders are being updated', async () => {
+  const context = await openStatuses();
+  await press(/^Received/);
+  await press('Delete status');
+  await chooseOption('In Progress');
+  const gate = await delayNextStatement(context);
+
+  await press('Undo');
+
+  expect(screen.getByText('Updating orders…')).toBeOnTheScreen();
+  await gate.release();
+  expect(screen.getByText('“Received” restored')).toBeOnTheScreen();
 });
 
 test('a renamed status shows on its orders', async () => {

@@ -21,6 +21,7 @@ export const errors = {
   validation: {
     required: 'This can’t be empty.',
     nameTooLong: 'Use {{maxNameLength}} characters or fewer.',
+    duplicateStatusName: 'Another status already has this name.',
     textTooLong: 'Use {{maxTextLength}} characters or fewer.',
     notesTooLong: 'Use {{maxNotesLength}} characters or fewer.',
     tooManyItems: 'An order can have up to {{maxItemCount}} items.',

@@ -23,6 +23,7 @@ export const statuses = {
     '“{{name}}” will be deleted, and its {{count, number}} orders will move to:',
   replaceUnusedMessage:
     '“{{name}}” will be deleted. Any order that still arrives with it, from another device or Recently deleted, will move to:',
+  updatingOrders: 'Updating orders…',
   colors: {
     blue: 'Blue',
     amber: 'Amber',

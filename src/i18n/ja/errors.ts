@@ -23,6 +23,7 @@ export const errors: JapaneseText<typeof english> = {
   validation: {
     required: '入力してください。',
     nameTooLong: '{{maxNameLength}}文字以内で入力してください。',
+    duplicateStatusName: '同じ名前のステータスがすでにあります。',
     textTooLong: '{{maxTextLength}}文字以内で入力してください。',
     notesTooLong: '{{maxNotesLength}}文字以内で入力してください。',
     tooManyItems: '1件の注文に追加できる明細は{{maxItemCount}}件までです。',

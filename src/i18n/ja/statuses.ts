@@ -25,6 +25,7 @@ export const statuses: JapaneseText<typeof english> = {
     '「{{name}}」を削除し、{{count, number}}件の注文を次のステータスに移します。',
   replaceUnusedMessage:
     '「{{name}}」を削除します。ほかの端末や「最近削除した項目」から戻った注文は、次のステータスになります。',
+  updatingOrders: '注文を更新しています…',
   colors: {
     blue: '青',
     amber: '黄',

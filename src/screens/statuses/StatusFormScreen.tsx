@@ -8,7 +8,7 @@ import { FormSwitchRow, FormTextField } from '../../components/forms/FormFields'
 import { FormLoader, FormScreen } from '../../components/forms/FormScreen';
 import { useEditForm } from '../../components/forms/useEditForm';
 import { listStatuses } from '../../database/queries/statuses';
-import { statusInputSchema, type StatusInput } from '../../domain/inputs';
+import { createStatusFormSchema, statusInputSchema, type StatusInput } from '../../domain/inputs';
 import { STATUS_COLORS } from '../../domain/statuses';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ServiceContext } from '../../services/serviceContext';
@@ -18,13 +18,16 @@ import { Card } from '../../ui/Card';
 import { ColorChip } from '../../ui/Chip';
 import { Section } from '../../ui/Section';
 import { spacing } from '../../ui/theme/tokens';
+import { BusyOverlay } from './BusyOverlay';
 import { ColorSwatches } from './ColorSwatches';
 import { StatusDeletion } from './StatusDeletion';
+import { useStatusDeletion } from './useStatusDeletion';
 
 interface StatusFormData {
   id: string;
   isNew: boolean;
   input: StatusInput;
+  otherNames: string[];
 }
 
 export function StatusFormScreen({ route }: ScreenProps<'StatusForm'>): ReactElement {
@@ -40,10 +43,11 @@ async function loadStatusForm(
   id: string | undefined,
 ): Promise<StatusFormData | null> {
   const statuses = await listStatuses(context.database);
+  const otherNames = statuses.filter((status) => status.id !== id).map(({ name }) => name);
   if (id !== undefined) {
     const status = statuses.find((candidate) => candidate.id === id);
     return status
-      ? { id, isNew: false, input: pick(status, statusInputSchema.keyof().options) }
+      ? { id, isNew: false, input: pick(status, statusInputSchema.keyof().options), otherNames }
       : null;
   }
   const unusedColor = Object.values(STATUS_COLORS).find((color) =>
@@ -55,62 +59,70 @@ async function loadStatusForm(
     countsAsSales: true,
     isFinished: false,
   };
-  return { id: context.generateId(), isNew: true, input };
+  return { id: context.generateId(), isNew: true, input, otherNames };
 }
 
-function StatusForm({ id, isNew, input: loadedInput }: StatusFormData): ReactElement {
+function StatusForm({ id, isNew, input: loadedInput, otherNames }: StatusFormData): ReactElement {
   const { t } = useTranslation();
   const context = useAppContext();
   const { form, submit, finish } = useEditForm({
-    schema: statusInputSchema,
+    schema: createStatusFormSchema(loadedInput.name, otherNames),
     initialValues: loadedInput,
     save: (input) =>
       saveStatus(context, { id, input, initialInput: isNew ? undefined : loadedInput }),
   });
-  const { control } = form;
+  const { deleteWithReplacement, isDeleting } = useStatusDeletion(id, loadedInput.name, finish);
+  const { control, formState } = form;
   const [name, color] = useWatch({ control, name: ['name', 'color'] });
   const title = t(isNew ? 'statuses.new' : 'statuses.edit');
 
   return (
-    <FormScreen title={title} onSubmit={submit}>
-      <View aria-hidden style={styles.preview}>
-        <ColorChip label={name.trim() || title} color={color} />
-      </View>
-      <Card>
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('statuses.name')}
-          autoCapitalize="words"
-          autoFocus={isNew}
-          returnKeyType="done"
-          onSubmitEditing={submit}
-        />
-      </Card>
-      <Section title={t('statuses.color')}>
+    <>
+      <FormScreen title={title} onSubmit={submit}>
+        <View aria-hidden style={styles.preview}>
+          <ColorChip label={name.trim() || title} color={color} />
+        </View>
         <Card>
-          <ColorSwatches
-            selectedColor={color}
-            onSelect={(value) => form.setValue('color', value, { shouldDirty: true })}
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('statuses.name')}
+            autoCapitalize="words"
+            autoFocus={isNew}
+            returnKeyType="done"
+            onSubmitEditing={submit}
           />
         </Card>
-      </Section>
-      <Card>
-        <FormSwitchRow
-          control={control}
-          name="countsAsSales"
-          label={t('statuses.countsAsSales')}
-          description={t('statuses.countsAsSalesHint')}
-        />
-        <FormSwitchRow
-          control={control}
-          name="isFinished"
-          label={t('statuses.finished')}
-          description={t('statuses.finishedHint')}
-        />
-      </Card>
-      {!isNew && <StatusDeletion statusId={id} name={loadedInput.name} onDeleted={finish} />}
-    </FormScreen>
+        <Section title={t('statuses.color')}>
+          <Card>
+            <ColorSwatches
+              selectedColor={color}
+              onSelect={(value) => form.setValue('color', value, { shouldDirty: true })}
+            />
+          </Card>
+        </Section>
+        <Card>
+          <FormSwitchRow
+            control={control}
+            name="countsAsSales"
+            label={t('statuses.countsAsSales')}
+            description={t('statuses.countsAsSalesHint')}
+          />
+          <FormSwitchRow
+            control={control}
+            name="isFinished"
+            label={t('statuses.finished')}
+            description={t('statuses.finishedHint')}
+          />
+        </Card>
+        {!isNew && (
+          <StatusDeletion statusId={id} name={loadedInput.name} onDelete={deleteWithReplacement} />
+        )}
+      </FormScreen>
+      {(formState.isSubmitting || isDeleting) && (
+        <BusyOverlay message={t('statuses.updatingOrders')} />
+      )}
+    </>
   );
 }
 

@@ -78,7 +78,7 @@ function StatusList({ statuses }: { statuses: Status[] }): ReactElement {
             </>
           ) : (
             <Sortable.Handle>
-              <View testID="drag-handle" style={styles.handle}>
+              <View style={styles.handle}>
                 <Icon icon={GripVertical} color="secondaryText" />
               </View>
             </Sortable.Handle>

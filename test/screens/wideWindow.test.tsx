@@ -110,6 +110,31 @@ test('narrowing the window keeps the open order, without the list', async () => 
   expect(screen.queryByText('Red mug')).toBeNull();
 });
 
+test.each([
+  [768, 390],
+  [390, 768],
+])('resizing the window from %i to %i keeps an unsaved form', async (initialWidth, nextWidth) => {
+  await launchInWideWindow();
+  await setWindowWidth(initialWidth);
+  await press(/Blue mug/);
+  await press('Edit');
+  await enterText('Title', 'Teal mug');
+
+  await setWindowWidth(nextWidth);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Teal mug');
+});
+
+test('widening the window highlights the row of the open order', async () => {
+  await launchInWideWindow();
+  await setWindowWidth(390);
+  await press(/Blue mug/);
+
+  await setWindowWidth(768);
+
+  expect(getRow('Blue mug')).toBeSelected();
+});
+
 test('narrowing the window keeps the search', async () => {
   await launchInWideWindow();
   await enterText('Search orders', 'blue');

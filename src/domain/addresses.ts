@@ -85,8 +85,8 @@ function formatCountryLines(address: PostalAddress): string[] {
       usesEastAsianScript(address) ? 'local' : 'latin',
     );
 
-  // A country's format omits the parts that its post does not require. The maker entered them for
-  // a reason, so an omitted region follows the city, and any other part goes on a last line.
+  // A country's format omits the parts that its postal service does not require. Every entered
+  // part is kept: an omitted `region` follows `city`, and any other part goes on a last line.
   const isRegionOmitted = !formatLocality(city, []).join('\n').includes(region);
   const locality = isRegionOmitted
     ? [city, region].filter(Boolean).join(countryCode === 'GB' ? '\n' : ', ')

@@ -1,11 +1,16 @@
-/** URLs that hand a customer's contact details to the system's apps. */
+/** The `tel:` and `mailto:` URLs of a customer's contact details. */
 
-/** Keeps only what can be dialled, so that no other text reaches the URL. */
+/** The `(` of `(+49) 30 …`, and the `(0)` of `+44 (0)20 …`, which only a domestic call dials. */
+const UNDIALLED_PARTS = /^\(|\(0\)/g;
+
+/** Digits and their separators. The match ends before other text, such as `ext. 12`. */
+const PHONE_NUMBER = /\+?\d[\d\s().‐-―−ー/-]*/;
+
+/** Keeps only the digits and the `+` of `phone`, so that no other text reaches the URL. */
 export function buildPhoneUrl(phone: string): string {
-  // The `(0)` in `+44 (0)20 …` is dialled only from inside the country.
-  const [number = ''] =
-    /\+?\d[\d\s().‐-―−ー/-]*/.exec(phone.normalize('NFKC').replace(/^\(|\(0\)/g, '')) ?? [];
-  return `tel:${number.replace(/[^\d+]/g, '')}`;
+  const normalizedPhone = phone.normalize('NFKC').replace(UNDIALLED_PARTS, '');
+  const phoneNumber = PHONE_NUMBER.exec(normalizedPhone)?.[0] ?? '';
+  return `tel:${phoneNumber.replace(/[^\d+]/g, '')}`;
 }
 
 /** Encodes the address, so that `?` or `&` in it cannot add a header to the message. */

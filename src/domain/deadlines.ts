@@ -4,12 +4,14 @@ import type { CalendarDate, Order, Timestamp } from './entities';
 
 const DEFAULT_DEADLINE_HOUR = 17;
 const DEFAULT_LEAD_TIME_DAYS = 7;
+const NEXT_SECTION_DAY_COUNT = 7;
 
 // The sort key has three disjoint ranges. Each is wider than any timestamp up to the year 9999.
 const NO_DEADLINE_KEY_START = 1e15;
 /** The key of every open order is below this. */
 export const FINISHED_KEY_START = 2e15;
 const FINISHED_KEY_END = 4e15;
+/** Timestamps are subtracted from it, so that the most recent has the lowest key. */
 const FINISHED_KEY_ORIGIN = 3e15;
 
 export type DeadlineSectionName =
@@ -53,7 +55,7 @@ export function getDeadlineSections(now: Timestamp): DeadlineSection[] {
   return [
     { name: 'overdue', endKey: now },
     { name: 'today', endKey: getStartOfDay(now, 1) },
-    { name: 'nextSevenDays', endKey: getStartOfDay(now, 8) },
+    { name: 'nextSevenDays', endKey: getStartOfDay(now, 1 + NEXT_SECTION_DAY_COUNT) },
     { name: 'later', endKey: NO_DEADLINE_KEY_START },
     { name: 'noDeadline', endKey: FINISHED_KEY_START },
     { name: 'finished', endKey: FINISHED_KEY_END },

@@ -37,7 +37,7 @@ export type ReminderInput = z.infer<typeof reminderInputSchema>;
 
 export type ReminderState = Reminder['state'] | 'fired';
 
-/** The limit that prevents another reminder. Pro lifts all but `reminderLimitReached`. */
+/** The limit that prevents another reminder. With Pro, only `reminderLimitReached` applies. */
 export type ReminderLimit =
   'customReminderNeedsPro' | 'freeReminderLimitReached' | 'reminderLimitReached';
 
@@ -95,44 +95,45 @@ export function applyOrderSchedule(
   isPro: boolean,
   now: Timestamp,
 ): Reminder[] {
-  const [keptReminders, otherReminders] = partition(
+  const [upcomingReminders, inactiveReminders] = partition(
     reminders.filter((reminder) => !isPermanentlyCancelled(reminder, now)),
     (reminder) => isUpcoming(reminder, now),
   );
-  const moveReminder = (reminder: Reminder): Reminder => followDeadline(reminder, schedule, now);
+  const shiftReminder = (reminder: Reminder): Reminder =>
+    shiftWithDeadline(reminder, schedule, now);
 
   if (!schedule.isOpen) {
-    return [...keptReminders, ...otherReminders]
-      .map(moveReminder)
+    return [...upcomingReminders, ...inactiveReminders]
+      .map(shiftReminder)
       .map((reminder) => (reminder.fireAt > now ? { ...reminder, state: 'cancelled' } : reminder));
   }
 
   // Reminders that were upcoming already stay, even past the limits of a lapsed entitlement.
-  const results = keptReminders.map(moveReminder);
-  for (const reminder of sortBy(otherReminders.map(moveReminder), ['fireAt'])) {
-    const upcomingCount = results.filter((result) => isUpcoming(result, now)).length;
+  const updatedReminders = upcomingReminders.map(shiftReminder);
+  for (const reminder of sortBy(inactiveReminders.map(shiftReminder), ['fireAt'])) {
+    const upcomingCount = updatedReminders.filter((other) => isUpcoming(other, now)).length;
     if (reminder.fireAt <= now) {
-      results.push(reminder);
+      updatedReminders.push(reminder);
     } else if (findReminderLimit(reminder.kind, upcomingCount, isPro) === null) {
-      results.push({ ...reminder, state: 'scheduled' });
+      updatedReminders.push({ ...reminder, state: 'scheduled' });
     } else {
-      results.push(cancelPermanently(reminder, now));
+      updatedReminders.push(cancelPermanently(reminder, now));
     }
   }
-  return results;
+  return updatedReminders;
 }
 
 /** A deadline reminder keeps its day offset from the deadline, and its local time of day. */
-function followDeadline(reminder: Reminder, schedule: OrderSchedule, now: Timestamp): Reminder {
+function shiftWithDeadline(reminder: Reminder, schedule: OrderSchedule, now: Timestamp): Reminder {
   const { deadline, previousDeadline } = schedule;
   if (reminder.kind !== 'deadline' || previousDeadline === null || deadline === previousDeadline) {
     return reminder;
   }
   if (deadline === null) return cancelPermanently(reminder, now);
 
-  const days = countCalendarDays(previousDeadline, deadline);
-  if (days === 0) return reminder;
-  const fireAt = DateTime.fromMillis(reminder.fireAt).plus({ days }).toMillis();
+  const dayOffset = countCalendarDays(previousDeadline, deadline);
+  if (dayOffset === 0) return reminder;
+  const fireAt = DateTime.fromMillis(reminder.fireAt).plus({ days: dayOffset }).toMillis();
   return fireAt > now ? { ...reminder, fireAt } : cancelPermanently({ ...reminder, fireAt }, now);
 }
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from './dates';
 import type { Timestamp } from './entities';
 
-/** How long a deleted record can be brought back. */
+/** The number of days for which a deleted record can be undeleted. */
 export const RETENTION_DAYS = 30;
 
 /** Returns the latest `deletedAt` whose retention period has ended at `now`. */

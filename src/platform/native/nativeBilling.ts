@@ -77,19 +77,26 @@ async function callStore<Result>(operation: () => Promise<Result>): Promise<Resu
 }
 
 /** A result arrives as an event, as the call's result, or as both. The first one counts. */
-function waitForPurchase(productId: string): Promise<StorePurchase> {
+async function waitForPurchase(productId: string): Promise<StorePurchase> {
   const subscriptions: { remove(): void }[] = [];
-  return new Promise<StorePurchase>((resolve, reject) => {
-    function acceptPurchase(purchase: Purchase): void {
-      const [storePurchase] = toPurchases(purchase);
-      if (storePurchase?.productId === productId) resolve(storePurchase);
-    }
-    subscriptions.push(purchaseUpdatedListener(acceptPurchase), purchaseErrorListener(reject));
-    requestPurchase({
-      type: 'in-app',
-      request: { apple: { sku: productId }, google: { skus: [productId] } },
-    }).then((result) => [result ?? []].flat().forEach(acceptPurchase), reject);
-  }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
+  try {
+    return await new Promise<StorePurchase>((resolve, reject) => {
+      function acceptPurchase(purchase: Purchase): void {
+        const [storePurchase] = toPurchases(purchase);
+        if (storePurchase?.productId === productId) resolve(storePurchase);
+      }
+      subscriptions.push(purchaseUpdatedListener(acceptPurchase), purchaseErrorListener(reject));
+      requestPurchase({
+        type: 'in-app',
+        request: { apple: { sku: productId }, google: { skus: [productId] } },
+      }).then((result) => {
+        if (Array.isArray(result)) result.forEach(acceptPurchase);
+        else if (result) acceptPurchase(result);
+      }, reject);
+    });
+  } finally {
+    for (const subscription of subscriptions) subscription.remove();
+  }
 }
 
 /** Returns no purchase for a refunded one. */

@@ -6,7 +6,7 @@ import type { NotificationPermission, Notifications } from '../notifications';
 
 const CHANNEL_ID = 'reminders';
 
-/** iOS returns a date trigger as an interval, so `fireAt` travels in the notification's data. */
+/** iOS returns a date trigger as an interval, so `fireAt` is stored in the notification's data. */
 const dataSchema = z
   .object({ fireAt: z.number(), orderId: z.string().optional() })
   .catch({ fireAt: 0 });

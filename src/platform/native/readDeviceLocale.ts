@@ -2,6 +2,9 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceLocale } from '../deviceLocale';
 
+const EXPO_SUNDAY = 1;
+const ISO_SUNDAY = 7;
+
 export function readDeviceLocale(): DeviceLocale {
   const locales = getLocales();
   const [primaryLocale] = locales;
@@ -16,7 +19,11 @@ export function readDeviceLocale(): DeviceLocale {
     regionCode,
     currencyCode: primaryLocale.currencyCode ?? 'USD',
     decimalSeparator: primaryLocale.decimalSeparator === ',' ? ',' : '.',
-    // expo-localization counts from Sunday as 1, and ISO 8601 from Monday.
-    firstWeekday: (getCalendars()[0].firstWeekday ?? 1) - 1 || 7,
+    firstWeekday: toIsoWeekday(getCalendars()[0].firstWeekday ?? EXPO_SUNDAY),
   };
+}
+
+/** expo-localization numbers the weekdays from Sunday as 1, and ISO 8601 from Monday as 1. */
+function toIsoWeekday(expoWeekday: number): number {
+  return expoWeekday === EXPO_SUNDAY ? ISO_SUNDAY : expoWeekday - 1;
 }

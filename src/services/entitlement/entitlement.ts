@@ -1,4 +1,4 @@
-/** The cached result of the last conversation with the store. It stays on this device. */
+/** The cached result of the last verification with the store. It is never synced. */
 import { z } from 'zod';
 
 import { readLocalValue } from '../../database/queries/settings';

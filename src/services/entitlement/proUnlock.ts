@@ -57,8 +57,8 @@ export async function restorePro(context: BillingContext): Promise<RestoreOutcom
 }
 
 /**
- * Verifies the entitlement at once and on each return to the foreground, because a refund is not
- * announced, and grants it when a purchase is approved later. Returns the stop function.
+ * Verifies the entitlement at once and on each return to the foreground, because a refund emits no
+ * event, and grants it when a purchase is approved later. Returns the stop function.
  */
 export function startEntitlementRefresh(
   context: BillingContext & { appLifecycle: AppLifecycle },
@@ -68,7 +68,7 @@ export function startEntitlementRefresh(
     try {
       await verifyEntitlement(context);
     } catch (error) {
-      // Without a reply from the store, the cached entitlement applies.
+      // Without a response from the store, the cached entitlement applies.
       if (!(error instanceof BillingError)) throw error;
     }
   }, errorLog);
@@ -86,9 +86,9 @@ export function startEntitlementRefresh(
   };
 }
 
-/** Caches the store's answer. Returns the state of the purchase, or `null` when there is none. */
+/** Caches the store's response. Returns the state of the purchase, or `null` when there is none. */
 async function verifyEntitlement(context: BillingContext): Promise<StorePurchase['state'] | null> {
-  // A reply cannot revoke a purchase that completed after the question was sent.
+  // Read before the request, so that its response cannot revoke a purchase completed meanwhile.
   const wasPro = await hasProEntitlement(context.database);
   const allPurchases = await context.billing.listPurchases();
   const purchases = allPurchases.filter(({ productId }) => productId === PRO_PRODUCT_ID);

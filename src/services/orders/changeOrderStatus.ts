@@ -42,7 +42,7 @@ export async function moveOrdersToStatus(
 
   function calculateNextShippedAt({ statusId, shippedAt }: Order): Timestamp | null {
     const previousStatus = resolveStatus(statusId, allStatuses);
-    // A shipped order without a date is a sale on its `orderDate`, and must not move to today.
+    // A shipped order without `shippedAt` is a sale on its `orderDate`, and must not move to today.
     const staysShipped =
       previousStatus && isShippedStatus(previousStatus) && isShippedStatus(status);
     return staysShipped ? shippedAt : calculateShippedAt(shippedAt, status, writer.now);

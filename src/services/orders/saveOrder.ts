@@ -28,8 +28,8 @@ export async function saveOrder(
   const { items, ...fields } = orderInputSchema.parse(edit.input);
   return runWrite(context, async (writer) => {
     const storedOrder = await findEditedRow(writer, 'orders', edit);
-    if (!storedOrder || storedOrder.deletedAt !== null)
-      await assertOrderCapacity(writer.database, 1);
+    const addsLiveOrder = !storedOrder || storedOrder.deletedAt !== null;
+    if (addsLiveOrder) await assertOrderCapacity(writer.database, 1);
     const order: RowContent<'orders'> = storedOrder
       ? { ...storedOrder, ...getChangedFields(edit.initialInput, fields), deletedAt: null }
       : { ...fields, id: edit.id, documentNumber: '', createdAt: writer.now };

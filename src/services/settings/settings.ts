@@ -33,13 +33,10 @@ export async function saveSender(
   await runWrite(context, async (writer) => {
     // The country's default differs between devices, so it is stored with the first address.
     const { senderCountryCode } = await readStoredSettings(writer.database);
-    const needsCountry = senderCountryCode === undefined && Object.keys(changedFields).length > 0;
-    await writeSettings(
-      writer,
-      needsCountry
-        ? { ...changedFields, senderCountryCode: input.senderCountryCode }
-        : changedFields,
-    );
+    if (senderCountryCode === undefined && Object.keys(changedFields).length > 0) {
+      changedFields.senderCountryCode = input.senderCountryCode;
+    }
+    await writeSettings(writer, changedFields);
   });
 }
 

@@ -9,7 +9,7 @@ import type { ServiceContext } from '../serviceContext';
 
 /**
  * Marks only the record itself. An order's lines and the `customerId` of a customer's orders stay
- * as they are until the purge, which is what lets the record return whole.
+ * as they are until the purge, so `undeleteRecord` has nothing else to restore.
  */
 export async function deleteRecord(
   context: ServiceContext,
@@ -24,7 +24,7 @@ export async function deleteRecord(
 
 /**
  * @throws ServiceError `recordErased` when the record has been purged, and `orderLimitReached`
- * when an order would return past the free limit.
+ * when undeleting an order would exceed the free limit.
  */
 export async function undeleteRecord(
   context: ServiceContext,

@@ -38,7 +38,7 @@ export async function purgeExpiredRecords(context: ServiceContext): Promise<void
   });
 }
 
-/** Erases a deleted record now. A record that has been brought back meanwhile is kept. */
+/** Erases a deleted record now. A record that has been undeleted meanwhile is kept. */
 export async function eraseRecord(
   context: ServiceContext,
   { tableName, id }: RecordReference,
@@ -85,20 +85,20 @@ async function purgeOwnedPhotos(
 }
 
 async function purgeOrderChildren(writer: Writer, orderIds: readonly string[]): Promise<void> {
-  for (const childTable of ['orderItems', 'payments', 'reminders'] as const) {
+  for (const childTableName of ['orderItems', 'payments', 'reminders'] as const) {
     const children = await writer.database
-      .selectFrom(childTable)
+      .selectFrom(childTableName)
       .select('id')
       .where('orderId', 'in', toSqlList(orderIds))
       .execute();
     await writer.purgeRows(
-      childTable,
+      childTableName,
       children.map((child) => child.id),
     );
   }
 }
 
-/** The smallest step of `updatedAt` lets an edit that another device has not pushed yet win. */
+/** `updatedAt` increases by only 1 ms, so that another device's unpushed edit takes precedence. */
 async function unlinkCustomerOrders(writer: Writer, customerIds: readonly string[]): Promise<void> {
   const orders = await writer.database
     .selectFrom('orders')

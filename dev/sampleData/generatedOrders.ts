@@ -26,7 +26,7 @@ const USUAL_PAYMENT_METHODS = ['online', 'card', 'bankTransfer', 'cash'] as cons
 
 interface SampleDay {
   date: CalendarDate;
-  /** 14:00, give or take a daylight-saving change. */
+  /** 14 hours after midnight, which is not 14:00 on the day of a clock change. */
   afternoon: Timestamp;
   deadline: Timestamp;
 }

@@ -7,7 +7,6 @@ import {
 } from '../../src/domain/fieldSchemas';
 import { MAX_AMOUNT } from '../../src/domain/money';
 import { SHIPPED_STATUS_ID } from '../../src/domain/statuses';
-import { scheduleDefaultReminders } from '../../src/services/reminders/orderReminders';
 import type { ServiceContext } from '../../src/services/serviceContext';
 import { writeSettings } from '../../src/services/settings/settings';
 import { createDayLookup, type DayLookup } from './generatedOrders';
@@ -53,8 +52,7 @@ export async function seedExtremeShop(context: ServiceContext): Promise<void> {
         replacementStatusId: null,
       },
     ]);
-    await rows.writeRows(writer);
-    await scheduleDefaultReminders(context, writer, rows.listUpcomingOrderIds(writer.now));
+    await rows.writeRows(context, writer);
   });
 }
 

@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit/math';
 
 import { runWrite } from '../../src/database/write/runWrite';
-import { scheduleDefaultReminders } from '../../src/services/reminders/orderReminders';
 import type { ServiceContext } from '../../src/services/serviceContext';
 import { writeSettings } from '../../src/services/settings/settings';
 import { ENGLISH_SHOP } from './englishShop';
@@ -61,8 +60,7 @@ export async function seedLargeShop(context: ServiceContext, orderCount: number)
 
   await runWrite(context, async (writer) => {
     await writeSettings(writer, ENGLISH_SHOP.settings);
-    await rows.writeRows(writer);
-    await scheduleDefaultReminders(context, writer, rows.listUpcomingOrderIds(writer.now));
+    await rows.writeRows(context, writer);
   });
 }
 

@@ -1,7 +1,7 @@
+import { range } from 'es-toolkit/math';
 import { mapValues } from 'es-toolkit/object';
 
 import { runWrite } from '../../src/database/write/runWrite';
-import { scheduleDefaultReminders } from '../../src/services/reminders/orderReminders';
 import type { ServiceContext } from '../../src/services/serviceContext';
 import { writeSettings } from '../../src/services/settings/settings';
 import { ENGLISH_SHOP } from './englishShop';
@@ -44,8 +44,7 @@ export async function seedSampleShop(context: ServiceContext): Promise<void> {
   const rows = buildSampleShop(profile, createDayLookup(context.clock.now()));
   await runWrite(context, async (writer) => {
     await writeSettings(writer, profile.settings);
-    await rows.writeRows(writer);
-    await scheduleDefaultReminders(context, writer, rows.listUpcomingOrderIds(writer.now));
+    await rows.writeRows(context, writer);
   });
 }
 
@@ -57,17 +56,18 @@ function buildSampleShop(profile: ShopProfile, getDay: DayLookup): ShopRows {
   );
   rows.addProduct({ ...profile.deletedProduct, deletedAt: getDay(-9).afternoon });
 
-  const named = mapValues(profile.namedCustomers, (customer) => rows.addCustomer(customer));
+  const namedCustomers = mapValues(profile.namedCustomers, (customer) =>
+    rows.addCustomer(customer),
+  );
   const otherCustomers = [
-    ...Array.from({ length: GENERATED_CUSTOMER_COUNT }, (_value, index) =>
-      profile.generateCustomer(index, random),
-    ),
+    ...range(GENERATED_CUSTOMER_COUNT).map((index) => profile.generateCustomer(index, random)),
     ...profile.foreignCustomers,
   ].map((customer) => rows.addCustomer(customer));
-  const customers = [...otherCustomers, named.boutique, named.cafe, named.ringBuyer, named.cook];
+  const { boutique, cafe, ringBuyer, cook } = namedCustomers;
+  const customers = [...otherCustomers, boutique, cafe, ringBuyer, cook];
 
   addHistory(rows, { profile, customers, catalog: Object.values(catalog), getDay });
-  addScriptedOrders(rows, { profile, customers: named, catalog, getDay });
+  addScriptedOrders(rows, { profile, customers: namedCustomers, catalog, getDay });
   return rows;
 }
 
@@ -79,7 +79,10 @@ function addHistory(rows: ShopRows, source: OrderSource): void {
     const volume = 1 + ((1 - INITIAL_VOLUME) * dayOffset) / HISTORY_DAY_COUNT;
     const dailyVariation = 2 * rows.random.drawFraction();
     demand += getCyclicItem(DAILY_ORDER_RATES, monthIndex) * volume * dailyVariation;
-    for (; demand >= 1; demand -= 1) addFinishedOrder(rows, source, dayOffset);
+    while (demand >= 1) {
+      addFinishedOrder(rows, source, dayOffset);
+      demand -= 1;
+    }
   }
 }
 

@@ -60,9 +60,9 @@ test.each([
 });
 
 test('the sample shop is the same on every run', async () => {
-  const [first, second] = [await createSampleShop(), await createSampleShop()];
+  const [firstShop, secondShop] = [await createSampleShop(), await createSampleShop()];
 
-  expect(await listRows(first, 'orders')).toEqual(await listRows(second, 'orders'));
+  expect(await listRows(firstShop, 'orders')).toEqual(await listRows(secondShop, 'orders'));
 });
 
 test('the sample shop has an order in every deadline section', async () => {

@@ -2,6 +2,8 @@
 import type { RowContent, Writer } from '../../src/database/write/writer';
 import type { Payment, Timestamp } from '../../src/domain/entities';
 import type { OrderItemInput } from '../../src/domain/inputs';
+import { scheduleDefaultReminders } from '../../src/services/reminders/orderReminders';
+import type { ServiceContext } from '../../src/services/serviceContext';
 import type { SeededRandom } from './seededRandom';
 import type { CustomerFields, ProductFields } from './shopProfile';
 
@@ -10,7 +12,7 @@ export type ProductRow = RowContent<'products'>;
 type OrderRow = RowContent<'orders'>;
 
 export type ItemFields = Omit<OrderItemInput, 'id'>;
-export type PaymentFields = Pick<Payment, 'amount' | 'paymentDate' | 'paymentMethod'>;
+type PaymentFields = Pick<Payment, 'amount' | 'paymentDate' | 'paymentMethod'>;
 type OrderFields = Pick<OrderRow, 'title' | 'orderDate' | 'statusId' | 'createdAt'> &
   Partial<OrderRow>;
 
@@ -90,16 +92,17 @@ export class ShopRows {
     }
   }
 
-  async writeRows(writer: Writer): Promise<void> {
+  /** Also schedules the default reminder of each order that is not yet due. */
+  async writeRows(context: ServiceContext, writer: Writer): Promise<void> {
     await writer.saveRows('customers', this.customers);
     await writer.saveRows('products', this.products);
     await writer.saveRows('orders', this.orders);
     await writer.saveRows('orderItems', this.orderItems);
     await writer.saveRows('payments', this.payments);
+    await scheduleDefaultReminders(context, writer, this.listUpcomingOrderIds(writer.now));
   }
 
-  /** Returns the ids of the orders that are due after `now`. */
-  listUpcomingOrderIds(now: Timestamp): string[] {
+  private listUpcomingOrderIds(now: Timestamp): string[] {
     return this.orders
       .filter((order) => order.deadline !== null && order.deadline > now)
       .map((order) => order.id);

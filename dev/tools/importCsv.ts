@@ -4,13 +4,12 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { createInstance } from 'i18next';
 import { z } from 'zod';
 
 import { findOrderDetail } from '../../src/database/queries/orders';
 import { runWrite } from '../../src/database/write/runWrite';
 import { CURRENCIES } from '../../src/domain/money';
-import { csvProblems } from '../../src/i18n/en/csvProblems';
+import { createTranslator } from '../../src/i18n/createTranslator';
 import { systemClock } from '../../src/platform/clock';
 import { consoleErrorLog } from '../../src/platform/errorLog';
 import { createProblem, type CsvProblem } from '../../src/services/csv/csvProblem';
@@ -46,7 +45,7 @@ const ANSWER_HINTS = {
   dateOrder: ` Pass --date-order ${DATE_ORDERS.join('|')}.`,
 };
 
-const i18n = createInstance();
+const { t } = createTranslator(US_LOCALE);
 
 function parseArguments(): z.infer<typeof argumentsSchema> {
   const { values, positionals } = parseArgs({
@@ -76,7 +75,7 @@ async function openProContext(currencyCode: string): Promise<ServiceContext> {
 }
 
 function describeProblem(problem: CsvProblem): string {
-  return i18n.services.interpolator.interpolate(csvProblems[problem.code], problem, 'en', {});
+  return t(`csvProblems.${problem.code}`, problem);
 }
 
 function describeRow(problem: CsvProblem): object {
@@ -97,7 +96,6 @@ async function describeOrder({ database }: ServiceContext, id: string): Promise<
 }
 
 async function importFile(): Promise<object> {
-  await i18n.init({ interpolation: { escapeValue: false } });
   const { source, currency, encoding, paths, 'date-order': dateOrder } = parseArguments();
   const [path] = paths;
   const file = {

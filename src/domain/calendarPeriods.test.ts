@@ -29,12 +29,17 @@ test('a year before 29 February is 28 February', () => {
 });
 
 test.each([
-  ['year', 12, { firstDate: '2026-12-01', lastDate: '2026-12-31' }],
-  ['month', 30, { firstDate: '2026-11-30', lastDate: '2026-11-30' }],
-])('a %s splits into %d ranges', (unit, expectedCount, expectedLastRange) => {
-  const ranges = splitPeriod(getPeriod(unit, '2026-11-05'));
+  ['year', 12],
+  ['month', 30],
+])('a %s splits into %d ranges', (unit, expectedCount) => {
+  expect(splitPeriod(getPeriod(unit, '2026-11-05'))).toHaveLength(expectedCount);
+});
 
-  expect(ranges.slice(expectedCount - 1)).toMatchObject([expectedLastRange]);
+test.each([
+  ['year', '2026-12-01', '2026-12-31'],
+  ['month', '2026-11-30', '2026-11-30'],
+])('the last range of a %s is from %s to %s', (unit, firstDate, lastDate) => {
+  expect(splitPeriod(getPeriod(unit, '2026-11-05')).at(-1)).toMatchObject({ firstDate, lastDate });
 });
 
 test('a time range ends at the local midnight after its last date', () => {

@@ -10,12 +10,20 @@ test.each([
   expect(getCountryName(countryCode, language)).toBe(expectedName);
 });
 
-test.each(['en', 'ja'])('every listed country has a name of its own in %s', (language) => {
+describe.each(['en', 'ja'])('in %s', (language) => {
   const countryCodes = listCountryCodes();
 
-  const names = countryCodes.map((countryCode) => getCountryName(countryCode, language));
+  test('every listed country has a name', () => {
+    const unnamedCodes = countryCodes.filter((code) => getCountryName(code, language) === code);
 
-  expect(new Set([...names, ...countryCodes]).size).toBe(2 * countryCodes.length);
+    expect(unnamedCodes).toEqual([]);
+  });
+
+  test('no two countries have the same name', () => {
+    const names = countryCodes.map((code) => getCountryName(code, language));
+
+    expect(new Set(names).size).toBe(countryCodes.length);
+  });
 });
 
 test.each(['ZZ', ''])('the unassigned code "%s" is its own name', (countryCode) => {

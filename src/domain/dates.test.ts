@@ -3,7 +3,7 @@ import { countCalendarDays, getStartOfDay, toCalendarDate, toLocalTimestamp } fr
 test.each(['America/Los_Angeles', 'Asia/Tokyo', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
   'in %s, a calendar date survives conversion to a timestamp and back',
   (timeZone) => {
-    globalThis.setTimeZone(timeZone);
+    setTimeZone(timeZone);
 
     expect(toCalendarDate(toLocalTimestamp('2026-03-01'))).toBe('2026-03-01');
   },
@@ -14,7 +14,7 @@ describe.each([
   ['has no midnight', 'America/Santiago', '2026-09-06', '2026-09-06T01:00-03:00'],
   ['has two midnights', 'America/Havana', '2026-11-01', '2026-11-01T00:00-04:00'],
 ])('on a day that %s', (_name, timeZone, date, expectedStart) => {
-  beforeEach(() => globalThis.setTimeZone(timeZone));
+  beforeEach(() => setTimeZone(timeZone));
 
   test('toLocalTimestamp returns its first instant', () => {
     expect(toLocalTimestamp(date)).toBe(Date.parse(expectedStart));

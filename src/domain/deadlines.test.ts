@@ -8,7 +8,7 @@ import {
 
 const NOW = Date.parse('2026-10-14T10:00');
 
-function calculateKey({ isFinished = false, ...fields }) {
+function calculateSortKey({ isFinished = false, ...fields }) {
   const order = { deadline: null, shippedAt: null, orderDate: '2026-10-01', createdAt: NOW };
   return calculateDeadlineSortKey({ ...order, ...fields }, isFinished);
 }
@@ -37,7 +37,7 @@ test.each([
   ['2026-10-22T00:00', 'later'],
   ['9999-12-31T17:00', 'later'],
 ])('an open order due at %s is in the section %s', (localTime, expectedSection) => {
-  const sortKey = calculateKey({ deadline: Date.parse(localTime) });
+  const sortKey = calculateSortKey({ deadline: Date.parse(localTime) });
 
   expect(findDeadlineSection(getDeadlineSections(NOW), sortKey)).toBe(expectedSection);
 });
@@ -47,11 +47,13 @@ test.each([
   [{ deadline: 0, isFinished: true }, 'finished'],
   [{ orderDate: '9999-12-31', isFinished: true }, 'finished'],
 ])('the order %j is in the section %s', (fields, expectedSection) => {
-  expect(findDeadlineSection(getDeadlineSections(NOW), calculateKey(fields))).toBe(expectedSection);
+  expect(findDeadlineSection(getDeadlineSections(NOW), calculateSortKey(fields))).toBe(
+    expectedSection,
+  );
 });
 
 test('a recently finished order sorts before an older one', () => {
-  const recentKey = calculateKey({ isFinished: true, shippedAt: NOW });
+  const recentKey = calculateSortKey({ isFinished: true, shippedAt: NOW });
 
-  expect(recentKey).toBeLessThan(calculateKey({ isFinished: true, orderDate: '2026-10-13' }));
+  expect(recentKey).toBeLessThan(calculateSortKey({ isFinished: true, orderDate: '2026-10-13' }));
 });

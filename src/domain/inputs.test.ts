@@ -57,18 +57,19 @@ test.each([
   expect(listErrors(customerInputSchema, buildCustomerInput(fields))).toEqual(expectedErrors);
 });
 
-test("a customer's text is trimmed and full-width codes are normalised", () => {
-  const input = buildCustomerInput({
-    name: ' 見本　花子 ',
-    postalCode: '１５０ー０００１',
-    email: 'ａ＠example.com',
-  });
+test("a customer's name is trimmed", () => {
+  const input = buildCustomerInput({ name: ' 見本　花子 ' });
 
-  expect(customerInputSchema.parse(input)).toMatchObject({
-    name: '見本　花子',
-    postalCode: '150-0001',
-    email: 'a@example.com',
-  });
+  expect(customerInputSchema.parse(input).name).toBe('見本　花子');
+});
+
+test.each([
+  ['postalCode', '１５０ー０００１', '150-0001'],
+  ['email', 'ａ＠example.com', 'a@example.com'],
+])("a customer's full-width %s is normalised", (fieldName, text, expectedText) => {
+  const input = buildCustomerInput({ [fieldName]: text });
+
+  expect(customerInputSchema.parse(input)[fieldName]).toBe(expectedText);
 });
 
 test('a price above 99,999,999 is refused', () => {
@@ -78,7 +79,9 @@ test('a price above 99,999,999 is refused', () => {
 });
 
 test('a status colour must have six hexadecimal digits', () => {
-  expect(statusInputSchema.safeParse(buildStatusInput({ color: '#fff' })).success).toBe(false);
+  const input = buildStatusInput({ color: '#fff' });
+
+  expect(listErrors(statusInputSchema, input)).toEqual([expect.stringMatching(/^color/)]);
 });
 
 test("the sender's postal code follows the sender's country", () => {

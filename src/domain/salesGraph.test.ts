@@ -22,8 +22,11 @@ test.each([
   ['equal values', [6000, 6000], 1, [0, 2000, 4000, 6000]],
   ['a value just above a round one', [6001], 1, [0, 5000, 10_000]],
   ['a huge value', [4.2e18], 100, [0, 2e18, 4e18, 6e18]],
-])('the axis for %s', (_name, values, minStep, ticks) => {
-  expect(buildAmountAxis(values, minStep)).toEqual({ ticks, max: ticks.at(-1) });
+])('the axis for %s', (_name, values, minStep, expectedTicks) => {
+  expect(buildAmountAxis(values, minStep)).toEqual({
+    ticks: expectedTicks,
+    max: expectedTicks.at(-1),
+  });
 });
 
 test('the curve passes through every value', () => {

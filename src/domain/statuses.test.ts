@@ -42,7 +42,7 @@ test.each([
   ['follows the sort order', { from: {}, done: SHIPPED, making: { sortOrder: 0.5 } }, 'making'],
   ['skips a cancelling status', { from: {}, cancelled: CANCELLED, done: SHIPPED }, 'done'],
   [
-    'skips an open status that is no sale',
+    'skips an open status that does not count as sales',
     { from: {}, quote: { countsAsSales: false }, done: SHIPPED },
     'done',
   ],

@@ -2,21 +2,32 @@ import { FakeErrorLog } from '../../test/fakes/fakeErrorLog';
 import { waitForBackgroundTasks } from '../../test/helpers/backgroundTasks';
 import { createSerialTask } from './serialTask';
 
-test('calls during a run cause one more run, after it', async () => {
+/** Starts a run that stays pending until `finishFirstRun` is called, then requests two more. */
+async function requestRunsDuringFirstRun() {
   const firstRun = Promise.withResolvers();
   const task = jest.fn(() => firstRun.promise);
   const requestRun = createSerialTask(task, new FakeErrorLog());
   requestRun();
   await waitForBackgroundTasks();
-
   requestRun();
   requestRun();
   await waitForBackgroundTasks();
-  const runCountDuringFirstRun = task.mock.calls.length;
-  firstRun.resolve();
+  return { task, finishFirstRun: firstRun.resolve };
+}
+
+test('no run starts while another is pending', async () => {
+  const { task } = await requestRunsDuringFirstRun();
+
+  expect(task).toHaveBeenCalledTimes(1);
+});
+
+test('the calls during a run cause one more run', async () => {
+  const { task, finishFirstRun } = await requestRunsDuringFirstRun();
+
+  finishFirstRun();
   await waitForBackgroundTasks();
 
-  expect([runCountDuringFirstRun, task.mock.calls.length]).toEqual([1, 2]);
+  expect(task).toHaveBeenCalledTimes(2);
 });
 
 test('every failed run is logged', async () => {

@@ -10,11 +10,15 @@ export function openFileContext(path: string) {
   return createTestContext({ openSqlConnection: async () => openNodeSqlConnection(path) });
 }
 
+export function createTemporaryDirectory() {
+  return mkdtempSync(join(tmpdir(), 'creator-orders-'));
+}
+
 /** Calls `operation` with a new directory, and removes the directory afterwards. */
 export async function withTemporaryDirectory<Result>(
   operation: (directory: string) => Promise<Result>,
 ) {
-  const directory = mkdtempSync(join(tmpdir(), 'creator-orders-'));
+  const directory = createTemporaryDirectory();
   try {
     return await operation(directory);
   } finally {

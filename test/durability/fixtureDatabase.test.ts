@@ -1,6 +1,5 @@
 /** Every later release must keep opening the database of schema version 1. */
-import { copyFileSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync, existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { MIGRATIONS } from '../../src/database/migrations/migrations';
@@ -8,7 +7,7 @@ import { listOrders } from '../../src/database/queries/orderLists';
 import { findOrderDetail } from '../../src/database/queries/orders';
 import { updateOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
-import { dumpDatabase, openFileContext } from './databaseFiles';
+import { createTemporaryDirectory, dumpDatabase, openFileContext } from './databaseFiles';
 import { getFixturePath, readTables } from './fixtureDatabase';
 
 const EXPECTED_TABLES = JSON.parse(readFileSync(getFixturePath(1, 'json'), 'utf8'));
@@ -18,7 +17,7 @@ let directory;
 let context;
 
 beforeEach(async () => {
-  directory = mkdtempSync(join(tmpdir(), 'fixture-database-'));
+  directory = createTemporaryDirectory();
   copyFileSync(getFixturePath(1, 'db'), join(directory, 'orders.db'));
   context = await openFileContext(join(directory, 'orders.db'));
 });

@@ -1,5 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { range } from 'es-toolkit/math';
 
@@ -13,7 +12,7 @@ import { openNodeSqlConnection } from '../fakes/nodeSqlConnection';
 import { createSpreadsheetRequest, exportZip, importFile, restoreFiles } from '../helpers/csvFiles';
 import { createOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
-import { checkIntegrity, dumpDatabase } from './databaseFiles';
+import { checkIntegrity, createTemporaryDirectory, dumpDatabase } from './databaseFiles';
 import { buildMigration, createInitialDatabase } from './workloads';
 
 /** Enough for the start of each operation, so that it fails after it has written rows. */
@@ -43,7 +42,7 @@ let directory;
 let path;
 
 beforeEach(async () => {
-  directory = mkdtempSync(join(tmpdir(), 'full-disk-'));
+  directory = createTemporaryDirectory();
   path = join(directory, 'orders.db');
   await createInitialDatabase(path);
 });
@@ -62,14 +61,14 @@ async function openAlmostFullConnection() {
   return connection;
 }
 
-async function readFile(read) {
+async function inspectDatabase(inspect) {
   const connection = openNodeSqlConnection(path);
-  const result = await read(connection);
+  const result = await inspect(connection);
   await connection.close();
   return result;
 }
 
-describe.each(Object.entries(OPERATIONS))('a full disk during a %s', (_name, runOperation) => {
+describe.each(Object.entries(OPERATIONS))('a full disk during the %s', (_name, runOperation) => {
   test('is reported as full storage', async () => {
     const { t } = createTranslator(US_LOCALE);
 
@@ -79,11 +78,11 @@ describe.each(Object.entries(OPERATIONS))('a full disk during a %s', (_name, run
   });
 
   test('changes no row', async () => {
-    const expectedDump = await readFile(dumpDatabase);
+    const expectedDump = await inspectDatabase(dumpDatabase);
 
     await expect(runOperation(await openAlmostFullConnection())).rejects.toThrow('disk is full');
 
-    expect(await readFile(dumpDatabase)).toEqual(expectedDump);
+    expect(await inspectDatabase(dumpDatabase)).toEqual(expectedDump);
   });
 
   test('leaves an intact database when it is repeated with free space', async () => {
@@ -91,6 +90,6 @@ describe.each(Object.entries(OPERATIONS))('a full disk during a %s', (_name, run
 
     await runOperation(openNodeSqlConnection(path));
 
-    expect(await readFile(checkIntegrity)).toBe('ok');
+    expect(await inspectDatabase(checkIntegrity)).toBe('ok');
   });
 });

@@ -31,7 +31,8 @@ export function runKillTrials(workloadName: WorkloadName, killCount: number): Pr
     await createInitialDatabase(initialPath);
     let copyCount = 0;
     function copyInitialDatabase() {
-      const path = join(directory, `copy-${(copyCount += 1)}.db`);
+      copyCount += 1;
+      const path = join(directory, `copy-${copyCount}.db`);
       copyFileSync(initialPath, path);
       return path;
     }

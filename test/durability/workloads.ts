@@ -8,15 +8,14 @@ import { SeededRandom } from '../../dev/sampleData/seededRandom';
 import { seedLargeShop } from '../../dev/sampleData/seedLargeShop';
 import { MIGRATIONS, type Migration } from '../../src/database/migrations/migrations';
 import { openDatabase } from '../../src/database/openDatabase';
-import { runWrite } from '../../src/database/write/runWrite';
 import { DAY_MS } from '../../src/domain/dates';
 import { SHIPPED_STATUS_ID } from '../../src/domain/statuses';
 import { commitRestore } from '../../src/services/backup/commitRestore';
 import { prepareRestore } from '../../src/services/backup/prepareRestore';
-import { writeEntitlement } from '../../src/services/entitlement/entitlement';
 import { changeOrderStatus } from '../../src/services/orders/changeOrderStatus';
 import { openNodeSqlConnection } from '../fakes/nodeSqlConnection';
 import { exportZip, getPlan } from '../helpers/csvFiles';
+import { setTier } from '../helpers/entitlement';
 import { createOrder, updateOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 import { openFileContext } from './databaseFiles';
@@ -38,7 +37,7 @@ export type WorkloadName = keyof typeof WORKLOADS;
 /** Writes the shop that every workload starts from. */
 export async function createInitialDatabase(path: string) {
   const context = await openFileContext(path);
-  await runWrite(context, (writer) => writeEntitlement(writer, true));
+  await setTier(context, 'pro');
   await seedLargeShop(context, INITIAL_ORDER_COUNT);
   await context.database.destroy();
 }
@@ -47,7 +46,7 @@ export function openLatestRelease(path: string) {
   return openRelease(path, Math.max(...ADDED_MIGRATION_COUNTS));
 }
 
-/** Stands in for a later release's migration: it changes the schema and rewrites existing rows. */
+/** Returns a migration like that of a later release: it changes the schema and rewrites existing rows. */
 export function buildMigration(version: number): Migration {
   return [
     `ALTER TABLE orders ADD COLUMN label${version} TEXT`,
@@ -65,7 +64,9 @@ async function listSaveSteps(path: string): Promise<Step[]> {
   const items = [{ name: 'Mug' }, { name: 'Saucer' }];
   let id = '';
   return range(10).flatMap(() => [
-    async () => (id = await createOrder(context, { deadline, items })),
+    async () => {
+      id = await createOrder(context, { deadline, items });
+    },
     () => updateOrder(context, id, { notes: 'Gift wrap. '.repeat(500), shippingFee: 500 }),
     () => changeOrderStatus(context, [id], SHIPPED_STATUS_ID),
   ]);

@@ -10,10 +10,15 @@ import { format } from 'prettier';
 import { MIGRATIONS } from '../../src/database/migrations/migrations';
 import { DAY_MS } from '../../src/domain/dates';
 import { SHIPPED_STATUS_ID } from '../../src/domain/statuses';
-import { savePayment } from '../../src/services/payments/savePayment';
 import { deleteRecord } from '../../src/services/trash/deleteRecord';
 import { FakeCloudAccount } from '../fakes/fakeCloudAccount';
-import { createCustomer, createOrder, createProduct, updateOrder } from '../helpers/records';
+import {
+  createCustomer,
+  createOrder,
+  createProduct,
+  recordPayment,
+  updateOrder,
+} from '../helpers/records';
 import {
   addPhoto,
   createOnlineDevice,
@@ -32,11 +37,10 @@ async function addRecords(device: SyncDevice) {
   const items = [{ productId, quantity: 2, unitPrice: 3400, unitCost: 1200 }, { name: 'Gift box' }];
   const deadline = device.clock.now() + 7 * DAY_MS;
   const orderId = await createOrder(device, { customerId, items, deadline, shippingFee: 800 });
-  await savePayment(device, {
-    id: device.generateId(),
-    currency: 'USD',
-    orderId,
-    input: { amount: 2000, paymentDate: '2026-10-14', paymentMethod: 'cash' },
+  await recordPayment(device, orderId, {
+    amount: 2000,
+    paymentDate: '2026-10-14',
+    paymentMethod: 'cash',
   });
   await addPhoto(device, 'order', orderId);
   await createOrder(device, { title: 'Vase 🏺', statusId: SHIPPED_STATUS_ID, items: [{}] });

@@ -17,18 +17,18 @@ export class FakeBilling implements Billing {
   private readonly listeners = new Set<(purchase: StorePurchase) => void>();
 
   async fetchDisplayPrice(): Promise<string> {
-    await this.connect();
+    await this.connectToStore();
     return this.displayPrice;
   }
 
   async requestPurchase(): Promise<StorePurchase> {
-    await this.connect();
+    await this.connectToStore();
     if (this.purchaseState !== null) throw new BillingError('alreadyOwned', 'Already owned.');
     switch (this.purchaseResponse) {
       case 'granted':
-        return this.announcePurchase('purchased');
+        return this.emitPurchase('purchased');
       case 'pending':
-        return this.announcePurchase('pending');
+        return this.emitPurchase('pending');
       case 'deferred':
         throw new BillingError('awaitingApproval', 'The purchase is awaiting approval.');
       case 'cancelled':
@@ -39,12 +39,12 @@ export class FakeBilling implements Billing {
   }
 
   async listPurchases(): Promise<StorePurchase[]> {
-    await this.connect();
+    await this.connectToStore();
     return this.purchaseState === null ? [] : [this.createPurchase(this.purchaseState)];
   }
 
   restorePurchases(): Promise<void> {
-    return this.connect();
+    return this.connectToStore();
   }
 
   subscribeToPurchases(listener: (purchase: StorePurchase) => void): () => void {
@@ -54,10 +54,10 @@ export class FakeBilling implements Billing {
 
   /** Completes a deferred or pending purchase. */
   approvePurchase(): void {
-    this.announcePurchase('purchased');
+    this.emitPurchase('purchased');
   }
 
-  private announcePurchase(state: StorePurchase['state']): StorePurchase {
+  private emitPurchase(state: StorePurchase['state']): StorePurchase {
     this.purchaseState = state;
     const purchase = this.createPurchase(state);
     for (const listener of this.listeners) listener(purchase);
@@ -66,13 +66,13 @@ export class FakeBilling implements Billing {
 
   private createPurchase(state: StorePurchase['state']): StorePurchase {
     const finish = async (): Promise<void> => {
-      await this.connect();
+      await this.connectToStore();
       this.isPurchaseFinished = true;
     };
     return { productId: PRO_PRODUCT_ID, state, finish };
   }
 
-  private async connect(): Promise<void> {
+  private async connectToStore(): Promise<void> {
     if (!this.isResponding) await new Promise(() => undefined);
     if (!this.isReachable) throw new BillingError('storeUnreachable', 'The store is offline.');
   }

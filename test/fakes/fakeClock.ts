@@ -6,7 +6,7 @@ interface Timer {
   callback: () => void;
 }
 
-/** A clock that moves only when told to. */
+/** A clock that changes only through `advanceBy` and `setTime`. */
 export class FakeClock implements Clock {
   private readonly timers = new Set<Timer>();
 

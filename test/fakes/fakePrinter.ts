@@ -8,17 +8,17 @@ export class FakePrinter implements Printer {
   canRender = true;
 
   async printJob(job: PrintJob): Promise<void> {
-    this.render(job);
+    this.assertCanRender(job);
     this.printedJobs.push(job);
   }
 
   async createPdf(job: PrintJob): Promise<string> {
-    this.render(job);
+    this.assertCanRender(job);
     this.pdfJobs.push(job);
     return `file:///cache/${encodeURIComponent(job.fileName)}`;
   }
 
-  private render(job: PrintJob): void {
+  private assertCanRender(job: PrintJob): void {
     if (!this.canRender) throw new Error(`cannot render ${job.fileName}: canRender is false`);
   }
 }

@@ -10,6 +10,7 @@ import { commitRestore, type MatchPolicy } from '../../src/services/backup/commi
 import { exportBackup } from '../../src/services/backup/exportBackup';
 import { prepareRestore } from '../../src/services/backup/prepareRestore';
 import type { Preparation } from '../../src/services/csv/preparation';
+import type { ProgressOptions } from '../../src/services/csv/progress';
 import { commitImport } from '../../src/services/import/commitImport';
 import type { RecordType } from '../../src/services/import/importFields';
 import { inspectSpreadsheet } from '../../src/services/import/inspectSpreadsheet';
@@ -22,6 +23,12 @@ const FIXTURE_DIRECTORY = join(__dirname, '../fixtures');
 
 export function readImportFixture(fileName: string) {
   return readFileSync(join(FIXTURE_DIRECTORY, 'csvImport', fileName), 'utf8');
+}
+
+/** `fileName` is that of an import fixture, and starts with its source. */
+export function createFixtureRequest(fileName: string, editText = (text: string) => text) {
+  const [source] = fileName.split('-');
+  return { source, file: createPickedFile(fileName, editText(readImportFixture(fileName))) };
 }
 
 /** Returns the text of each file of the stored backup, by file name. */
@@ -47,8 +54,8 @@ export async function exportZip(context: ServiceContext) {
 }
 
 /** Returns the text of each exported file, with its byte order mark, by file name. */
-export async function exportTexts(context: ServiceContext) {
-  const entries = Object.entries(unzipSync((await exportBackup(context)).bytes));
+export async function exportTexts(context: ServiceContext, options?: ProgressOptions) {
+  const entries = Object.entries(unzipSync((await exportBackup(context, options)).bytes));
   return Object.fromEntries(entries.map(([name, bytes]) => [name, Buffer.from(bytes).toString()]));
 }
 

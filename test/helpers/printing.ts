@@ -1,16 +1,15 @@
 /** Contexts and sample records for the tests of labels and documents. */
 import { runWrite } from '../../src/database/write/runWrite';
 import type { CustomerInput, SenderInput } from '../../src/domain/inputs';
-import type { PaymentInput } from '../../src/domain/payments';
 import type { Settings } from '../../src/domain/settings';
-import { savePayment } from '../../src/services/payments/savePayment';
 import type { LabelJob } from '../../src/services/printing/labels/labelLayout';
 import type { LabelOptions } from '../../src/services/printing/labels/labelOptions';
-import type { ServiceContext } from '../../src/services/serviceContext';
-import { getSettings, writeSettings } from '../../src/services/settings/settings';
+import { writeSettings } from '../../src/services/settings/settings';
 import { US_LOCALE } from '../fakes/deviceLocales';
 import { buildCustomerInput } from './records';
 import { createTestContext } from './testContext';
+
+export { recordPayment } from './records';
 
 export const SHARE_ANCHOR = { x: 16, y: 700, width: 358, height: 50 };
 
@@ -99,16 +98,4 @@ export function buildLabelJob(
     honorific: null,
   };
   return { recipients, sender, options: { ...defaultOptions, ...options } };
-}
-
-export async function recordPayment(
-  context: ServiceContext,
-  orderId: string,
-  fields: Partial<PaymentInput>,
-) {
-  const id = context.generateId();
-  const { currency } = await getSettings(context);
-  const input = { amount: 1000, paymentDate: '2026-10-03', paymentMethod: 'card', ...fields };
-  await savePayment(context, { id, orderId, currency, input });
-  return id;
 }

@@ -1,4 +1,4 @@
-/** Creates records through the real services. Each function returns the id of the new record. */
+/** Creates records through the real services. A function that creates one returns its id. */
 import { findOrderDetail } from '../../src/database/queries/orders';
 import { toCalendarDate } from '../../src/domain/dates';
 import {
@@ -9,9 +9,11 @@ import {
   type ProductInput,
   type StatusInput,
 } from '../../src/domain/inputs';
+import type { PaymentInput } from '../../src/domain/payments';
 import { RECEIVED_STATUS_ID } from '../../src/domain/statuses';
 import { saveCustomer } from '../../src/services/customers/saveCustomer';
 import { saveOrder } from '../../src/services/orders/saveOrder';
+import { savePayment } from '../../src/services/payments/savePayment';
 import { saveProduct } from '../../src/services/products/saveProduct';
 import type { ServiceContext } from '../../src/services/serviceContext';
 import { getSettings } from '../../src/services/settings/settings';
@@ -57,6 +59,10 @@ export async function readOrderInput(context: ServiceContext, id: string) {
   return orderInputSchema.parse({ ...detail?.order, items: detail?.items });
 }
 
+export async function listItemNames(context: ServiceContext, orderId: string) {
+  return (await readOrderInput(context, orderId)).items.map((item) => item.name);
+}
+
 export async function updateOrder(
   context: ServiceContext,
   id: string,
@@ -65,6 +71,21 @@ export async function updateOrder(
   const initialInput = await readOrderInput(context, id);
   const { currency } = await getSettings(context);
   await saveOrder(context, { id, currency, initialInput, input: { ...initialInput, ...fields } });
+}
+
+export function buildPaymentInput(fields: Partial<PaymentInput> = {}): PaymentInput {
+  return { amount: 1000, paymentDate: '2026-10-03', paymentMethod: 'card', ...fields };
+}
+
+export async function recordPayment(
+  context: ServiceContext,
+  orderId: string,
+  fields: Partial<PaymentInput> = {},
+) {
+  const id = context.generateId();
+  const { currency } = await getSettings(context);
+  await savePayment(context, { id, orderId, currency, input: buildPaymentInput(fields) });
+  return id;
 }
 
 export function buildCustomerInput(fields: Partial<CustomerInput> = {}): CustomerInput {

@@ -4,13 +4,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { runAndRender } from './app';
 
 const GRAPH_WIDTH = 330;
-const INCLUDE_HIDDEN = { includeHiddenElements: true };
+const QUERY_OPTIONS = { includeHiddenElements: true };
 
 /** react-native-graph 1.4 calls deprecated functions. Remove this when it no longer does. */
 const GRAPH_LIBRARY_WARNING = /^\[react-native-skia\] SkPath\.\w+\(\) is deprecated/;
 
 function findTouchArea() {
-  return screen.findByTestId('sales-touch-area', INCLUDE_HIDDEN);
+  return screen.findByTestId('sales-touch-area', QUERY_OPTIONS);
 }
 
 async function fireGraphEvent(element, eventName: string, nativeEvent: object) {
@@ -27,7 +27,7 @@ async function fireGraphEvent(element, eventName: string, nativeEvent: object) {
 }
 
 export function findGraphText(text: string) {
-  return screen.findByText(text, INCLUDE_HIDDEN);
+  return screen.findByText(text, QUERY_OPTIONS);
 }
 
 /** Jest computes no layout, and the graph draws its line only once it has a width. */

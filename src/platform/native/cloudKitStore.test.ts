@@ -1,4 +1,4 @@
-/** The Swift cannot run here, so these tests read its types and hold the adapter's JSON to them. */
+/** The Swift cannot run here, so these tests validate the adapter's JSON against its types. */
 import { readdirSync, readFileSync } from 'node:fs';
 import { z } from 'zod';
 
@@ -31,9 +31,6 @@ function buildSchema(swiftType, direction) {
 
 /** Returns a store whose module accepts and returns only what the Swift function's types allow. */
 function createStore(functionName, response) {
-  expect(swiftSource).toMatch(
-    new RegExp(`AsyncFunction\\("${functionName}"\\).*\\n.*\\.${functionName}\\)`),
-  );
   const [, requestType, valueType] = swiftSource.match(
     new RegExp(`func ${functionName}\\(_ request: (\\w+)\\) async throws -> (\\w+)`),
   );
@@ -55,7 +52,16 @@ const RECORD = { name: 'orders.1', payload: '{}', changeTag: 'a1' };
 const NEW_RECORD = { ...RECORD, changeTag: null };
 const PAGE = { records: [RECORD], deletedNames: ['orders.2'], changeToken: 'AQ==', hasMore: true };
 
-test.each([
+test.each(Object.keys(createCloudKitStore(null)))(
+  'the module binds %s to the Swift function of that name',
+  (functionName) => {
+    expect(swiftSource).toMatch(
+      new RegExp(`AsyncFunction\\("${functionName}"\\).*\\n.*\\.${functionName}\\)`),
+    );
+  },
+);
+
+describe.each([
   ['getAccountId', [], {}, { accountId: '_abc' }, '_abc'],
   ['createZones', [], {}, {}, undefined],
   ['deleteZones', [], {}, {}, undefined],
@@ -67,13 +73,20 @@ test.each([
   ['downloadFile', ['a'], { name: 'a' }, { uri: 'file:///b' }, 'file:///b'],
   ['downloadFile', ['a'], { name: 'a' }, {}, null],
   ['deleteFiles', [['a']], { names: ['a'] }, {}, undefined],
-])('%s%j sends %j and reads %j', async (name, parameters, expectedRequest, value, expected) => {
-  const { store, requests } = createStore(name, { value });
+])('%s%j (case %#)', (functionName, parameters, expectedRequest, value, expectedResult) => {
+  test('sends its request', async () => {
+    const { store, requests } = createStore(functionName, { value });
 
-  const result = await store[name](...parameters);
+    await store[functionName](...parameters);
 
-  expect(requests).toEqual([expectedRequest]);
-  expect(result).toEqual(expected);
+    expect(requests).toEqual([expectedRequest]);
+  });
+
+  test('returns the value of the response', async () => {
+    const { store } = createStore(functionName, { value });
+
+    expect(await store[functionName](...parameters)).toEqual(expectedResult);
+  });
 });
 
 test.each([
@@ -95,7 +108,7 @@ test('an error becomes a CloudError with its retry delay', async () => {
   await expect(store.pull(null)).rejects.toMatchObject({ name: 'CloudError', ...error });
 });
 
-test('Swift and TypeScript know the same error codes', () => {
+test('Swift and TypeScript define the same error codes', () => {
   const swiftCodes = [...swiftSource.matchAll(/\.(\w+): "\1"/g)].map(([, code]) => code);
 
   expect([...swiftCodes, 'encryptedDataReset', 'unknown'].sort()).toEqual(

@@ -7,20 +7,21 @@ import {
   restoreFiles,
   toPickedFiles,
 } from '../../../test/helpers/csvFiles';
+import { createNumberedOrders, createProContext } from '../../../test/helpers/proTier';
 import {
   buildOrderInput,
   createOrder,
   createProduct,
   readOrderInput,
+  recordPayment,
   updateOrder,
 } from '../../../test/helpers/records';
 import { createTestContext, parseLocalTime } from '../../../test/helpers/testContext';
+import { countOrders } from '../../database/queries/orderLists';
 import { findOrderDetail } from '../../database/queries/orders';
 import { listStatuses } from '../../database/queries/statuses';
-import { runWrite } from '../../database/write/runWrite';
 import { DAY_MS } from '../../domain/dates';
 import { IN_PROGRESS_STATUS_ID, RECEIVED_STATUS_ID } from '../../domain/statuses';
-import { writeEntitlement } from '../entitlement/entitlement';
 import { getSettings } from '../settings/settings';
 import { deleteStatus } from '../statuses/deleteStatus';
 import { deleteRecord } from '../trash/deleteRecord';
@@ -43,21 +44,19 @@ async function createBackedUpOrder() {
   return { context, id, files, backedUpAt };
 }
 
-function addPayment(context, orderId) {
-  const payment = { orderId, amount: 500, paymentDate: '2026-10-14', paymentMethod: 'cash' };
-  return runWrite(context, (writer) => writer.saveRows('payments', [{ id: 'late', ...payment }]));
-}
+test.each(['replace', 'skip'])(
+  'a deleted order is restored with its lines under %s',
+  async (policy) => {
+    const { context, id, files } = await createBackedUpOrder();
+    await deleteRecord(context, { tableName: 'orders', id });
 
-test.each(['replace', 'skip'])('a deleted order comes back whole under %s', async (policy) => {
-  const { context, id, files } = await createBackedUpOrder();
-  await deleteRecord(context, { tableName: 'orders', id });
+    await restoreFiles(context, files, policy);
 
-  await restoreFiles(context, files, policy);
+    expect(await findOrderDetail(context.database, id)).toMatchObject({ total: 2000 });
+  },
+);
 
-  expect(await findOrderDetail(context.database, id)).toMatchObject({ total: 2000 });
-});
-
-test('a purged order comes back with a version newer than its tombstone', async () => {
+test('a purged order is restored with a version newer than its tombstone', async () => {
   const { context, id, files } = await createBackedUpOrder();
   await deleteRecord(context, { tableName: 'orders', id });
   await eraseRecord(context, { tableName: 'orders', id });
@@ -85,7 +84,7 @@ test('a replaced order has exactly the lines of the backup', async () => {
 
 test('a replaced order has exactly the payments of the backup', async () => {
   const { context, id, files } = await createBackedUpOrder();
-  await addPayment(context, id);
+  await recordPayment(context, id, { amount: 500 });
 
   await restoreFiles(context, files, 'replace');
 
@@ -97,7 +96,7 @@ test('a backup without payments.csv keeps the stored payments', async () => {
   const files = BACKUP_FILES.filter((file) => file.name !== 'payments.csv');
   await restoreFiles(context, files);
   const [{ id }] = await listRows(context, 'orders');
-  await addPayment(context, id);
+  await recordPayment(context, id, { amount: 500 });
 
   await restoreFiles(context, files, 'replace');
 
@@ -162,7 +161,7 @@ test('a new device adopts the currency of the backup', async () => {
   expect(await getSettings(context)).toMatchObject({ currency: 'USD' });
 });
 
-test('a new device ends up with the statuses of the backup, even under skip', async () => {
+test('a new device gets exactly the statuses of the backup, even under skip', async () => {
   const source = await createTestContext();
   await deleteStatus(source, IN_PROGRESS_STATUS_ID, RECEIVED_STATUS_ID);
   const target = await createTestContext({ locale: JAPAN_LOCALE });
@@ -185,13 +184,14 @@ test('a seeded status that the backup lacks stays while an order uses it', async
 });
 
 test('the free order limit does not apply', async () => {
-  const source = await createTestContext();
-  await runWrite(source, (writer) => writeEntitlement(writer, true));
-  for (let index = 0; index < 31; index += 1) await createOrder(source);
+  const source = await createProContext();
+  await createNumberedOrders(source, 31);
+  const target = await createTestContext();
 
-  const { counts } = await restoreFiles(await createTestContext(), [await exportZip(source)]);
+  const { counts } = await restoreFiles(target, [await exportZip(source)]);
 
   expect(counts.orders).toBe(31);
+  expect(await countOrders(target.database)).toBe(31);
 });
 
 test('progress reaches 1', async () => {
@@ -210,12 +210,12 @@ test('cancelling midway writes nothing', async () => {
   const controller = new AbortController();
   const onProgress = (fraction) => fraction > 0.5 && controller.abort();
 
-  const restore = commitRestore(context, plan, 'replace', {
+  const restoring = commitRestore(context, plan, 'replace', {
     signal: controller.signal,
     onProgress,
   });
 
-  await expect(restore).rejects.toMatchObject({ name: 'AbortError' });
+  await expect(restoring).rejects.toMatchObject({ name: 'AbortError' });
   expect(await listRows(context, 'customers')).toEqual([]);
 });
 

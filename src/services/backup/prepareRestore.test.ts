@@ -102,8 +102,8 @@ test.each([
   ['payments.csv', (text) => text.replace('USD', ''), { code: 'missingValue', column: 'currency' }],
 ])(
   'a damaged %s is refused with its cause (case %#)',
-  async (fileName, damage, expectedProblem) => {
-    const result = await prepareChangedBackup({ [fileName]: damage(BACKUP[fileName]) });
+  async (fileName, corruptText, expectedProblem) => {
+    const result = await prepareChangedBackup({ [fileName]: corruptText(BACKUP[fileName]) });
 
     expect(result).toMatchObject({ kind: 'refused', problem: { fileName, ...expectedProblem } });
   },

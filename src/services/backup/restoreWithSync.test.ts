@@ -1,5 +1,5 @@
 import { exportZip, restoreFiles } from '../../../test/helpers/csvFiles';
-import { readOrderInput, updateOrder } from '../../../test/helpers/records';
+import { listItemNames, readOrderInput, updateOrder } from '../../../test/helpers/records';
 import {
   createOfflineDevice,
   createPairWithOrder,
@@ -21,6 +21,16 @@ async function createBackedUpPair() {
   return { ...pair, files };
 }
 
+/** Restores `files` an hour later on a device that has never synced, then syncs it and `phone`. */
+async function restoreOnNewPhone(account, phone, files) {
+  const newPhone = await createOfflineDevice(account);
+  newPhone.clock.setTime(phone.clock.now() + HOUR_MS);
+  await restoreFiles(newPhone, files, 'skip');
+  await goOnline(newPhone);
+  await syncDevices(phone);
+  return newPhone;
+}
+
 function advanceClocks(...devices) {
   for (const device of devices) device.clock.advanceBy(HOUR_MS);
 }
@@ -29,20 +39,12 @@ function readTitles(devices, orderId) {
   return Promise.all(devices.map((device) => readOrderTitle(device, orderId)));
 }
 
-async function listItemNames(device, orderId) {
-  return (await readOrderInput(device, orderId)).items.map((item) => item.name);
-}
-
 test('an old backup restored before the first pull does not overwrite newer cloud data', async () => {
   const { account, phone, orderId, files } = await createBackedUpPair();
   await updateOrder(phone, orderId, { title: 'Newer' });
   await syncDevices(phone);
-  const newPhone = await createOfflineDevice(account);
-  newPhone.clock.setTime(phone.clock.now() + HOUR_MS);
 
-  await restoreFiles(newPhone, files, 'skip');
-  await goOnline(newPhone);
-  await syncDevices(phone);
+  const newPhone = await restoreOnNewPhone(account, phone, files);
 
   expect(await readTitles([phone, newPhone], orderId)).toEqual(['Newer', 'Newer']);
 });
@@ -51,7 +53,7 @@ describe.each([
   ['deleted', (device, id) => deleteRecord(device, { tableName: 'orders', id })],
   ['purged', eraseOrder],
 ])('a %s order', (_state, removeOrder) => {
-  test.each(['skip', 'replace'])('restored with %s stays whole after sync', async (policy) => {
+  test.each(['skip', 'replace'])('restored with %s keeps its lines after sync', async (policy) => {
     const { phone, tablet, orderId, files } = await createBackedUpPair();
     await removeOrder(phone, orderId);
     await syncDevices(phone, tablet);
@@ -69,12 +71,8 @@ test('a purged order restored on a new device before its first pull stays', asyn
   const { account, phone, orderId, files } = await createBackedUpPair();
   await eraseOrder(phone, orderId);
   await syncDevices(phone);
-  const newPhone = await createOfflineDevice(account);
-  newPhone.clock.setTime(phone.clock.now() + HOUR_MS);
 
-  await restoreFiles(newPhone, files, 'skip');
-  await goOnline(newPhone);
-  await syncDevices(phone);
+  const newPhone = await restoreOnNewPhone(account, phone, files);
 
   expect(await listItemNames(newPhone, orderId)).toEqual(['Mug']);
   expect(await listItemNames(phone, orderId)).toEqual(['Mug']);

@@ -31,7 +31,7 @@ test('a day counts its open, overdue and finished orders', async () => {
 test.each(['America/Los_Angeles', 'Asia/Tokyo'])(
   'in %s, days end at local midnight',
   async (timeZone) => {
-    globalThis.setTimeZone(timeZone);
+    setTimeZone(timeZone);
     const context = await createTestContext();
     for (const time of ['09-30T23:59', '10-02T00:00', '10-30T23:59', '11-01T00:00']) {
       await createOrder(context, { deadline: parseLocalTime(`2026-${time}`) });

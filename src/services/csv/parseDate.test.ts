@@ -1,5 +1,5 @@
 import { parseLocalTime } from '../../../test/helpers/testContext';
-import { parseDate } from './parseDate';
+import { DATE_ORDERS, parseDate } from './parseDate';
 
 test.each([
   '2026-03-05',
@@ -14,7 +14,9 @@ test.each([
   '5 March 2026',
   '05-Mar-26',
 ])('%s is 5 March 2026 in any date order', (text) => {
-  expect(parseDate(text, 'monthFirst')).toEqual({ calendarDate: '2026-03-05', timestamp: null });
+  for (const dateOrder of DATE_ORDERS) {
+    expect(parseDate(text, dateOrder)).toEqual({ calendarDate: '2026-03-05', timestamp: null });
+  }
 });
 
 test.each([

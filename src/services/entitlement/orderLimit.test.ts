@@ -40,7 +40,7 @@ test('submitting the 30th order twice is not refused', async () => {
   expect(await getOrderUsage(context.database)).toMatchObject({ orderCount: 30 });
 });
 
-test('deleting an order frees a slot', async () => {
+test('a deleted order does not count towards the limit', async () => {
   const { context, firstOrder } = await createShop(30);
   await deleteRecord(context, firstOrder);
 
@@ -49,7 +49,7 @@ test('deleting an order frees a slot', async () => {
   expect(await getOrderUsage(context.database)).toMatchObject({ orderCount: 30 });
 });
 
-test('a deleted order cannot return past the limit', async () => {
+test('a deleted order cannot be undeleted past the limit', async () => {
   const { context, firstOrder } = await createShop(30);
   await deleteRecord(context, firstOrder);
   await createOrder(context);
@@ -57,7 +57,7 @@ test('a deleted order cannot return past the limit', async () => {
   await expect(undeleteRecord(context, firstOrder)).rejects.toMatchObject(LIMIT_ERROR);
 });
 
-test('an open form cannot bring a deleted order back past the limit', async () => {
+test('an open form cannot undelete an order past the limit', async () => {
   const { context, firstOrder } = await createShop(30);
   const input = await readOrderInput(context, firstOrder.id);
   await deleteRecord(context, firstOrder);

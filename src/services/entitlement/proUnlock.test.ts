@@ -9,7 +9,7 @@ function createBillingContext(storeState = {}) {
   return createTestContext({ billing: Object.assign(new FakeBilling(), storeState) });
 }
 
-async function isPro(context) {
+async function readSettledEntitlement(context) {
   await waitForBackgroundTasks();
   return hasProEntitlement(context.database);
 }
@@ -23,7 +23,7 @@ test.each([
   expect(await loadProPrice(context)).toEqual(expectedOutcome);
 });
 
-test.each([
+describe.each([
   [{}, { type: 'purchased' }, true],
   [{ purchaseState: 'purchased' }, { type: 'alreadyPro' }, true],
   [{ purchaseState: 'pending' }, { type: 'awaitingApproval' }, false],
@@ -36,28 +36,44 @@ test.each([
     false,
   ],
   [{ isReachable: false }, { type: 'storeUnreachable' }, false],
-])('buying with %j gives %j, and Pro is %s', async (storeState, expectedOutcome, expectedPro) => {
-  const context = await createBillingContext(storeState);
+])('buying with %j', (storeState, expectedOutcome, expectedEntitlement) => {
+  test(`gives ${expectedOutcome.type}`, async () => {
+    const context = await createBillingContext(storeState);
 
-  const outcome = await purchasePro(context);
+    expect(await purchasePro(context)).toEqual(expectedOutcome);
+  });
 
-  expect([outcome, await isPro(context)]).toEqual([expectedOutcome, expectedPro]);
+  test(`leaves the entitlement ${expectedEntitlement}`, async () => {
+    const context = await createBillingContext(storeState);
+
+    await purchasePro(context);
+
+    expect(await readSettledEntitlement(context)).toBe(expectedEntitlement);
+  });
 });
 
-test.each([
+describe.each([
   [{ purchaseState: 'purchased' }, 'restored', true],
   [{ purchaseState: 'pending' }, 'awaitingApproval', false],
   [{}, 'nothingToRestore', false],
   [{ isReachable: false }, 'storeUnreachable', false],
-])('restoring with %j gives %s, and Pro is %s', async (storeState, type, expectedPro) => {
-  const context = await createBillingContext(storeState);
+])('restoring with %j', (storeState, expectedType, expectedEntitlement) => {
+  test(`gives ${expectedType}`, async () => {
+    const context = await createBillingContext(storeState);
 
-  const outcome = await restorePro(context);
+    expect(await restorePro(context)).toEqual({ type: expectedType });
+  });
 
-  expect([outcome, await isPro(context)]).toEqual([{ type }, expectedPro]);
+  test(`leaves the entitlement ${expectedEntitlement}`, async () => {
+    const context = await createBillingContext(storeState);
+
+    await restorePro(context);
+
+    expect(await readSettledEntitlement(context)).toBe(expectedEntitlement);
+  });
 });
 
-test('buying with Pro does not ask the store', async () => {
+test('buying with Pro does not call the store', async () => {
   const context = await createBillingContext({ isReachable: false });
   await setTier(context, 'pro');
 
@@ -88,7 +104,7 @@ test('a launch finds the purchase of the account', async () => {
 
   startEntitlementRefresh(context);
 
-  expect(await isPro(context)).toBe(true);
+  expect(await readSettledEntitlement(context)).toBe(true);
 });
 
 test('the cached entitlement applies while the store is unreachable', async () => {
@@ -97,7 +113,7 @@ test('the cached entitlement applies while the store is unreachable', async () =
 
   startEntitlementRefresh(context);
 
-  expect(await isPro(context)).toBe(true);
+  expect(await readSettledEntitlement(context)).toBe(true);
 });
 
 test('a refund returns to the free tier on return to the foreground', async () => {
@@ -108,32 +124,40 @@ test('a refund returns to the free tier on return to the foreground', async () =
 
   context.appLifecycle.enterForeground();
 
-  expect(await isPro(context)).toBe(false);
+  expect(await readSettledEntitlement(context)).toBe(false);
 });
 
-test.each(['deferred', 'pending'])(
-  'a %s purchase unlocks on approval',
-  async (purchaseResponse) => {
+describe.each(['deferred', 'pending'])('a %s purchase', (purchaseResponse) => {
+  async function startPurchase() {
     const context = await createBillingContext({ purchaseResponse });
     startEntitlementRefresh(context);
     await purchasePro(context);
-    const wasPro = await isPro(context);
+    await waitForBackgroundTasks();
+    return context;
+  }
+
+  test('does not unlock before approval', async () => {
+    expect(await readSettledEntitlement(await startPurchase())).toBe(false);
+  });
+
+  test('unlocks on approval', async () => {
+    const context = await startPurchase();
 
     context.billing.approvePurchase();
 
-    expect([wasPro, await isPro(context)]).toEqual([false, true]);
-  },
-);
+    expect(await readSettledEntitlement(context)).toBe(true);
+  });
+});
 
-test('a late reply from before a purchase does not revoke it', async () => {
+test('a late response from before a purchase does not revoke it', async () => {
   const context = await createBillingContext();
-  const reply = Promise.withResolvers();
-  jest.spyOn(context.billing, 'listPurchases').mockReturnValueOnce(reply.promise);
+  const response = Promise.withResolvers();
+  jest.spyOn(context.billing, 'listPurchases').mockReturnValueOnce(response.promise);
   startEntitlementRefresh(context);
   await waitForBackgroundTasks();
   await purchasePro(context);
 
-  reply.resolve([]);
+  response.resolve([]);
 
-  expect(await isPro(context)).toBe(true);
+  expect(await readSettledEntitlement(context)).toBe(true);
 });

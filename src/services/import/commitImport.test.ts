@@ -1,14 +1,14 @@
-import { createPickedFile } from '../../../test/fakes/fakeFilePicker';
 import {
+  createFixtureRequest,
   createSpreadsheetRequest,
   exportTexts,
   exportZip,
   getPlan,
   importFile,
   listRows,
-  readImportFixture,
   restoreFiles,
 } from '../../../test/helpers/csvFiles';
+import { createNumberedOrders } from '../../../test/helpers/proTier';
 import { createCustomer, createOrder, updateOrder } from '../../../test/helpers/records';
 import { createTestContext, parseLocalTime } from '../../../test/helpers/testContext';
 import { findOrderDetail } from '../../database/queries/orders';
@@ -18,15 +18,10 @@ import { deleteRecord } from '../trash/deleteRecord';
 import { commitImport } from './commitImport';
 import { prepareImport } from './prepareImport';
 
-function createRequest(fileName: string, edit = (text: string) => text) {
-  const [source] = fileName.split('-');
-  return { source, file: createPickedFile(fileName, edit(readImportFixture(fileName))) };
-}
-
-const ETSY_REQUEST = createRequest('etsy-order-items.csv');
+const ETSY_REQUEST = createFixtureRequest('etsy-order-items.csv');
 
 /** Leaves out the last order, whose customer also placed the first. */
-const EARLIER_ETSY_REQUEST = createRequest('etsy-order-items.csv', (text) =>
+const EARLIER_ETSY_REQUEST = createFixtureRequest('etsy-order-items.csv', (text) =>
   text.replace(/.*3100000003.*\n/, ''),
 );
 
@@ -53,15 +48,24 @@ test.each(['etsy-order-items.csv', 'shopify-customers.csv', 'shopify-products.cs
   'importing %s again changes nothing',
   async (fileName) => {
     const context = await createTestContext();
-    await importFile(context, createRequest(fileName));
+    await importFile(context, createFixtureRequest(fileName));
     const expectedTexts = await exportTexts(context);
     context.clock.advanceBy(1000);
 
-    await importFile(context, createRequest(fileName));
+    await importFile(context, createFixtureRequest(fileName));
 
     expect(await exportTexts(context)).toEqual(expectedTexts);
   },
 );
+
+test('an overlapping file adds only its new orders', async () => {
+  const context = await createTestContext();
+  await importFile(context, EARLIER_ETSY_REQUEST);
+
+  await importFile(context, ETSY_REQUEST);
+
+  expect(await listRows(context, 'orders')).toHaveLength(3);
+});
 
 test("an overlapping file keeps the maker's edit", async () => {
   const context = await createTestContext();
@@ -70,7 +74,6 @@ test("an overlapping file keeps the maker's edit", async () => {
 
   await importFile(context, ETSY_REQUEST);
 
-  expect(await listRows(context, 'orders')).toHaveLength(3);
   expect((await findOrderDetail(context.database, orders[0].id)).order.title).toBe('Edited');
 });
 
@@ -127,9 +130,9 @@ test('a new order of a deleted recipient still gets an address', async () => {
 
 test('one person in two marketplaces is one customer', async () => {
   const context = await createTestContext();
-  await importFile(context, createRequest('minne-orders.csv'));
+  await importFile(context, createFixtureRequest('minne-orders.csv'));
 
-  const plan = await importFile(context, createRequest('creema-orders.csv'));
+  const plan = await importFile(context, createFixtureRequest('creema-orders.csv'));
 
   expect(plan).toMatchObject({ orders: [{}, {}], customers: [] });
 });
@@ -137,7 +140,7 @@ test('one person in two marketplaces is one customer', async () => {
 test('committing switches the currency', async () => {
   const context = await createTestContext();
 
-  await importFile(context, createRequest('minne-orders.csv'));
+  await importFile(context, createFixtureRequest('minne-orders.csv'));
 
   expect(await getSettings(context)).toMatchObject({ currency: 'JPY' });
 });
@@ -145,7 +148,7 @@ test('committing switches the currency', async () => {
 test('an open order with a future deadline gets its default reminder', async () => {
   const context = await createTestContext();
 
-  await importFile(context, createRequest('minne-orders.csv'));
+  await importFile(context, createFixtureRequest('minne-orders.csv'));
 
   expect(await listRows(context, 'reminders')).toMatchObject([
     { fireAt: parseLocalTime('2026-10-21T09:00') },
@@ -154,7 +157,7 @@ test('an open order with a future deadline gets its default reminder', async () 
 
 test('orders beyond the free limit are refused, and none is written', async () => {
   const context = await createTestContext();
-  for (let index = 0; index < 28; index += 1) await createOrder(context);
+  await createNumberedOrders(context, 28);
   const plan = getPlan(await prepareImport(context, ETSY_REQUEST));
 
   await expect(commitImport(context, plan)).rejects.toMatchObject({ code: 'orderLimitReached' });
@@ -185,9 +188,9 @@ test('cancelling midway writes nothing', async () => {
   const controller = new AbortController();
   const onProgress = (fraction) => fraction > 0.5 && controller.abort();
 
-  const commit = commitImport(context, plan, { signal: controller.signal, onProgress });
+  const committing = commitImport(context, plan, { signal: controller.signal, onProgress });
 
-  await expect(commit).rejects.toMatchObject({ name: 'AbortError' });
+  await expect(committing).rejects.toMatchObject({ name: 'AbortError' });
   expect(await listRows(context, 'orders')).toEqual([]);
 });
 

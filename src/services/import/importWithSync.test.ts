@@ -1,14 +1,7 @@
 import { FakeCloudAccount } from '../../../test/fakes/fakeCloudAccount';
-import { createSpreadsheetRequest, importFile } from '../../../test/helpers/csvFiles';
+import { createSpreadsheetRequest, importFile, listRows } from '../../../test/helpers/csvFiles';
 import { updateOrder } from '../../../test/helpers/records';
-import {
-  createOfflineDevice,
-  createOnlineDevice,
-  goOnline,
-  listRows,
-  readOrderTitle,
-  syncDevices,
-} from '../../../test/helpers/syncDevices';
+import { createOfflineDevice, createOnlineDevice, goOnline, readOrderTitle, syncDevices } from '../../../test/helpers/syncDevices';
 import { countOrders } from '../../database/queries/orderLists';
 import { DAY_MS } from '../../domain/dates';
 import { deleteRecord } from '../trash/deleteRecord';
@@ -41,7 +34,7 @@ test('importing a file again before the first pull keeps the edit in the cloud',
   expect(await readOrderTitle(newPhone, orderId)).toBe('Edited');
 });
 
-test('importing a file again before the first pull does not bring a deleted order back', async () => {
+test('importing a file again before the first pull does not undelete an order', async () => {
   const { account, phone, orderId } = await createImportedShop();
   await deleteRecord(phone, { tableName: 'orders', id: orderId });
   await syncDevices(phone);

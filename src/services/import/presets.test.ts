@@ -1,19 +1,16 @@
 import { JAPAN_LOCALE } from '../../../test/fakes/deviceLocales';
-import { createPickedFile } from '../../../test/fakes/fakeFilePicker';
-import { getPlan, readImportFixture } from '../../../test/helpers/csvFiles';
+import { createFixtureRequest, getPlan } from '../../../test/helpers/csvFiles';
 import { createTestContext, parseLocalTime } from '../../../test/helpers/testContext';
 import { CANCELLED_STATUS_ID, RECEIVED_STATUS_ID, SHIPPED_STATUS_ID } from '../../domain/statuses';
 import { prepareImport } from './prepareImport';
 
-/** The fixture's name starts with its source. */
-async function prepareFixture(fileName: string, edit = (text: string) => text) {
-  const [source] = fileName.split('-');
-  const file = createPickedFile(fileName, edit(readImportFixture(fileName)));
-  return prepareImport(await createTestContext({ locale: JAPAN_LOCALE }), { source, file });
+async function prepareFixture(fileName: string, editText?) {
+  const context = await createTestContext({ locale: JAPAN_LOCALE });
+  return prepareImport(context, createFixtureRequest(fileName, editText));
 }
 
-async function planFixture(fileName: string, edit?) {
-  return getPlan(await prepareFixture(fileName, edit));
+async function planFixture(fileName: string, editText?) {
+  return getPlan(await prepareFixture(fileName, editText));
 }
 
 test.each([
@@ -56,10 +53,15 @@ describe('Etsy', () => {
     expect(orders[0].items[0].name).toBe("Potter's mug, speckled (Glaze:Moss)");
   });
 
-  test('a long item name stays whole in the line and is shortened in the title', async () => {
-    const { order, items } = (await planFixture(FILE_NAME)).orders[1];
+  test('a long item name stays whole in the line', async () => {
+    const { items } = (await planFixture(FILE_NAME)).orders[1];
 
     expect(items[0].name).toMatch(/^Hand thrown.*kitchen decor$/);
+  });
+
+  test('a long item name is shortened in the title', async () => {
+    const { order, items } = (await planFixture(FILE_NAME)).orders[1];
+
     expect(order.title).toBe(`${items[0].name.slice(0, 99)}…`);
   });
 
@@ -94,11 +96,14 @@ describe('Etsy', () => {
 describe('Shopify', () => {
   const FILE_NAME = 'shopify-orders.csv';
 
-  test('the order date is the day in the shop, and the shipped time an instant', async () => {
-    expect((await planFixture(FILE_NAME)).orders[0].order).toMatchObject({
-      orderDate: '2026-02-01',
-      shippedAt: Date.parse('2026-02-03T17:15Z'),
-    });
+  test("the order date is the day in the shop's time zone", async () => {
+    expect((await planFixture(FILE_NAME)).orders[0].order.orderDate).toBe('2026-02-01');
+  });
+
+  test('the shipped time is read with its offset', async () => {
+    const { orders } = await planFixture(FILE_NAME);
+
+    expect(orders[0].order.shippedAt).toBe(Date.parse('2026-02-03T17:15Z'));
   });
 
   test('only a paid order gets a payment, of its total without tax', async () => {
@@ -140,9 +145,9 @@ describe('Shopify', () => {
   });
 
   test('each priced variant is a product', async () => {
-    const file = createPickedFile('products.csv', readImportFixture('shopify-products.csv'));
+    const request = createFixtureRequest('shopify-products.csv');
 
-    const result = await prepareImport(await createTestContext(), { source: 'shopify', file });
+    const result = await prepareImport(await createTestContext(), request);
 
     expect(getPlan(result)).toMatchObject({
       rejectedRows: [],

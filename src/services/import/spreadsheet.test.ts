@@ -191,31 +191,31 @@ describe('orders', () => {
 });
 
 describe('customers', () => {
-  const options = { recordType: 'customers' };
+  const OPTIONS = { recordType: 'customers' };
 
   test('contact data that the app does not accept is kept as text', async () => {
     const text = 'Name,Email,Address,Zip,Country\nAnn,ann at home,1 Road,AB 12,Atlantis\n';
 
-    expect((await planSheet(text, options)).customers).toMatchObject([
+    expect((await planSheet(text, OPTIONS)).customers).toMatchObject([
       { email: '', notes: 'ann at home', postalCode: '', address2: 'AB 12, Atlantis' },
     ]);
   });
 
-  test('namesakes without an address are told apart by e-mail address', async () => {
+  test('customers with one name and no address are distinguished by e-mail address', async () => {
     const text = 'Name,Email\nAnn,a@example.com\nAnn,b@example.com\nANN,a@example.com\n';
 
-    expect(await planSheet(text, options)).toMatchObject({ customers: [{}, {}], skippedCount: 1 });
+    expect(await planSheet(text, OPTIONS)).toMatchObject({ customers: [{}, {}], skippedCount: 1 });
   });
 
   test('a totals row is not a customer', async () => {
-    expect(await planSheet('Name,Spent\nAnn,10\nTotal,10\n', options)).toMatchObject({
+    expect(await planSheet('Name,Spent\nAnn,10\nTotal,10\n', OPTIONS)).toMatchObject({
       customers: [{ name: 'Ann' }],
       rejectedRows: [{ code: 'totalsRow', lineNumber: 3 }],
     });
   });
 
   test('a name over the length limit is rejected with the limit', async () => {
-    expect((await planSheet(`Name\n${'a'.repeat(101)}\n`, options)).rejectedRows).toMatchObject([
+    expect((await planSheet(`Name\n${'a'.repeat(101)}\n`, OPTIONS)).rejectedRows).toMatchObject([
       { code: 'textTooLong', column: 'Name', expected: '100' },
     ]);
   });

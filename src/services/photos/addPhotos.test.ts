@@ -97,11 +97,21 @@ test('images past the 20th are refused', async () => {
   expect(getOutcomeTypes(result)).toEqual(['added', 'limitReached']);
 });
 
-test('a record with 20 photos opens no picker', async () => {
+test('a record with 20 photos refuses another', async () => {
   const { context, owner } = await createOwner();
   await createPhotos(context, owner, 20);
 
   expect(await addPhotos(context, owner, LIBRARY)).toEqual({ type: 'limitReached' });
+});
+
+test('a record with 20 photos opens no picker', async () => {
+  const { context, owner } = await createOwner();
+  await createPhotos(context, owner, 20);
+  const selectImages = jest.spyOn(context.photoSource, 'selectImages');
+
+  await addPhotos(context, owner, LIBRARY);
+
+  expect(selectImages).not.toHaveBeenCalled();
 });
 
 test('two concurrent additions store 20 photos and 20 files', async () => {

@@ -130,7 +130,7 @@ function extractFigures({ total, orderCount, buckets, topProducts, grossProfit }
 }
 
 test.each(ZONES)('in %s around %s, the report equals the reference', async (timeZone, date) => {
-  globalThis.setTimeZone(timeZone);
+  setTimeZone(timeZone);
 
   const property = fc.asyncProperty(createOrdersArbitrary(date), async (orders) => {
     const context = await createTestContext();

@@ -34,6 +34,15 @@ test('any currency can be chosen before an amount is stored', async () => {
   expect(await getSettings(context)).toMatchObject({ currency: 'JPY' });
 });
 
+test('a currency with the same decimals can be chosen after an amount is stored', async () => {
+  const context = await createTestContext();
+  await createProduct(context);
+
+  await changeCurrency(context, 'EUR');
+
+  expect(await getSettings(context)).toMatchObject({ currency: 'EUR' });
+});
+
 test('a currency with the same decimals converts nothing', async () => {
   const context = await createTestContext();
   const id = await createProduct(context, { unitPrice: 3400 });

@@ -74,12 +74,19 @@ test('marking a status finished rewrites no shippedAt', async () => {
   expect(await readOrderInput(context, orderId)).toMatchObject({ shippedAt: null });
 });
 
+test('a deleted status is not listed', async () => {
+  const { context, statusId } = await createStatusWithOrder();
+
+  await deleteStatus(context, statusId, IN_PROGRESS_STATUS_ID);
+
+  expect(await listStatusIds(context)).toEqual(SEEDED_IDS);
+});
+
 test('deleting a status moves its orders to the replacement', async () => {
   const { context, statusId, orderId } = await createStatusWithOrder();
 
   await deleteStatus(context, statusId, IN_PROGRESS_STATUS_ID);
 
-  expect(await listStatusIds(context)).toEqual(SEEDED_IDS);
   expect(await readOrderInput(context, orderId)).toMatchObject({ statusId: IN_PROGRESS_STATUS_ID });
 });
 
@@ -102,7 +109,7 @@ test('undo restores the status and its orders', async () => {
   expect(detail).toMatchObject({ status: { id: statusId }, order: { shippedAt: null } });
 });
 
-test('an order that returns from deletion shows under the replacement', async () => {
+test('an undeleted order shows under the replacement', async () => {
   const { context, statusId, orderId } = await createStatusWithOrder();
   await deleteRecord(context, { tableName: 'orders', id: orderId });
   await deleteStatus(context, statusId, IN_PROGRESS_STATUS_ID);

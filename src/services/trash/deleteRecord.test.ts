@@ -21,7 +21,7 @@ async function createLinkedOrder() {
   return { context, customer, product, order: { tableName: 'orders', id } };
 }
 
-test('a deleted order returns whole', async () => {
+test('an undeleted order has its fields and lines', async () => {
   const { context, order } = await createLinkedOrder();
   const expectedInput = await readOrderInput(context, order.id);
   await deleteRecord(context, order);
@@ -86,7 +86,7 @@ test('a record that is not deleted is not erased', async () => {
   expect(await findOrderDetail(context.database, order.id)).not.toBeNull();
 });
 
-test('an erased record cannot return', async () => {
+test('an erased record cannot be undeleted', async () => {
   const { context, order } = await createLinkedOrder();
   await deleteRecord(context, order);
   await eraseRecord(context, order);

@@ -4,6 +4,7 @@ import {
   createOrder,
   createProduct,
   createStatus,
+  recordPayment,
   updateOrder,
 } from '../../../test/helpers/records';
 import {
@@ -14,7 +15,6 @@ import {
   syncDevices,
 } from '../../../test/helpers/syncDevices';
 import { createTestContext, parseLocalTime } from '../../../test/helpers/testContext';
-import { runWrite } from '../../database/write/runWrite';
 import { DAY_MS } from '../../domain/dates';
 import { getDefaultReminderId } from '../../domain/reminders';
 import { RECEIVED_STATUS_ID } from '../../domain/statuses';
@@ -29,10 +29,7 @@ async function createOrderWithChildren() {
   const context = await createTestContext();
   const deadline = parseLocalTime('2026-10-17T17:00');
   const id = await createOrder(context, { deadline, items: [{}] });
-  const payment = { id: 'payment', orderId: id, amount: 500, paymentDate: '2026-10-14' };
-  await runWrite(context, (writer) =>
-    writer.saveRows('payments', [{ ...payment, paymentMethod: 'cash' }]),
-  );
+  await recordPayment(context, id);
   const [photoId] = await createPhotos(context, { ownerType: 'order', ownerId: id });
   return { context, id, photoId };
 }

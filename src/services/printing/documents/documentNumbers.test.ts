@@ -45,14 +45,17 @@ test('a preview saves no number', async () => {
   expect(await readSavedNumber(context, orderId)).toBe('');
 });
 
-test.each([printDocuments, shareDocumentsPdf])('%p saves the proposed number', async (issue) => {
-  const context = await createPrintingContext();
-  const orderId = await createOrder(context);
+test.each([printDocuments, shareDocumentsPdf])(
+  '%p saves the proposed number',
+  async (outputDocuments) => {
+    const context = await createPrintingContext();
+    const orderId = await createOrder(context);
 
-  await issue(context, { kind: 'invoice', orderIds: [orderId] }, SHARE_ANCHOR);
+    await outputDocuments(context, { kind: 'invoice', orderIds: [orderId] }, SHARE_ANCHOR);
 
-  expect(await readSavedNumber(context, orderId)).toBe('0001');
-});
+    expect(await readSavedNumber(context, orderId)).toBe('0001');
+  },
+);
 
 test('a selection keeps saved numbers and continues the sequence for the others', async () => {
   const context = await createPrintingContext();

@@ -1,12 +1,8 @@
 import { decodeHTML } from 'entities';
 
 import { JAPAN_LOCALE } from '../../../../test/fakes/deviceLocales';
-import {
-  createPrintingContext,
-  recordPayment,
-  US_CUSTOMER,
-} from '../../../../test/helpers/printing';
-import { createCustomer, createOrder } from '../../../../test/helpers/records';
+import { createPrintingContext, US_CUSTOMER } from '../../../../test/helpers/printing';
+import { createCustomer, createOrder, recordPayment } from '../../../../test/helpers/records';
 import { deleteRecord } from '../../trash/deleteRecord';
 import { saveDocumentNumber } from './documentNumbers';
 import { loadDocumentPreview, MAX_PREVIEW_DOCUMENT_COUNT, printDocuments } from './printDocuments';
@@ -105,21 +101,27 @@ test('a deleted order has no preview', async () => {
   expect(preview).toEqual({ status: 'ordersDeleted' });
 });
 
-test('a packing slip has quantities and no price', async () => {
+test('a packing slip lists the quantities and their sum', async () => {
   const context = await createPrintingContext();
   const orderId = await createOrder(context, ORDER_FIELDS);
-  await recordPayment(context, orderId, {});
 
   const text = await previewText(context, 'packingSlip', orderId);
 
   expect(text).toContain('Mug|2|Bowl|1|Total quantity|3');
-  expect(text).not.toContain('$');
+});
+
+test('a packing slip has no price or payment', async () => {
+  const context = await createPrintingContext();
+  const orderId = await createOrder(context, ORDER_FIELDS);
+  await recordPayment(context, orderId);
+
+  expect(await previewText(context, 'packingSlip', orderId)).not.toContain('$');
 });
 
 test.each(['packingSlip', 'invoice', 'receipt'])('a %s omits notes and costs', async (kind) => {
   const context = await createPrintingContext();
   const orderId = await createOrder(context, { notes: 'Slow payer', items: [{ unitCost: 777 }] });
-  await recordPayment(context, orderId, {});
+  await recordPayment(context, orderId);
 
   expect(await previewText(context, kind, orderId)).not.toMatch(/Slow payer|7\.77/);
 });
@@ -163,7 +165,9 @@ test("the maker's text never becomes markup", async () => {
 
   await printDocuments(context, { kind: 'invoice', orderIds: [orderId] });
 
-  expect(context.printer.printedJobs[0].html).not.toContain('<img');
+  const [{ html }] = context.printer.printedJobs;
+  expect(html).not.toContain('<img');
+  expect(extractPageTexts(html)[0]).toContain(markup);
 });
 
 test.each([
@@ -214,7 +218,7 @@ test.each([14, 15, 16, 17, 18, 19, 20, 43, 44, 45, 46, 47])(
 test('more payments than fit on a page are all listed', async () => {
   const context = await createPrintingContext();
   const orderId = await createOrder(context, ORDER_FIELDS);
-  for (let index = 0; index < 40; index++) await recordPayment(context, orderId, { amount: 1 });
+  for (let index = 0; index < 40; index += 1) await recordPayment(context, orderId, { amount: 1 });
 
   const pages = await previewPages(context, 'invoice', orderId);
 

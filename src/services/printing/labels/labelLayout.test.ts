@@ -51,8 +51,8 @@ test.each([
   ['先生', '御中', '見本 花子 先生'],
 ])(
   "the job's honorific %j and the customer's %j give %s",
-  (honorific, ownHonorific, expectedName) => {
-    const customer = { ...JAPAN_CUSTOMER, honorific: ownHonorific };
+  (honorific, customerHonorific, expectedName) => {
+    const customer = { ...JAPAN_CUSTOMER, honorific: customerHonorific };
 
     expect(getLabelTexts(customer, { honorific })).toContain(expectedName);
   },
@@ -75,7 +75,7 @@ test('the sender of mail abroad names its own country', () => {
 test.each([
   ['a 25.4 mm label', 'avery5160', US_SENDER],
   ['empty settings', 'single', { ...US_SENDER, senderName: '', senderAddress: '' }],
-])('no sender is printed with %s', (_title, sheetId, sender) => {
+])('no sender is printed with %s', (_name, sheetId, sender) => {
   const texts = getLabelTexts(US_CUSTOMER, { includeSender: true, sheetId }, sender);
 
   expect(texts).toEqual(getLabelTexts(US_CUSTOMER));

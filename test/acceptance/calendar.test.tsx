@@ -47,7 +47,7 @@ test('a day without deadlines says so', async () => {
 
   await press('Oct 21, 2026');
 
-  expect(screen.getByText('Nothing is due this day.')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing is due on this day.')).toBeOnTheScreen();
 });
 
 test('the next month shows its own deadlines', async () => {

@@ -93,7 +93,7 @@ describe('buying', () => {
 
   test.each([
     ['cancelled', 'Cancelled. You haven’t been charged.'],
-    ['refused', 'The store declined the purchase: Your payment method was declined.'],
+    ['refused', 'The purchase didn’t go through. Your payment method was declined.'],
     ['deferred', /^Your purchase is waiting for approval/],
     ['pending', /^Your purchase is waiting for approval/],
   ])('says so when the purchase is %s', async (purchaseResponse, expectedMessage) => {
@@ -179,7 +179,7 @@ describe('after a refund', () => {
   test('Settings shows the orders beyond the free limit', async () => {
     await launchAndRefund();
 
-    expect(screen.getByText('31 orders, past the 30 free ones')).toBeOnTheScreen();
+    expect(screen.getByText('31 orders, over the free limit of 30')).toBeOnTheScreen();
   });
 
   test('a new order opens the Upgrade sheet', async () => {

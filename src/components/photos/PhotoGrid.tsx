@@ -66,6 +66,16 @@ export function PhotoGrid({ photos, onPressPhoto, addPhotos }: PhotoGridProps): 
       detail={photos.length > 0 ? String(photos.length) : undefined}
     >
       <VStack gap="sm">
+        {/* Above the tiles, because the section often ends at the bottom edge of the screen. */}
+        {isRunning && progress && (
+          <VStack gap="xs">
+            <Text role="status" variant="footnote" color="secondaryText">
+              {t('photos.progress', { ...progress })}
+            </Text>
+            <ProgressBar fraction={progress.completedCount / progress.totalCount} />
+          </VStack>
+        )}
+        {result && <ProblemBanner result={result} />}
         <View
           onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
           style={styles.grid}
@@ -93,15 +103,6 @@ export function PhotoGrid({ photos, onPressPhoto, addPhotos }: PhotoGridProps): 
             </Touchable>
           )}
         </View>
-        {isRunning && progress && (
-          <VStack gap="xs">
-            <Text role="status" variant="footnote" color="secondaryText">
-              {t('photos.progress', { ...progress })}
-            </Text>
-            <ProgressBar fraction={progress.completedCount / progress.totalCount} />
-          </VStack>
-        )}
-        {result && <ProblemBanner result={result} />}
       </VStack>
     </Section>
   );

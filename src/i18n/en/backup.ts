@@ -3,7 +3,7 @@ export const backup = {
   export: 'Export CSV backup',
   exportDescription: 'Spreadsheet files, in one ZIP',
   exportHint:
-    'It holds your orders, payments, customers, products and statuses. Photos, reminders and your sender address are not included.',
+    'The backup holds your orders, payments, customers, products and statuses. Photos, reminders and your sender address are not included.',
   exporting: 'Preparing your backup',
   restore: 'Restore from a backup',
   restoreDescription: 'On this device or a new one',
@@ -17,7 +17,7 @@ export const backup = {
   matches_one: '1 record is already here',
   matches_other: '{{count, number}} records are already here',
   matchesHint:
-    'Either way, what is missing or deleted comes back, and what isn’t in the backup stays.',
+    'Either way, missing and deleted records come back, and records that aren’t in the backup stay.',
   skip: {
     title: 'Skip',
     message: 'Keep them as they are on this device',

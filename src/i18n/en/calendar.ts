@@ -1,5 +1,4 @@
 export const calendar = {
   title: 'Calendar',
-  newOrder: 'Add order',
-  nothingDue: 'Nothing is due this day.',
+  nothingDue: 'Nothing is due on this day.',
 };

@@ -30,6 +30,7 @@ export const common = {
   save: 'Save',
   selectedCount_one: '{{count, number}} selected',
   selectedCount_other: '{{count, number}} selected',
+  showAll: 'Show all',
   stop: 'Stop',
   timeOf: '{{label}}, time',
   undo: 'Undo',

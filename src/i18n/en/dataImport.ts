@@ -5,7 +5,7 @@ export const dataImport = {
   sourceHint: 'Importing the same file again creates no duplicates, and keeps your edits.',
   previewFirst: 'You’ll see a preview before anything is added.',
   chooseFile: 'Choose file',
-  recordType: 'The rows are',
+  recordType: 'What’s in the file?',
   matchColumns: 'Match your columns',
   columnNumber: 'Column {{number}}',
   missingFields: 'Choose a column for: {{fields}}',

@@ -5,7 +5,7 @@ export const labels = {
   savePdf: 'Save as PDF',
   needsAddress: 'Add an address to print a label',
   needsCustomer: 'Choose a customer to print a label',
-  needsSender: 'Add your address first',
+  needsSender: 'Add your sender address first',
   leftOut: 'Left out',
   layout: 'Layout',
   single: 'Single label',

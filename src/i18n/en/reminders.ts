@@ -16,7 +16,7 @@ export const reminders = {
   cancelled: 'Cancelled',
   notDelivered: 'Not delivered — notifications off',
   defaultOn: 'Remind me before deadlines',
-  defaultHint: 'An order gets this reminder, at {{time}}, when you give it a deadline.',
+  defaultHint: 'Added when you give an order a deadline. It arrives at {{time}}.',
   when: 'When',
   date: 'Remind on',
   onTheDay: 'On the day',

@@ -3,7 +3,7 @@ export const sales = {
   year: 'Year',
   month: 'Month',
   emptyTitle: 'No sales in this period',
-  emptyMessage: 'An order counts on the day it ships, or until then on its order date.',
+  emptyMessage: 'Orders count on the day they ship, or on their order date until then.',
   average: 'Average',
   grossProfit: 'Profit',
   profitHint: 'Profit is item sales less your costs and discounts, without shipping.',

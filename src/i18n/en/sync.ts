@@ -87,7 +87,7 @@ export const sync = {
   replaced: {
     title: 'Replaced versions',
     explanation:
-      'When the same thing is edited on two devices, the newer edit wins. The other is kept for {{dayCount}} days, and you can restore it.',
+      'When a record is edited on two devices, the newer edit wins. The other is kept for {{dayCount}} days, and you can restore it.',
     emptyTitle: 'No replaced versions',
     editedAt: 'Edited {{time}}',
     restoreNamed: 'Restore {{name}}',

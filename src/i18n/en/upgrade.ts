@@ -2,15 +2,14 @@ export const upgrade = {
   pro: 'Creator Orders Pro',
   upgradeOrRestore: 'Upgrade or restore Pro',
   usage: '{{orderCount}} of {{orderLimit}} free orders used',
-  usageOverLimit: '{{orderCount}} orders, past the {{orderLimit}} free ones',
+  usageOverLimit: '{{orderCount}} orders, over the free limit of {{orderLimit}}',
   general: {
     title: 'Room to grow',
     message: 'Unlock Pro once and keep it. There is no subscription.',
   },
   orderLimitReached: {
     title: 'Room for every order',
-    message:
-      'The free plan holds {{orderLimit}} orders, and this would go past that. Unlock Pro once and keep it.',
+    message: 'The free plan holds up to {{orderLimit}} orders. Unlock Pro once and keep it.',
   },
   freeReminderLimitReached: {
     title: 'Never miss a deadline',
@@ -42,7 +41,7 @@ export const upgrade = {
   loadingPrice: 'Getting the price',
   restore: 'Restore purchase',
   unlocked: 'Pro is unlocked. Thank you!',
-  refused: 'The store declined the purchase: {{message}}',
+  refused: 'The purchase didn’t go through. {{message}}',
   storeUnreachable: 'The store can’t be reached. Check your connection and try again.',
   cancelled: 'Cancelled. You haven’t been charged.',
   awaitingApproval: 'Your purchase is waiting for approval. Pro unlocks as soon as it’s approved.',

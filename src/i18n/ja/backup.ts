@@ -9,7 +9,7 @@ export const backup: JapaneseText<typeof english> = {
     '注文・入金・顧客・商品・ステータスが含まれます。写真・リマインダー・差出人は含まれません。',
   exporting: 'バックアップを作成中',
   restore: 'バックアップから復元',
-  restoreDescription: 'この端末にも、新しい端末にも',
+  restoreDescription: '機種変更のときにも使えます',
   restoreIntroduction:
     'ZIPファイル、またはその中のCSVファイルを選んでください。復元する前に内容を確認できます。',
   chooseFiles: 'バックアップを選ぶ',

@@ -3,6 +3,5 @@ import type { JapaneseText } from '../japaneseText';
 
 export const calendar: JapaneseText<typeof english> = {
   title: 'カレンダー',
-  newOrder: '注文を追加',
   nothingDue: 'この日が納期の注文はありません。',
 };

@@ -31,6 +31,7 @@ export const common: JapaneseText<typeof english> = {
   retry: 'もう一度試す',
   save: '保存',
   selectedCount_other: '{{count, number}}件を選択中',
+  showAll: 'すべて表示',
   stop: '中止',
   timeOf: '{{label}}の時刻',
   undo: '元に戻す',

@@ -23,6 +23,6 @@ export const photos: JapaneseText<typeof english> = {
     noCamera: 'この端末にはカメラがありません。ライブラリから選んでください。',
     limitReached: '写真は{{photoLimit}}枚までです。追加するには、ほかの写真を削除してください。',
     unreadable_other: '{{count}}枚の画像を読み込めなかったため、追加していません。',
-    storageFull: '端末の空き容量がありません。空きを作ってからお試しください。',
+    storageFull: '端末の空き容量がありません。空き容量を増やして、もう一度お試しください。',
   },
 };

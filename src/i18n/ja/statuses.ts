@@ -19,7 +19,7 @@ export const statuses: JapaneseText<typeof english> = {
   countsAsSalesHint: 'このステータスの注文を、売上と顧客の累計に含めます。',
   notSales: '売上に含めない',
   finished: '完了',
-  finishedHint: '納期超過にならず、リマインダーは取り消されます。',
+  finishedHint: 'このステータスの注文は納期超過にならず、リマインダーも取り消されます。',
   replaceTitle: '移動先を選ぶ',
   replaceMessage_other:
     '「{{name}}」を削除し、{{count, number}}件の注文を次のステータスに移します。',

@@ -84,10 +84,10 @@ export const sync: JapaneseText<typeof english> = {
     },
   },
   replaced: {
-    title: '置き換えられた編集',
+    title: '上書きされた編集',
     explanation:
       '同じ項目を2台の端末で編集すると、新しいほうが残ります。もう一方は{{dayCount}}日間保管され、復元できます。',
-    emptyTitle: '置き換えられた編集はありません',
+    emptyTitle: '上書きされた編集はありません',
     editedAt: '{{time}}に編集',
     restoreNamed: '「{{name}}」を復元',
   },

@@ -11,7 +11,7 @@ export const upgrade: JapaneseText<typeof english> = {
     message: '一度の購入でずっと使えます。月額料金はありません。',
   },
   orderLimitReached: {
-    title: 'すべての注文をひとつに',
+    title: '注文を無制限に',
     message:
       '無料プランで登録できる注文は{{orderLimit}}件までです。Proは一度の購入でずっと使えます。',
   },

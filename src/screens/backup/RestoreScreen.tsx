@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ChoiceRow } from '../../ui/Row';
-import { ScrollContent } from '../../ui/Screen';
+import { ModalFooter, ScrollContent } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 
 type RestoreStep =
@@ -74,32 +74,36 @@ function RestorePreview({ plan, onRestore }: RestorePreviewProps): ReactElement 
   const [policy, setPolicy] = useState<MatchPolicy>('skip');
   const matchCount = Object.values(plan.matchCounts).reduce((sum, count) => sum + count, 0);
   return (
-    <ScrollContent>
-      <Section title={t('backup.found')}>
-        <RecordCountsCard counts={plan.counts} />
-      </Section>
-      {plan.currencySwitch && (
-        <Banner message={t('backup.currencySwitch', { ...plan.currencySwitch })} />
-      )}
-      {matchCount > 0 && (
-        <Section
-          title={t('backup.matches', { count: matchCount })}
-          footer={t('backup.matchesHint')}
-        >
-          <Card>
-            {MATCH_POLICIES.map((value) => (
-              <ChoiceRow
-                key={value}
-                label={t(`backup.${value}.title`)}
-                description={t(`backup.${value}.message`)}
-                isSelected={value === policy}
-                onPress={() => setPolicy(value)}
-              />
-            ))}
-          </Card>
+    <>
+      <ScrollContent>
+        <Section title={t('backup.found')}>
+          <RecordCountsCard counts={plan.counts} />
         </Section>
-      )}
-      <Button label={t('backup.restoreNow')} onPress={() => onRestore(policy)} />
-    </ScrollContent>
+        {plan.currencySwitch && (
+          <Banner message={t('backup.currencySwitch', { ...plan.currencySwitch })} />
+        )}
+        {matchCount > 0 && (
+          <Section
+            title={t('backup.matches', { count: matchCount })}
+            footer={t('backup.matchesHint')}
+          >
+            <Card>
+              {MATCH_POLICIES.map((value) => (
+                <ChoiceRow
+                  key={value}
+                  label={t(`backup.${value}.title`)}
+                  description={t(`backup.${value}.message`)}
+                  isSelected={value === policy}
+                  onPress={() => setPolicy(value)}
+                />
+              ))}
+            </Card>
+          </Section>
+        )}
+      </ScrollContent>
+      <ModalFooter>
+        <Button label={t('backup.restoreNow')} onPress={() => onRestore(policy)} />
+      </ModalFooter>
+    </>
   );
 }

@@ -1,3 +1,6 @@
+import Hash from 'lucide-react-native/icons/hash';
+import House from 'lucide-react-native/icons/house';
+import Languages from 'lucide-react-native/icons/languages';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -172,7 +175,9 @@ function DocumentOptions({
       <HStack style={styles.options}>
         {orderId ? (
           <TextButton
-            label={t('documents.numberValue', { documentNumber })}
+            icon={Hash}
+            label={documentNumber}
+            accessibilityLabel={t('documents.numberValue', { documentNumber })}
             onPress={() => editNumber(orderId)}
             {...limitedScale}
           />
@@ -185,11 +190,13 @@ function DocumentOptions({
           </Text>
         )}
         <TextButton
+          icon={House}
           label={t(hasSender(settings) ? 'documents.editSender' : 'documents.addSender')}
           onPress={() => navigation.navigate('SenderForm')}
           {...limitedScale}
         />
         <TextButton
+          icon={Languages}
           label={LANGUAGE_NAMES[language]}
           accessibilityLabel={`${t('documents.language')}: ${LANGUAGE_NAMES[language]}`}
           onPress={() => openSheet(languageSheet)}

@@ -71,7 +71,7 @@ export function CalendarScreen(): ReactElement {
         action={
           <TextButton
             icon={Plus}
-            label={t('calendar.newOrder')}
+            label={t('orders.add')}
             onPress={() => openNewOrder({ deadlineDate: selectedDate })}
           />
         }

@@ -15,6 +15,7 @@ import {
 import { paymentInputSchema } from '../../src/domain/payments';
 import { getSettings } from '../../src/services/settings/settings';
 import { JAPAN_LOCALE, US_LOCALE } from '../../test/fakes/deviceLocales';
+import { listRows } from '../../test/helpers/csvFiles';
 import { createTestContext } from '../../test/helpers/testContext';
 import { seedExtremeShop } from './seedExtremeShop';
 import { seedLargeShop } from './seedLargeShop';
@@ -27,10 +28,6 @@ async function createSampleShop(locale = US_LOCALE) {
   const context = await createTestContext({ locale });
   await seedSampleShop(context);
   return context;
-}
-
-function listRows(context, tableName) {
-  return context.database.selectFrom(tableName).selectAll().orderBy('id').execute();
 }
 
 test.each([

@@ -9,6 +9,7 @@ import {
 import { deleteStatus } from '../../src/services/statuses/deleteStatus';
 import { chooseOption, launchApp, listTexts, openTab, press } from '../helpers/app';
 import { createOrder, createStatus } from '../helpers/records';
+import { openSettingsRow } from '../helpers/screenActions';
 import { createTestContext } from '../helpers/testContext';
 
 async function launchWithCustomStatus() {
@@ -20,8 +21,7 @@ async function launchWithCustomStatus() {
 }
 
 async function openStatus(name) {
-  await openTab('Settings');
-  await press('Statuses');
+  await openSettingsRow(/^Statuses$/);
   await press(name);
 }
 
@@ -70,7 +70,7 @@ test('closing the replacement picker deletes nothing', async () => {
   expect(screen.getByText('Awaiting Payment')).toBeOnTheScreen();
 });
 
-test('Undo brings back the status with its orders', async () => {
+test('Undo restores the status with its orders', async () => {
   await launchWithCustomStatus();
   await deleteCustomStatus();
 

@@ -2,7 +2,9 @@ import { enterText, launchApp, press, setSwitch } from '../helpers/app';
 import { findHeading } from '../helpers/screenActions';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
-test('a free order gets one reminder, and a second one opens the Upgrade sheet', async () => {
+const DEFAULT_NOTIFICATION = { title: 'Gift set', fireAt: parseLocalTime('2026-10-16T09:00') };
+
+async function saveOrderWithDeadline() {
   const context = await createTestContext();
   await launchApp(context);
   await press('New order');
@@ -10,12 +12,21 @@ test('a free order gets one reminder, and a second one opens the Upgrade sheet',
   await setSwitch('Deadline', true);
   await enterText('Due date', '2026-10-17');
   await press('Save');
+  return context;
+}
+
+test('a free order gets one reminder, at 09:00 on the day before its deadline', async () => {
+  const { notifications } = await saveOrderWithDeadline();
+
+  expect(await notifications.listPending()).toMatchObject([DEFAULT_NOTIFICATION]);
+});
+
+test('a second reminder opens the Upgrade sheet instead of being scheduled', async () => {
+  const { notifications } = await saveOrderWithDeadline();
   await press(/^Gift set/);
 
   await press('Add reminder');
 
   expect(await findHeading('Never miss a deadline')).toBeOnTheScreen();
-  expect(await context.notifications.listPending()).toMatchObject([
-    { title: 'Gift set', fireAt: parseLocalTime('2026-10-16T09:00') },
-  ]);
+  expect(await notifications.listPending()).toMatchObject([DEFAULT_NOTIFICATION]);
 });

@@ -6,7 +6,7 @@ import { createOrder } from '../helpers/records';
 import { findButton, openSettingsRow } from '../helpers/screenActions';
 import { createTestContext } from '../helpers/testContext';
 
-test('restoring an export brings a deleted order back, with all totals identical', async () => {
+test('an export restores a deleted order, with all totals identical', async () => {
   const context = await createTestContext();
   const { fileStorage, filePicker, sharing } = context;
   for (const quantity of [1, 2, 3, 4, 5]) {

@@ -12,8 +12,8 @@ import {
   relaunchApp,
   takeLoggedErrors,
 } from '../helpers/app';
-import { recordPayment, US_CUSTOMER } from '../helpers/printing';
-import { createCustomer, createOrder } from '../helpers/records';
+import { US_CUSTOMER } from '../helpers/printing';
+import { createCustomer, createOrder, recordPayment } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 
 /** Creates "Mug set", an order of $68. */
@@ -116,7 +116,7 @@ test('the sender and the footer appear on the invoice once entered', async () =>
   await launchOnDocuments();
   await openTab('Invoice');
 
-  await press('Add your details');
+  await press('Add sender');
   await enterText('Your name or shop name', 'Juniper Clay Studio');
   await enterText('Document footer', 'Account 000123');
   await press('Save');

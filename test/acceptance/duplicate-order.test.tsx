@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { countOrders } from '../../src/database/queries/orderLists';
 import { SHIPPED_STATUS_ID } from '../../src/domain/statuses';
 import { enterText, launchApp, press } from '../helpers/app';
-import { recordPayment } from '../helpers/printing';
-import { createCustomer, createOrder, readOrderInput } from '../helpers/records';
+import { createNumberedOrders } from '../helpers/proTier';
+import { createCustomer, createOrder, readOrderInput, recordPayment } from '../helpers/records';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
-async function startDuplicate({ otherOrderCount = 0 } = {}) {
+async function openOriginal({ otherOrderCount = 0 } = {}) {
   const context = await createTestContext();
   const orderId = await createOrder(context, {
     title: 'Cafe cups',
@@ -19,13 +19,18 @@ async function startDuplicate({ otherOrderCount = 0 } = {}) {
     items: [{ name: 'Espresso cup', quantity: 6, unitPrice: 1800 }],
   });
   await recordPayment(context, orderId, { amount: 10_800 });
-  for (let index = 0; index < otherOrderCount; index += 1) await createOrder(context);
+  await createNumberedOrders(context, otherOrderCount);
   await launchApp(context);
   await enterText('Search orders', 'Cafe cups');
   await press(/Maya Okafor/);
+  return { context, orderId };
+}
+
+async function startDuplicate(options?) {
+  const original = await openOriginal(options);
   await press('More');
   await press('Duplicate order');
-  return { context, orderId };
+  return original;
 }
 
 async function openSavedDuplicate() {
@@ -53,10 +58,23 @@ test('a duplicate starts in the first open status', async () => {
   expect(screen.getByRole('button', { name: 'Status: Received' })).toBeOnTheScreen();
 });
 
-test('a duplicate has no payments, deadline or shipping data', async () => {
-  await openSavedDuplicate();
+describe.each([
+  ['payment', /Paid in full/],
+  ['deadline', /Due /],
+  ['shipped date', /^Shipped /],
+  ['tracking number', /EJ123456789JP/],
+])('the %s', (_name, pattern) => {
+  test('is shown on the original', async () => {
+    await openOriginal();
 
-  expect(screen.queryByText(/Paid in full|^Due |^Shipped |EJ123456789JP/)).toBeNull();
+    expect(screen.getByText(pattern)).toBeOnTheScreen();
+  });
+
+  test('is not copied to the duplicate', async () => {
+    await openSavedDuplicate();
+
+    expect(screen.queryByText(pattern)).toBeNull();
+  });
 });
 
 test('editing the lines of a duplicate leaves the original unchanged', async () => {
@@ -65,6 +83,7 @@ test('editing the lines of a duplicate leaves the original unchanged', async () 
   await enterText('Quantity of Espresso cup', '12');
   await press('Save');
 
+  expect(await countOrders(context.database)).toBe(2);
   expect((await readOrderInput(context, orderId)).items).toMatchObject([{ quantity: 6 }]);
 });
 

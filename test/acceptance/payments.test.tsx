@@ -10,8 +10,7 @@ import {
   listTexts,
   press,
 } from '../helpers/app';
-import { recordPayment } from '../helpers/printing';
-import { createOrder } from '../helpers/records';
+import { createOrder, recordPayment } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 
 describe('an order of $100', () => {
@@ -156,7 +155,7 @@ describe('Balance due', () => {
     expect(screen.getByText('All paid')).toBeOnTheScreen();
   });
 
-  test('claims no debt for a maker who records no payments', async () => {
+  test('shows no balance to a maker who records no payments', async () => {
     await openBalanceDue([{}]);
 
     expect(screen.getByText('No payments recorded')).toBeOnTheScreen();

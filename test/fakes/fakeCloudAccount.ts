@@ -107,6 +107,10 @@ export class FakeCloudAccount {
     if (serverRecord && serverRecord.changeTag !== changeTag) {
       return { name, outcome: 'conflict', serverRecord };
     }
+    // The Swift module reports `unknownItem` as `unknown`.
+    if (!serverRecord && changeTag !== null) {
+      return { name, outcome: 'failed', error: new CloudError('unknown') };
+    }
     if (this.isFull) return { name, outcome: 'failed', error: new CloudError('quotaExceeded') };
     if (countBytes(record) > MAX_RECORD_BYTE_COUNT) {
       return { name, outcome: 'failed', error: new CloudError('limitExceeded') };

@@ -40,6 +40,16 @@ test.each([null, 'outdated'])(
   },
 );
 
+test('a save with the tag of a deleted record fails', async () => {
+  const { account, store } = await createStore();
+  const { changeTag } = account.writeRecord('a', 'first');
+  account.deleteRecord('a');
+
+  const results = await store.push([buildRecord('a', 'second', changeTag)]);
+
+  expect(results).toMatchObject([{ outcome: 'failed' }]);
+});
+
 test('a record over 1 MB fails without the rest of its batch', async () => {
   const { account, store } = await createStore();
 

@@ -49,15 +49,15 @@ export class FakeCloudStore implements CloudStore {
   }
 
   createZones(): Promise<void> {
-    return this.send('createZones', (account) => account.createZones());
+    return this.sendRequest('createZones', (account) => account.createZones());
   }
 
   deleteZones(): Promise<void> {
-    return this.send('deleteZones', (account) => account.removeZones('zoneNotFound'));
+    return this.sendRequest('deleteZones', (account) => account.removeZones('zoneNotFound'));
   }
 
   push(records: readonly OutgoingRecord[]): Promise<PushResult[]> {
-    return this.send('push', (account) => {
+    return this.sendRequest('push', (account) => {
       const failures = records.flatMap(({ name }): PushResult[] => {
         const code = this.recordErrorCodes.get(name);
         return code ? [{ name, outcome: 'failed', error: new CloudError(code) }] : [];
@@ -68,24 +68,24 @@ export class FakeCloudStore implements CloudStore {
   }
 
   pull(since: string | null): Promise<CloudPage> {
-    return this.send('pull', (account) => account.readChanges(since));
+    return this.sendRequest('pull', (account) => account.readChanges(since));
   }
 
   fetchRecord(name: string): Promise<CloudRecord | null> {
-    return this.send('fetchRecord', (account) => {
+    return this.sendRequest('fetchRecord', (account) => {
       account.assertZonesExist();
       return account.records.get(name) ?? null;
     });
   }
 
   uploadFile(name: string, uri: string): Promise<void> {
-    return this.send('uploadFile', async (account) =>
+    return this.sendRequest('uploadFile', async (account) =>
       account.saveFile(name, await this.deviceFiles.readFile(uri)),
     );
   }
 
   downloadFile(name: string): Promise<string | null> {
-    return this.send('downloadFile', async (account) => {
+    return this.sendRequest('downloadFile', async (account) => {
       account.assertZonesExist();
       const bytes = account.files.get(name);
       return bytes ? this.deviceFiles.writeTemporaryFile(name, bytes) : null;
@@ -93,7 +93,7 @@ export class FakeCloudStore implements CloudStore {
   }
 
   deleteFiles(names: readonly string[]): Promise<void> {
-    return this.send('deleteFiles', (account) => {
+    return this.sendRequest('deleteFiles', (account) => {
       account.assertZonesExist();
       for (const name of names) account.files.delete(name);
     });
@@ -105,7 +105,7 @@ export class FakeCloudStore implements CloudStore {
     return this.account;
   }
 
-  private async send<Result>(
+  private async sendRequest<Result>(
     operation: CloudOperation,
     handleRequest: (account: FakeCloudAccount) => Result | Promise<Result>,
   ): Promise<Result> {

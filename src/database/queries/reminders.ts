@@ -29,6 +29,22 @@ export function listRemindersOfOrders(
     .execute();
 }
 
+/** Returns the orders that have a scheduled or cancelled reminder with a time after `now`. */
+export async function listOrderIdsWithFutureReminders(
+  database: Database,
+  now: Timestamp,
+): Promise<string[]> {
+  const reminders = await database
+    .selectFrom('reminders')
+    .select('orderId')
+    .distinct()
+    // Naming both states lets SQLite use the index on (state, fireAt).
+    .where('state', 'in', ['scheduled', 'cancelled'])
+    .where('fireAt', '>', now)
+    .execute();
+  return reminders.flatMap(({ orderId }) => orderId ?? []);
+}
+
 /**
  * Returns the reminders that are to be delivered after `now`, soonest first. Sync delivers rows in
  * any order, so a scheduled row is left out while its order is finished, deleted or missing.

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 
 import type { Photo, SyncedRow, Timestamp } from '../../domain/entities';
-import { findRows, toSqlList } from '../bulkSql';
+import { deleteRows, findRows, replaceRows, toSqlList } from '../bulkSql';
 import type { CloudRecordState, Database, SyncedTableName, SyncedTables } from '../schema';
 
 /** The columns of a synced row other than `id` and `updatedAt`. */
@@ -57,6 +57,19 @@ export async function findCloudRecordStates(
     .where('id', 'in', toSqlList(names))
     .execute();
   return new Map(states.map((state) => [state.id, state]));
+}
+
+/** Records that the cloud holds a valid version of each record, which ends its quarantine. */
+export async function saveMergedStates(
+  database: Database,
+  states: readonly CloudRecordState[],
+): Promise<void> {
+  await replaceRows(database, 'cloudRecords', states);
+  await deleteRows(
+    database,
+    'quarantinedRecords',
+    states.map((state) => state.id),
+  );
 }
 
 /** Returns those of `ids` that are in the outbox. */

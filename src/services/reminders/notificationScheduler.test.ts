@@ -194,6 +194,15 @@ describe('permission', () => {
     context.appLifecycle.enterForeground();
 
     expect(await listPending(context)).toMatchObject([{ orderId }]);
+  });
+
+  test('granted in the system settings reads as granted on return to the foreground', async () => {
+    const { context, notifications } = await startScheduler({ permission: 'denied' });
+    notifications.permission = 'granted';
+
+    context.appLifecycle.enterForeground();
+    await waitForBackgroundTasks();
+
     expect(await readNotificationAccess(context.database)).toMatchObject({ permission: 'granted' });
   });
 });

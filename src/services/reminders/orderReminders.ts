@@ -33,6 +33,11 @@ export function isOrderOpen(
   return order.deletedAt === null && !resolveStatus(order.statusId, allStatuses)?.isFinished;
 }
 
+/** `isPermanentlyCancelled`, which also holds on a device whose clock is behind the writer's. */
+export function isCancellationFinal(reminder: Reminder, now: Timestamp): boolean {
+  return isPermanentlyCancelled(reminder, Math.max(now, reminder.updatedAt));
+}
+
 /**
  * Gives each open order its default reminder, if reminders are on and the time is in the future.
  * Skips an order that has it already, is at its limit, or whose maker removed it.
@@ -55,16 +60,16 @@ export async function scheduleDefaultReminders(
     const openOrders = await listOpenOrdersDueAfter(database, batchIds, now);
     const orders = openOrders.filter((order) => getFireAt(order.deadline) > now);
     if (orders.length === 0) continue;
-    const handledIds = await findHandledDefaultIds(writer, orders);
+    const skippedIds = await findExistingDefaultIds(writer, orders);
     const remindersByOrderId = groupByOrderId(await listRemindersOfOrders(database, batchIds));
 
     const newReminders: RowContent<'reminders'>[] = [];
-    const yieldingReminders: Reminder[] = [];
+    const backdatedReminders: Reminder[] = [];
     for (const { id: orderId, deadline, updatedAt, restoredAt } of orders) {
       const id = getDefaultReminderId(orderId);
       const reminders = remindersByOrderId[orderId] ?? [];
       const upcomingCount = reminders.filter((reminder) => isUpcoming(reminder, now)).length;
-      if (handledIds.has(id) || findReminderLimit('deadline', upcomingCount, isPro)) continue;
+      if (skippedIds.has(id) || findReminderLimit('deadline', upcomingCount, isPro)) continue;
 
       const fireAt = getFireAt(deadline);
       const reminder = {
@@ -76,15 +81,15 @@ export async function scheduleDefaultReminders(
         state: 'scheduled',
         restoredAt,
       } as const;
-      // A restored or imported order yields to an edit in the cloud, so its reminder must too.
+      // A restored or imported order loses to an edit in the cloud, so its reminder must too.
       if (isUneditedCopy({ updatedAt, restoredAt }) && reminders.length === 0) {
-        yieldingReminders.push({ ...reminder, updatedAt: EARLIEST_UPDATED_AT, deletedAt: null });
+        backdatedReminders.push({ ...reminder, updatedAt: EARLIEST_UPDATED_AT, deletedAt: null });
       } else {
         newReminders.push(reminder);
       }
     }
     await writer.saveRows('reminders', newReminders);
-    await writer.saveVersions('reminders', yieldingReminders, { shouldUpload: true });
+    await writer.saveVersions('reminders', backdatedReminders, { shouldUpload: true });
   }
 }
 
@@ -105,7 +110,10 @@ export async function updateOrderReminders(
   const isPro = await hasProEntitlement(database);
 
   for (const batchIds of chunk(orderIds, BATCH_SIZE)) {
-    const remindersByOrderId = groupByOrderId(await listRemindersOfOrders(database, batchIds));
+    const storedReminders = await listRemindersOfOrders(database, batchIds);
+    const remindersByOrderId = groupByOrderId(
+      storedReminders.filter((reminder) => !isCancellationFinal(reminder, now)),
+    );
     const orders = await findRows(database, 'orders', Object.keys(remindersByOrderId));
     const reminders = orders.flatMap((order) => {
       const previousDeadline = previousDeadlines.get(order.id);
@@ -141,7 +149,7 @@ async function listOpenOrdersDueAfter(
 }
 
 /** Returns the ids of the default reminders that are upcoming, have fired, or were removed. */
-async function findHandledDefaultIds(
+async function findExistingDefaultIds(
   { database, now }: Writer,
   orders: readonly DeadlineOrder[],
 ): Promise<Set<string>> {
@@ -155,10 +163,10 @@ async function findHandledDefaultIds(
     .where('id', 'in', toSqlList(defaultIds))
     .execute();
 
-  const handledRows = [
-    ...reminders.filter((row) => row.deletedAt !== null || !isPermanentlyCancelled(row, now)),
+  const existingRows = [
+    ...reminders.filter((row) => row.deletedAt !== null || !isCancellationFinal(row, now)),
     // A tombstone from before the order's restore was left by the order's purge, not by a removal.
     ...tombstones.filter((row) => row.updatedAt > (ordersByDefaultId[row.id]?.restoredAt ?? 0)),
   ];
-  return new Set(handledRows.map((row) => row.id));
+  return new Set(existingRows.map((row) => row.id));
 }

@@ -1,4 +1,5 @@
 import { GERMANY_LOCALE, JAPAN_LOCALE } from '../../../test/fakes/deviceLocales';
+import { listRows } from '../../../test/helpers/csvFiles';
 import { createProduct } from '../../../test/helpers/records';
 import {
   createDevicePair,
@@ -6,7 +7,6 @@ import {
   createPairWithOrder,
   goOffline,
   goOnline,
-  listRows,
   runDuringRequest,
   syncDevices,
 } from '../../../test/helpers/syncDevices';
@@ -47,6 +47,30 @@ test.each([JAPAN_LOCALE, GERMANY_LOCALE])(
   },
 );
 
+test('a cloud that another device refills in another currency stops sync', async () => {
+  const { account, phone, newPhone } = await createMismatch(GERMANY_LOCALE);
+  account.removeZones('zoneNotFound');
+  await goOnline(newPhone);
+
+  await syncDevices(phone);
+
+  expect(phone.engine.getState()).toMatchObject({ kind: 'currencyMismatch', cloudCurrency: 'EUR' });
+});
+
+test('choosing the cloud’s currency ends the quarantine of its earlier record', async () => {
+  const { account, newPhone } = await createMismatch();
+  const { name, payload } = account.records.get('settings.currency');
+  account.writeRecord(name, 'not JSON');
+  newPhone.cloudStore.failNext('push', 'networkFailure');
+  await goOnline(newPhone);
+  account.writeRecord(name, payload);
+  await syncDevices(newPhone);
+
+  await newPhone.engine.chooseCurrency('USD');
+
+  expect(newPhone.engine.getState()).toMatchObject({ kind: 'upToDate', quarantinedCount: 0 });
+});
+
 test('no amount is exchanged when the currency is on the last page', async () => {
   const { account, phone, newPhone } = await createMismatch();
   const { name, payload } = account.records.get('settings.currency');
@@ -83,14 +107,22 @@ test('no amount is pushed while the currency’s record fails', async () => {
   expect(account.records.size).toBe(0);
 });
 
-test('choosing the cloud’s currency resumes sync and converts nothing', async () => {
+test('the chosen currency becomes this device’s', async () => {
+  const { newPhone } = await createMismatch();
+  await goOnline(newPhone);
+
+  await newPhone.engine.chooseCurrency('USD');
+
+  expect((await getSettings(newPhone)).currency).toBe('USD');
+});
+
+test('after the choice, amounts sync without conversion', async () => {
   const { phone, newPhone } = await createMismatch();
   await goOnline(newPhone);
 
   await newPhone.engine.chooseCurrency('USD');
   await syncDevices(phone);
 
-  expect((await getSettings(newPhone)).currency).toBe('USD');
   expect(await listRows(phone, 'products')).toMatchObject([{ unitPrice: 1500 }]);
 });
 

@@ -1,13 +1,13 @@
 /** Keeps sync from reinterpreting this device's amounts in another device's currency. */
-import { replaceRows } from '../../database/bulkSql';
 import { hasStoredAmounts } from '../../database/queries/settings';
-import { toRow, type RecordVersion } from '../../database/queries/syncRecords';
+import { saveMergedStates, toRow, type RecordVersion } from '../../database/queries/syncRecords';
 import type { CloudRecordState, Database } from '../../database/schema';
 import { runWrite, type WriteContext } from '../../database/write/runWrite';
 import { getDecimalCount } from '../../domain/money';
 import { writeSettings } from '../settings/settings';
 import { CURRENCY_SETTING_ID, getRecordName, type CloudVersion } from './recordFormat';
 import {
+  hasSharedHistory,
   isCloudAncestor,
   resolveVersions,
   type Resolution,
@@ -39,14 +39,14 @@ export async function resolveCurrencyVersions(
   pair: VersionPair,
   mergedState: CloudRecordState,
 ): Promise<Resolution> {
-  const { local, cloud, state } = pair;
+  const { local, cloud } = pair;
   if (!local?.fields || isCloudAncestor(pair)) return resolveVersions(pair);
 
   const deviceCurrency = readCurrency(local);
   const cloudCurrency = readCurrency(cloud);
   const isSameScale = getDecimalCount(deviceCurrency) === getDecimalCount(cloudCurrency);
-  const wasShared = typeof state?.mergedPushId === 'string';
-  if (deviceCurrency === cloudCurrency || (wasShared && isSameScale)) return resolveVersions(pair);
+  const isOrdinaryEdit = isSameScale && hasSharedHistory(pair);
+  if (deviceCurrency === cloudCurrency || isOrdinaryEdit) return resolveVersions(pair);
 
   if (await hasStoredAmounts(database)) {
     throw new CurrencyMismatchError(deviceCurrency, cloudCurrency, cloud, mergedState);
@@ -64,7 +64,7 @@ export async function saveChosenCurrency(
     await writer.saveVersions(mismatch.cloudVersion.tableName, [toRow(mismatch.cloudVersion)], {
       shouldUpload: false,
     });
-    await replaceRows(writer.database, 'cloudRecords', [mismatch.mergedState]);
+    await saveMergedStates(writer.database, [mismatch.mergedState]);
     await writeSettings(writer, { currency });
   });
 }

@@ -1,5 +1,5 @@
-import { createSpreadsheetRequest, importFile } from '../../../test/helpers/csvFiles';
-import { createDevicePair, listRows, syncDevices } from '../../../test/helpers/syncDevices';
+import { createSpreadsheetRequest, importFile, listRows } from '../../../test/helpers/csvFiles';
+import { createDevicePair, syncDevices } from '../../../test/helpers/syncDevices';
 
 test('an imported payment above the limit of a single amount syncs', async () => {
   const { phone, tablet } = await createDevicePair();

@@ -16,7 +16,7 @@ const cloudLinkSchema = z.object({
   /** `approved`: the zones may be created. `removed`: only after the maker confirms. */
   zoneStatus: z.enum(['unchecked', 'approved', 'created', 'removed']),
   changeToken: z.string().nullable(),
-  /** Pulled records that are merged with the last page. */
+  /** Records that depend on others, and are merged with the last page of a pull at the latest. */
   deferredRecords: z.array(
     z.object({ name: z.string(), payload: z.string(), changeTag: z.string() }),
   ),

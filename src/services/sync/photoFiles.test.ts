@@ -1,3 +1,4 @@
+import { listRows } from '../../../test/helpers/csvFiles';
 import { createProduct, updateOrder } from '../../../test/helpers/records';
 import {
   addPhoto,
@@ -6,7 +7,6 @@ import {
   eraseOrder,
   goOffline,
   goOnline,
-  listRows,
   recordRequests,
   restartDevice,
   runDuringRequest,

@@ -50,12 +50,19 @@ test.each([seedSampleShop, seedExtremeShop])('a new device fills itself (%p)', a
   expect(await readSyncedData(newPhone)).toEqual(await readSyncedData(phone));
 });
 
-test('two fresh devices have four statuses and upload nothing', async () => {
-  const { account, phone, tablet } = await createDevicePair();
+test('two fresh devices have four statuses', async () => {
+  const { phone, tablet } = await createDevicePair();
 
   await syncDevices(phone, tablet);
 
   expect(await listStatusIds(tablet)).toHaveLength(4);
+});
+
+test('a fresh device uploads nothing', async () => {
+  const { account, phone } = await createDevicePair();
+
+  await syncDevices(phone);
+
   expect(account.records.size).toBe(0);
 });
 
@@ -191,7 +198,8 @@ test('a reminder added while another device shipped the order is not delivered',
   expect(await listUpcomingReminders(phone.database, phone.clock.now(), range)).toEqual([]);
 });
 
-test('an expired token merges everything again without a conflict', async () => {
+/** Each device edits another order, and the tablet's token expires before it reconnects. */
+async function createExpiredToken() {
   const { account, phone, tablet, orderId } = await createPairWithOrder();
   const otherOrderId = await createOrder(phone);
   await syncDevices(phone, tablet);
@@ -200,11 +208,23 @@ test('an expired token merges everything again without a conflict', async () => 
   await updateOrder(phone, otherOrderId, { title: 'From the phone' });
   await syncDevices(phone);
   account.expireChangeTokens();
+  return { phone, tablet, orderId, otherOrderId };
+}
+
+test('after an expired token, the edits of both devices are merged', async () => {
+  const { phone, tablet, orderId, otherOrderId } = await createExpiredToken();
 
   await goOnline(tablet, phone);
 
   expect(await readOrderTitle(phone, orderId)).toBe('From the tablet');
   expect(await readOrderTitle(tablet, otherOrderId)).toBe('From the phone');
+});
+
+test('an expired token causes no conflict', async () => {
+  const { tablet } = await createExpiredToken();
+
+  await goOnline(tablet);
+
   expect(await listAllReplacedVersions(tablet)).toEqual([]);
 });
 
@@ -215,6 +235,22 @@ test('a record that was deleted from the cloud by hand is uploaded again', async
   await syncDevices(phone);
 
   expect(account.records.has(`orders.${orderId}`)).toBe(true);
+});
+
+test('a deferred record that is then deleted from the cloud can be uploaded again', async () => {
+  const { account, phone, tablet } = await createDevicePair();
+  const statusId = await createStatus(phone);
+  await syncDevices(phone, tablet);
+  await deleteStatus(phone, statusId, IN_PROGRESS_STATUS_ID);
+  await syncDevices(phone);
+  await createOrder(phone, { items: [{}] });
+  await syncDevices(phone);
+  account.pageSize = 1;
+  runDuringRequest(tablet, 'pull', () => account.deleteRecord(`statuses.${statusId}`), 2);
+
+  await syncDevices(tablet);
+
+  expect(account.records.has(`statuses.${statusId}`)).toBe(true);
 });
 
 test('a save does not wait for a pull in flight', async () => {

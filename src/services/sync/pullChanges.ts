@@ -1,13 +1,10 @@
-import { partition } from 'es-toolkit/array/partition';
-
 import { deleteRows, toSqlList } from '../../database/bulkSql';
 import { runWrite } from '../../database/write/runWrite';
-import { hasCloudErrorCode, type CloudPage, type CloudRecord } from '../../platform/cloudStore';
+import { hasCloudErrorCode, type CloudPage } from '../../platform/cloudStore';
 import { CURRENCY_RECORD_NAME } from './cloudCurrency';
 import { queueMissingRecords, readCloudLink, resetCloudLink, updateCloudLink } from './cloudLink';
 import { mergeRecords } from './mergeRecords';
 import { pullBatch } from './pullBatch';
-import { decodeRecord } from './recordFormat';
 import { assertRunActive, type SyncContext, type SyncRun } from './syncRun';
 
 /** Merges every change since the stored token. An interrupted pull resumes after its last batch. */
@@ -52,11 +49,9 @@ async function commitPage(context: SyncContext, page: CloudPage): Promise<void> 
     const latestRecords = new Map(
       [...link.deferredRecords, ...page.records].map((record) => [record.name, record]),
     );
-    const [deferredRecords, records] = partition(
-      [...latestRecords.values()],
-      (record) => page.hasMore && isStatusDeletion(record),
-    );
-    await mergeRecords(context, writer, records);
+    const deferredRecords = await mergeRecords(context, writer, [...latestRecords.values()], {
+      canDefer: page.hasMore,
+    });
 
     // The app never deletes a record, so one that is gone was removed by hand and is sent again.
     const hasDeletions = page.deletedNames.length > 0;
@@ -73,15 +68,8 @@ async function commitPage(context: SyncContext, page: CloudPage): Promise<void> 
     if (needsBackfill && !page.hasMore) await queueMissingRecords(database);
     await updateCloudLink(database, {
       changeToken: page.changeToken,
-      deferredRecords,
+      deferredRecords: deferredRecords.filter(({ name }) => !page.deletedNames.includes(name)),
       needsBackfill: needsBackfill && page.hasMore,
     });
   });
-}
-
-/** Merged early, these could leave no live status while the replacement is on a later page. */
-function isStatusDeletion(record: CloudRecord): boolean {
-  if (!record.name.startsWith('statuses.')) return false;
-  const { version } = decodeRecord(record);
-  return version !== null && version.fields?.deletedAt !== null;
 }

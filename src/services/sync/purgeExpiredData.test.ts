@@ -1,4 +1,4 @@
-import { exportZip, restoreFiles } from '../../../test/helpers/csvFiles';
+import { exportZip, listRows, restoreFiles } from '../../../test/helpers/csvFiles';
 import { createOrder, updateOrder } from '../../../test/helpers/records';
 import {
   addPhoto,
@@ -9,7 +9,6 @@ import {
   goOffline,
   goOnline,
   listAllReplacedVersions,
-  listRows,
   readOrderTitle,
   syncDevices,
 } from '../../../test/helpers/syncDevices';
@@ -160,7 +159,7 @@ describe('a row from a backup', () => {
     expect(await listRows(phone, 'orders')).toEqual([]);
   });
 
-  test('restored before the first pull yields to newer cloud data without a conflict', async () => {
+  test('restored before the first pull loses to newer cloud data without a conflict', async () => {
     const { account, phone, orderId } = await createPairWithOrder();
     const backupOrders = await listRows(phone, 'orders');
     await updateOrder(phone, orderId, { title: 'Newer' });

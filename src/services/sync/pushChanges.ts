@@ -5,21 +5,25 @@ import {
   findLocalVersions,
   findPendingIds,
   listPendingIds,
-  type RecordVersion,
+  saveMergedStates,
 } from '../../database/queries/syncRecords';
-import type { SyncedTableName } from '../../database/schema';
+import type { CloudRecordState, SyncedTableName } from '../../database/schema';
 import { runWrite } from '../../database/write/runWrite';
 import {
   CloudError,
   hasCloudErrorCode,
+  type CloudRecord,
   type OutgoingRecord,
   type PushResult,
 } from '../../platform/cloudStore';
 import { CURRENCY_RECORD_NAME } from './cloudCurrency';
 import { SYNCED_TABLE_NAMES } from './cloudFieldSchemas';
-import { mergeRecords, saveMergedStates } from './mergeRecords';
+import { updateCloudLink } from './cloudLink';
+import { mergeRecords } from './mergeRecords';
 import { uploadPhotoFiles } from './photoFiles';
-import { encodePayload, getRecordName } from './recordFormat';
+import { createPushId } from './pushIds';
+import { encodePayload, getRecordName, type CloudVersion } from './recordFormat';
+import { prepareRemindersForPush } from './reminderAlignment';
 import { isSameVersion } from './resolveVersions';
 import {
   assertRunActive,
@@ -38,9 +42,8 @@ const MAX_CONFLICT_ATTEMPT_COUNT = 5;
 
 interface Batch {
   tableName: SyncedTableName;
-  pushId: string;
   /** By record name. */
-  versions: Map<string, RecordVersion>;
+  versions: Map<string, CloudVersion>;
   records: OutgoingRecord[];
 }
 
@@ -76,15 +79,13 @@ async function pushRows(run: SyncRun, tableName: SyncedTableName, ids: string[])
       throw new CloudError('zoneBusy', { message });
     }
     const batch = await prepareBatch(context, tableName, remainingIds);
+    if (batch.records.length === 0) return;
     const results = await sendRecords(run, batch.records);
     await acknowledgeSavedRecords(context, batch, results);
 
     const conflicts = results.filter((result) => result.outcome === 'conflict');
-    if (conflicts.length > 0) {
-      const serverRecords = conflicts.map((conflict) => conflict.serverRecord);
-      await assertRunActive(run);
-      await runWrite(context, (writer) => mergeRecords(context, writer, serverRecords));
-    }
+    const serverRecords = conflicts.map((conflict) => conflict.serverRecord);
+    await mergeServerRecords(run, serverRecords);
     for (const result of results) {
       if (result.outcome !== 'failed') continue;
       // Amounts must not reach the cloud without their currency. Full storage ends the push anyway.
@@ -97,31 +98,52 @@ async function pushRows(run: SyncRun, tableName: SyncedTableName, ids: string[])
   }
 }
 
-/** Stores the push id first, so that this push is recognised even if its response is lost. */
+/** Ends the sync if a record depends on others that have not been pulled. The retry merges it. */
+async function mergeServerRecords(run: SyncRun, records: readonly CloudRecord[]): Promise<void> {
+  if (records.length === 0) return;
+  await assertRunActive(run);
+  const deferredCount = await runWrite(run.context, async (writer) => {
+    const deferredRecords = await mergeRecords(run.context, writer, records, { canDefer: true });
+    await updateCloudLink(writer.database, { deferredRecords });
+    return deferredRecords.length;
+  });
+  if (deferredCount > 0) {
+    const message = `${deferredCount} conflicting records can be merged only after a pull`;
+    throw new CloudError('zoneBusy', { message });
+  }
+}
+
+/** Stores the push ids first, so that this push is recognised even if its response is lost. */
 function prepareBatch(
   context: SyncContext,
   tableName: SyncedTableName,
   ids: readonly string[],
 ): Promise<Batch> {
-  const pushId = context.generateId();
+  const requestId = context.generateId();
   return runWrite(context, async ({ database }) => {
-    const versionsById = await findLocalVersions(database, tableName, ids);
-    const versions = new Map(
-      [...versionsById].map(([id, version]) => [getRecordName(tableName, id), version]),
+    const localVersions = [...(await findLocalVersions(database, tableName, ids)).values()];
+    const outgoingVersions =
+      tableName === 'reminders'
+        ? await prepareRemindersForPush(database, localVersions)
+        : localVersions;
+    const states = await findCloudRecordStates(
+      database,
+      ids.map((id) => getRecordName(tableName, id)),
     );
-    const states = await findCloudRecordStates(database, [...versions.keys()]);
-    const sentStates = [...versions.keys()].map((id) => ({
-      ...(states.get(id) ?? { id, changeTag: null, mergedPushId: null }),
-      sentPushId: pushId,
-    }));
-    await replaceRows(database, 'cloudRecords', sentStates);
 
-    const records = [...versions].map(([name, version]) => ({
-      name,
-      payload: encodePayload(version, pushId),
-      changeTag: states.get(name)?.changeTag ?? null,
-    }));
-    return { tableName, pushId, versions, records };
+    const batch: Batch = { tableName, versions: new Map(), records: [] };
+    const sentStates: CloudRecordState[] = [];
+    for (const outgoingVersion of outgoingVersions) {
+      const name = getRecordName(tableName, outgoingVersion.id);
+      const { changeTag = null, mergedPushId = null } = states.get(name) ?? {};
+      const pushId = createPushId(requestId, changeTag === null ? null : mergedPushId);
+      const version = { ...outgoingVersion, pushId };
+      batch.versions.set(name, version);
+      batch.records.push({ name, payload: encodePayload(version), changeTag });
+      sentStates.push({ id: name, changeTag, mergedPushId, sentPushId: pushId });
+    }
+    await replaceRows(database, 'cloudRecords', sentStates);
+    return batch;
   });
 }
 
@@ -151,7 +173,7 @@ async function sendHalves(run: SyncRun, records: OutgoingRecord[]): Promise<Push
 /** Clears an outbox entry only if the version that was sent is still the current one. */
 async function acknowledgeSavedRecords(
   context: SyncContext,
-  { tableName, pushId, versions }: Batch,
+  { tableName, versions }: Batch,
   results: readonly PushResult[],
 ): Promise<void> {
   const savedResults = results.filter((result) => result.outcome === 'saved');
@@ -165,11 +187,11 @@ async function acknowledgeSavedRecords(
     });
     await writer.dequeueVersions(tableName, unchangedVersions);
     await saveMergedStates(
-      writer,
+      writer.database,
       savedResults.map(({ name, changeTag }) => ({
         id: name,
         changeTag,
-        mergedPushId: pushId,
+        mergedPushId: versions.get(name)?.pushId ?? null,
         sentPushId: null,
       })),
     );

@@ -1,16 +1,12 @@
 import { FakeCloudAccount } from '../../../test/fakes/fakeCloudAccount';
 import cloudRecords from '../../../test/fixtures/cloudRecords/formatVersion1.json';
+import { listRows } from '../../../test/helpers/csvFiles';
 import { updateOrder } from '../../../test/helpers/records';
-import {
-  createOnlineDevice,
-  listRows,
-  readOrderTitle,
-  syncDevices,
-} from '../../../test/helpers/syncDevices';
+import { createOnlineDevice, readOrderTitle, syncDevices } from '../../../test/helpers/syncDevices';
 import { findOrderDetail } from '../../database/queries/orders';
 import { getSettings } from '../settings/settings';
 import { SYNCED_TABLE_NAMES } from './cloudFieldSchemas';
-import { decodeRecord } from './recordFormat';
+import { decodeRecord, getRecordName } from './recordFormat';
 
 function createFixtureAccount() {
   const account = new FakeCloudAccount();
@@ -85,6 +81,10 @@ test.each([
   ['settings.__proto__', buildPayload('settings.currency', {}, { id: '__proto__' })],
 ])('%s with the malformed payload %# is invalid', (name, payload) => {
   expect(decodeRecord({ name, payload, changeTag: '1' }).version).toBeNull();
+});
+
+test('an id that CloudKit would refuse gets a valid record name', () => {
+  expect(getRecordName('orders', '注文'.repeat(200))).toMatch(/^[\w.-]{1,255}$/);
 });
 
 describe('an invalid record', () => {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { RecordVersion } from '../../database/queries/syncRecords';
 import type { SyncedTableName } from '../../database/schema';
+import type { Timestamp } from '../../domain/entities';
 import { getPhotoFilePath } from '../../domain/photos';
 import { settingsSchema } from '../../domain/settings';
 import type { CloudRecord } from '../../platform/cloudStore';
@@ -15,11 +16,13 @@ const FORMAT_VERSION = 1;
 export const CURRENCY_SETTING_ID = 'currency';
 
 /** An id that is safe as part of a record name and of a file name. */
-const PLAIN_ID = /^[\w-]{1,100}$/;
+const SAFE_ID_PATTERN = /^[\w-]{1,100}$/;
 
 export interface CloudVersion extends RecordVersion {
-  /** Identifies the push that wrote this version. Two devices can produce equal `updatedAt`. */
+  /** Identifies this version, since two devices can produce equal `updatedAt`. See `pushIds.ts`. */
   pushId: string;
+  /** Of a deadline reminder: the order's deadline that its `fireAt` is relative to. */
+  orderDeadline?: Timestamp | null;
 }
 
 export class NewerFormatError extends Error {
@@ -37,18 +40,19 @@ const envelopeSchema = z.object({
   id: z.string().min(1),
   updatedAt: cloudTimestampSchema,
   fields: z.unknown(),
+  orderDeadline: cloudTimestampSchema.nullable().optional(),
 });
 
 const settingSchema = settingsSchema.partial().strict();
 
 /** A backup edited by hand can hold ids that CloudKit would refuse, so those are hashed. */
 export function getRecordName(tableName: SyncedTableName, id: string): string {
-  const key = PLAIN_ID.test(id) ? id : `hash.${createUuidV5(id, createUuidV5.URL)}`;
+  const key = SAFE_ID_PATTERN.test(id) ? id : `hash.${createUuidV5(id, createUuidV5.URL)}`;
   return `${tableName}.${key}`;
 }
 
-export function encodePayload(version: RecordVersion, pushId: string): string {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, pushId, ...version });
+export function encodePayload(version: CloudVersion): string {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...version });
 }
 
 /**
@@ -95,7 +99,8 @@ function assertValidSetting({ id, fields }: RecordVersion): void {
 
 /** A download writes to `filePath`, so it must not be able to name any other file. */
 function assertValidPhoto({ id, fields }: RecordVersion): void {
-  if (!PLAIN_ID.test(id)) throw new RangeError(`photo id must match ${PLAIN_ID}, received ${id}`);
+  if (!SAFE_ID_PATTERN.test(id))
+    throw new RangeError(`photo id must match ${SAFE_ID_PATTERN}, received ${id}`);
   if (fields && fields.filePath !== getPhotoFilePath(id)) {
     throw new RangeError(`filePath must be ${getPhotoFilePath(id)}`);
   }

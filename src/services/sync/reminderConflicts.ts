@@ -1,37 +1,72 @@
 /**
- * An order and its reminders are separate records, so a conflict can leave the reminders following
- * the deadline or the status of the version that lost.
+ * A deadline that is removed or moved too close cancels reminders permanently, which erases their
+ * times. When that deadline loses a conflict, the winning side's versions of them have to stay.
  */
+import { deleteRows, findRows } from '../../database/bulkSql';
 import { listRemindersOfOrders } from '../../database/queries/reminders';
-import { findPendingIds } from '../../database/queries/syncRecords';
+import { findPendingIds, toRow } from '../../database/queries/syncRecords';
 import type { Writer } from '../../database/write/writer';
 import type { Order } from '../../domain/entities';
-import { updateOrderReminders } from '../reminders/orderReminders';
+import { EARLIEST_UPDATED_AT } from '../../domain/rowVersions';
+import { isCancellationFinal } from '../reminders/orderReminders';
+import { getRecordName } from './recordFormat';
+import { alignReminder } from './reminderAlignment';
+import { isCloudAncestor, type ResolvedPair } from './resolveVersions';
 
-/** Call it after storing `winner`, and before merging the reminders that arrived with it. */
-export async function alignRemindersWithWinner(
+/**
+ * Where a local order has won, dates its reminders like it, so that the cloud's cancellations lose.
+ * Call it before merging the reminders.
+ */
+export async function overrideCloudCancellations(
   writer: Writer,
-  { winner, loser, isLocalWinner }: { winner: Order; loser: Order; isLocalWinner: boolean },
+  resolvedPairs: readonly ResolvedPair[],
 ): Promise<void> {
-  const hasSameSchedule = (['deadline', 'statusId', 'deletedAt'] as const).every(
-    (field) => winner[field] === loser[field],
-  );
-  if (hasSameSchedule) return;
-
-  const reminders = await listRemindersOfOrders(writer.database, [winner.id]);
-  if (isLocalWinner) {
-    // The local reminders fit the winner. Dated like it, they win against the loser's reminders.
-    const olderReminders = reminders.filter(({ updatedAt }) => updatedAt < winner.updatedAt);
-    await writer.saveVersions(
-      'reminders',
-      olderReminders.map((reminder) => ({ ...reminder, updatedAt: winner.updatedAt })),
-      { shouldUpload: true },
-    );
-    return;
+  const { database, now } = writer;
+  const localWins = resolvedPairs
+    .filter((pair) => pair.winner === pair.local && !isCloudAncestor(pair))
+    .filter(hasDeadlineDifference);
+  for (const { winner, cloud } of localWins) {
+    const { id, updatedAt, deadline } = toRow(winner) as Order;
+    const losingOrder = toRow(cloud) as Order;
+    const schedule = { isOpen: true, previousDeadline: deadline, deadline: losingOrder.deadline };
+    const reminders = (await listRemindersOfOrders(database, [id]))
+      .filter((reminder) => reminder.updatedAt < updatedAt)
+      .filter((reminder) => !isCancellationFinal(reminder, now))
+      .filter((reminder) => isCancellationFinal(alignReminder(reminder, schedule, now), now))
+      .map((reminder) => ({ ...reminder, updatedAt }));
+    await writer.saveVersions('reminders', reminders, { shouldUpload: true });
   }
+}
 
-  // Reminders that are not in the outbox did not follow the loser.
-  const reminderIds = reminders.map(({ id }) => id);
-  if ((await findPendingIds(writer.database, 'reminders', reminderIds)).length === 0) return;
-  await updateOrderReminders(writer, [winner.id], new Map([[winner.id, loser.deadline]]));
+/**
+ * Where the cloud's order has won, backdates the unsent cancellations and forgets their change
+ * tags. Their push then conflicts, which delivers the cloud's versions, and those win. Call it
+ * after merging the reminders.
+ */
+export async function withdrawLocalCancellations(
+  writer: Writer,
+  resolvedPairs: readonly ResolvedPair[],
+): Promise<void> {
+  const { database, now } = writer;
+  const orderIds = resolvedPairs
+    .filter((pair) => pair.winner === pair.cloud && hasDeadlineDifference(pair))
+    .map(({ cloud }) => cloud.id);
+  if (orderIds.length === 0) return;
+
+  const cancelledIds = (await listRemindersOfOrders(database, orderIds))
+    .filter((reminder) => isCancellationFinal(reminder, now))
+    .map((reminder) => reminder.id);
+  const pendingIds = await findPendingIds(database, 'reminders', cancelledIds);
+  const reminders = (await findRows(database, 'reminders', pendingIds)).map((reminder) => ({
+    ...reminder,
+    updatedAt: EARLIEST_UPDATED_AT,
+  }));
+  await writer.saveVersions('reminders', reminders, { shouldUpload: true });
+  const recordNames = pendingIds.map((id) => getRecordName('reminders', id));
+  await deleteRows(database, 'cloudRecords', recordNames);
+}
+
+function hasDeadlineDifference({ local, cloud }: ResolvedPair): boolean {
+  if (cloud.tableName !== 'orders' || !cloud.fields || !local?.fields) return false;
+  return cloud.fields.deadline !== local.fields.deadline;
 }

@@ -1,4 +1,6 @@
+import { setTier } from '../../../test/helpers/entitlement';
 import { createOrder, readOrderInput, updateOrder } from '../../../test/helpers/records';
+import { createCustomReminder, listReminderTimes } from '../../../test/helpers/reminders';
 import {
   addPhoto,
   createPairWithOrder,
@@ -9,8 +11,11 @@ import {
   readOrderTitle,
   syncDevices,
 } from '../../../test/helpers/syncDevices';
+import { parseLocalTime } from '../../../test/helpers/testContext';
 import { countReplacedVersions } from '../../database/queries/replacedVersions';
+import { runWrite } from '../../database/write/runWrite';
 import { DAY_MS } from '../../domain/dates';
+import { SHIPPED_STATUS_ID } from '../../domain/statuses';
 import { FREE_ORDER_LIMIT } from '../entitlement/orderLimit';
 import { savePhotoCaption } from '../photos/photoRows';
 import { deleteRecord } from '../trash/deleteRecord';
@@ -62,6 +67,34 @@ test('restoring a version twice restores it once', async () => {
   await restoreReplacedVersion(phone, version.id);
 
   expect(await readOrderTitle(phone, orderId)).toBe('Lost');
+});
+
+test('restoring an order that has a deadline schedules its default reminder', async () => {
+  const deadline = parseLocalTime('2026-10-20T17:00');
+  const { phone, orderId, version } = await createReplacedVersion((device, id, title) =>
+    updateOrder(device, id, { title, deadline: title === 'Lost' ? deadline : null }),
+  );
+
+  await restoreReplacedVersion(phone, version.id);
+
+  expect(await listReminderTimes(phone, orderId)).toEqual(['2026-10-19T09:00']);
+});
+
+test('a reminder that is restored to a finished order is cancelled', async () => {
+  const { phone, tablet, orderId } = await createPairWithOrder();
+  await setTier(phone, 'pro');
+  const id = await createCustomReminder(phone, '2026-10-20T10:00', { orderId });
+  await syncDevices(phone, tablet);
+  await goOffline(phone);
+  await runWrite(phone, (writer) => writer.updateRows('reminders', [id], { title: 'Lost' }));
+  tablet.clock.advanceBy(60_000);
+  await updateOrder(tablet, orderId, { statusId: SHIPPED_STATUS_ID });
+  await goOnline(tablet, phone);
+  const [version] = await listAllReplacedVersions(phone);
+
+  await restoreReplacedVersion(phone, version.id);
+
+  expect(await listReminderTimes(phone, orderId)).toEqual([]);
 });
 
 test('a replaced line is listed with its order’s title', async () => {

@@ -6,10 +6,10 @@ import { toRecordVersion, toRow, type RecordVersion } from '../../database/queri
 import type { SyncedTableName, SyncedTables } from '../../database/schema';
 import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
-import type { Order } from '../../domain/entities';
+import type { Order, Reminder } from '../../domain/entities';
 import { assertOrderCapacity } from '../entitlement/orderLimit';
 import { getStoredRow } from '../getStoredRow';
-import { updateOrderReminders } from '../reminders/orderReminders';
+import { scheduleDefaultReminders, updateOrderReminders } from '../reminders/orderReminders';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 import { listStatusOrderIds } from '../statuses/listStatusOrderIds';
@@ -17,8 +17,8 @@ import { listStatusOrderIds } from '../statuses/listStatusOrderIds';
 type AnyRow = SyncedTables[SyncedTableName];
 
 /**
- * Makes a replaced version the current one, as a new edit. The version that it displaces takes its
- * place in the list, so a restore can be reverted. Does nothing if `versionId` is no longer listed.
+ * Makes a replaced version the current one, as a new edit. The version that it displaces is
+ * listed instead, so a restore can be reverted. Does nothing if `versionId` is no longer listed.
  *
  * @throws ServiceError `orderLimitReached` when a deleted order would return past the free limit,
  * and `recordErased` when the version is of a purged photo or belongs to a purged order.
@@ -48,10 +48,11 @@ export async function restoreReplacedVersion(
     }
 
     await writer.saveRows(tableName, [omit(row, ['updatedAt', 'restoredAt'])]);
-    await updateReminders(writer, tableName, row, currentRow);
+    await updateReminders(context, writer, tableName, row, currentRow);
     await writer.deleteReplacedVersions([versionId]);
-    if (isLive)
+    if (isLive) {
       await keepReplacedVersions(context, writer, [toRecordVersion(tableName, currentRow)]);
+    }
   });
 }
 
@@ -72,6 +73,7 @@ export async function keepReplacedVersions(
 }
 
 async function updateReminders(
+  context: ServiceContext,
   writer: Writer,
   tableName: SyncedTableName,
   row: AnyRow,
@@ -80,6 +82,10 @@ async function updateReminders(
   if (tableName === 'orders') {
     const previousDeadline = (previousRow as Order | undefined)?.deadline ?? null;
     await updateOrderReminders(writer, [row.id], new Map([[row.id, previousDeadline]]));
+    await scheduleDefaultReminders(context, writer, [row.id]);
+  } else if (tableName === 'reminders') {
+    const { orderId } = row as Reminder;
+    if (orderId !== null) await updateOrderReminders(writer, [orderId]);
   } else if (tableName === 'statuses') {
     await updateOrderReminders(writer, await listStatusOrderIds(writer.database, row.id));
   }

@@ -4,6 +4,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { RecordVersion } from '../../database/queries/syncRecords';
 import type { CloudRecordState } from '../../database/schema';
 import { isUneditedCopy } from '../../domain/rowVersions';
+import { getOriginId } from './pushIds';
 import { CURRENCY_SETTING_ID, type CloudVersion } from './recordFormat';
 
 export interface VersionPair {
@@ -21,26 +22,30 @@ export interface Resolution {
   replacedVersion: RecordVersion | null;
 }
 
+export type ResolvedPair = VersionPair & Pick<Resolution, 'winner'>;
+
 /** Two devices can differ in these for the same content, as when both import one file. */
-const BOOKKEEPING_FIELDS = ['createdAt', 'restoredAt'];
+const METADATA_FIELDS = ['createdAt', 'restoredAt'];
 
-export function resolveVersions({ cloud, local, isPending, state }: VersionPair): Resolution {
+export function resolveVersions(pair: VersionPair): Resolution {
+  const { cloud, local } = pair;
   if (!local || isSameVersion(local, cloud)) return { winner: cloud, replacedVersion: null };
-
-  if (isCloudAncestor({ cloud, state })) return { winner: local, replacedVersion: null };
-
-  const isLocalAncestor = !isPending && typeof state?.changeTag === 'string';
-  if (isLocalAncestor) return { winner: cloud, replacedVersion: null };
+  if (isCloudAncestor(pair)) return { winner: local, replacedVersion: null };
+  if (!pair.isPending && hasSharedHistory(pair)) return { winner: cloud, replacedVersion: null };
 
   const [winner, loser] = isNewerVersion(local, cloud) ? [local, cloud] : [cloud, local];
-  // After a token has expired, an unedited row that loses has merely missed later edits.
-  const isConflict = isPending || state === undefined || winner === local;
-  return { winner, replacedVersion: isConflict && shouldKeepLoser(loser, winner) ? loser : null };
+  return { winner, replacedVersion: shouldKeepLoser(loser, winner) ? loser : null };
 }
 
 /** Returns whether this device has already merged or sent `cloud`. */
-export function isCloudAncestor({ cloud, state }: Pick<VersionPair, 'cloud' | 'state'>): boolean {
+export function isCloudAncestor({ cloud, state }: VersionPair): boolean {
   return cloud.pushId === state?.mergedPushId || cloud.pushId === state?.sentPushId;
+}
+
+/** Returns whether `cloud` is a successor of the last version that this device merged. */
+export function hasSharedHistory({ cloud, state }: VersionPair): boolean {
+  if (!state?.mergedPushId) return false;
+  return getOriginId(cloud.pushId) === getOriginId(state.mergedPushId);
 }
 
 export function isSameVersion(left: RecordVersion, right: RecordVersion): boolean {
@@ -80,7 +85,5 @@ function shouldKeepLoser(loser: RecordVersion, winner: RecordVersion): boolean {
   // Restoring a currency could rescale the stored amounts.
   if (loser.tableName === 'settings' && loser.id === CURRENCY_SETTING_ID) return false;
 
-  return (
-    serializeContent(loser, BOOKKEEPING_FIELDS) !== serializeContent(winner, BOOKKEEPING_FIELDS)
-  );
+  return serializeContent(loser, METADATA_FIELDS) !== serializeContent(winner, METADATA_FIELDS);
 }

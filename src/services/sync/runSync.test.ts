@@ -102,14 +102,24 @@ describe('accounts', () => {
 });
 
 describe('zones', () => {
-  test.each(['userDeletedZone', 'zoneNotFound'])('%s pauses and keeps the data', async (code) => {
-    const { account, phone, orderId } = await createPairWithOrder();
-    account.removeZones(code);
+  describe.each(['userDeletedZone', 'zoneNotFound'])('%s', (code) => {
+    test('pauses sync', async () => {
+      const { account, phone } = await createPairWithOrder();
+      account.removeZones(code);
 
-    await syncDevices(phone);
+      await syncDevices(phone);
 
-    expect(phone.engine.getState().kind).toBe('dataRemoved');
-    expect(await readOrderTitle(phone, orderId)).toBe('Mug set');
+      expect(phone.engine.getState().kind).toBe('dataRemoved');
+    });
+
+    test('keeps the local data', async () => {
+      const { account, phone, orderId } = await createPairWithOrder();
+      account.removeZones(code);
+
+      await syncDevices(phone);
+
+      expect(await readOrderTitle(phone, orderId)).toBe('Mug set');
+    });
   });
 
   test('a first sync asks before uploading if the maker had removed the data', async () => {
@@ -133,16 +143,19 @@ describe('zones', () => {
     expect(account.records.size).toBe(0);
   });
 
-  test.each(['userDeletedZone', 'encryptedDataReset'])(
+  test.each([
+    ['userDeletedZone', (device) => device.engine.confirmUpload()],
+    ['encryptedDataReset', () => undefined],
+  ])(
     'after %s the cloud is refilled with every record and file',
-    async (code) => {
+    async (code, confirmIfRequired) => {
       const { account, phone, orderId } = await createPairWithOrder({ items: [{}] });
       await addPhoto(phone, 'order', orderId);
       await syncDevices(phone);
       account.removeZones(code);
 
       await syncDevices(phone);
-      if (code === 'userDeletedZone') await phone.engine.confirmUpload();
+      await confirmIfRequired(phone);
 
       const newPhone = await createOnlineDevice(account);
       expect(await readSyncedData(newPhone)).toEqual(await readSyncedData(phone));
@@ -216,7 +229,17 @@ describe('pushing', () => {
     },
   );
 
-  test('full storage keeps the outbox and continues to pull', async () => {
+  test('full storage keeps the outbox', async () => {
+    const { account, phone } = await createPairWithOrder();
+    account.isFull = true;
+
+    await createOrder(phone);
+    await phone.engine.waitUntilIdle();
+
+    expect(phone.engine.getState()).toMatchObject({ kind: 'storageFull', pendingCount: 1 });
+  });
+
+  test('full storage does not stop the pull', async () => {
     const { account, phone, tablet } = await createPairWithOrder();
     const orderId = await createOrder(tablet, { title: 'From the tablet' });
     await syncDevices(tablet);
@@ -225,7 +248,6 @@ describe('pushing', () => {
     await createOrder(phone);
     await phone.engine.waitUntilIdle();
 
-    expect(phone.engine.getState()).toMatchObject({ kind: 'storageFull', pendingCount: 1 });
     expect(await readOrderTitle(phone, orderId)).toBe('From the tablet');
   });
 

@@ -141,16 +141,29 @@ describe('backoff', () => {
     },
   );
 
-  test('a database failure is logged and retried', async () => {
+  /** The tablet's disk has no room for the order that it is about to pull. */
+  async function createDeviceWithFullDisk() {
     const { phone, tablet } = await createPairWithOrder();
     await createOrder(phone, { notes: 'x'.repeat(10_000) });
     await syncDevices(phone);
     const connection = await tablet.openSqlConnection();
     await connection.execute('PRAGMA max_page_count = 1', []);
+    return tablet;
+  }
+
+  test('a database failure is retried', async () => {
+    const tablet = await createDeviceWithFullDisk();
 
     await syncDevices(tablet);
 
     expect(tablet.engine.getState().kind).toBe('retrying');
+  });
+
+  test('a database failure is logged', async () => {
+    const tablet = await createDeviceWithFullDisk();
+
+    await syncDevices(tablet);
+
     expect(String(tablet.errorLog.errors)).toContain('disk is full');
   });
 });

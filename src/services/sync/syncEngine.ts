@@ -53,7 +53,7 @@ const LOCAL_ONLY_KINDS: SyncStatus['kind'][] = ['cloudOff', 'accountChanged', 'd
 export function startSyncEngine(context: SyncEngineContext): SyncEngine {
   const stateListeners = new Set<() => void>();
   const downloadListeners = new Set<(photoId: string) => void>();
-  const scheduler = new SyncScheduler(context.clock, runOnce);
+  const scheduler = new SyncScheduler(context.clock, attemptSync);
   let status: SyncStatus = { kind: 'starting' };
   let summary: SyncSummary = { lastSyncAt: null, pendingCount: 0, quarantinedCount: 0 };
   let state: SyncState = { ...status, ...summary };
@@ -91,7 +91,7 @@ export function startSyncEngine(context: SyncEngineContext): SyncEngine {
     await purgeExpiredData(context);
   }
 
-  async function runOnce(): Promise<SyncOutcome> {
+  async function attemptSync(): Promise<SyncOutcome> {
     const saveCurrentAnswer = saveAnswer;
     saveAnswer = null;
     if (saveCurrentAnswer) lastError = null;

@@ -19,10 +19,10 @@ export class SyncScheduler {
   private cancelRetry: (() => void) | null = null;
   private cancelThrottle: (() => void) | null = null;
 
-  /** `runOnce` must not reject. */
+  /** `attemptSync` must not reject. */
   constructor(
     private readonly clock: Clock,
-    private readonly runOnce: () => Promise<SyncOutcome>,
+    private readonly attemptSync: () => Promise<SyncOutcome>,
   ) {}
 
   /** Requests a sync whatever the last outcome. It still waits for a delay that the server set. */
@@ -64,7 +64,7 @@ export class SyncScheduler {
     do {
       this.request = null;
       this.cancelRetry?.();
-      this.lastOutcome = await this.runOnce();
+      this.lastOutcome = await this.attemptSync();
       if (this.lastOutcome.next !== 'retry') {
         this.failureCount = 0;
       } else if (!this.isStopped) {

@@ -1,7 +1,6 @@
 /** Devices that run the real sync engine on one fake cloud account. */
 import { findLiveRow } from '../../src/database/bulkSql';
 import { listReplacedVersions } from '../../src/database/queries/replacedVersions';
-import type { SyncedTableName } from '../../src/database/schema';
 import { runWrite } from '../../src/database/write/runWrite';
 import type { Photo } from '../../src/domain/entities';
 import { getPhotoFilePath } from '../../src/domain/photos';
@@ -120,10 +119,6 @@ export async function readOrderTitle(device: SyncDevice, id: string) {
 
 export function listAllReplacedVersions(device: SyncDevice) {
   return listReplacedVersions(device.database, device.clock.now(), { offset: 0, limit: 1000 });
-}
-
-export function listRows(device: SyncDevice, tableName: SyncedTableName) {
-  return device.database.selectFrom(tableName).selectAll().orderBy('id').execute();
 }
 
 /** Returns everything that must be identical on devices that are in sync. */

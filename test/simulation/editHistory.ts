@@ -2,8 +2,8 @@
  * Decides whether an edit was lost, without consulting timestamps. Each edit writes a marker that
  * no other edit uses. It is superseded only by a change made on a device that showed that marker.
  */
+import { listRows } from '../helpers/csvFiles';
 import type { SyncDevice } from '../helpers/syncDevices';
-import { listRows } from '../helpers/syncDevices';
 
 /** The column that holds the marker, in each table that the simulation edits. */
 export const MARKER_COLUMNS = {
@@ -55,12 +55,11 @@ export class EditHistory {
   /** Notes replaced versions and tombstones as they appear, since both can disappear again. */
   observeDevice({ changeFeed, database }: SyncDevice) {
     changeFeed.subscribe(async (changedTables) => {
-      if (changedTables.has('replacedVersions')) {
-        for (const version of await database.selectFrom('replacedVersions').selectAll().execute()) {
-          const tableName = version.tableName as MarkedTable;
-          if (tableName in MARKER_COLUMNS) {
-            this.keptMarkers.add(readMarker(tableName, JSON.parse(version.rowJson)));
-          }
+      if (!changedTables.has('replacedVersions')) return;
+      for (const version of await database.selectFrom('replacedVersions').selectAll().execute()) {
+        const tableName = version.tableName as MarkedTable;
+        if (tableName in MARKER_COLUMNS) {
+          this.keptMarkers.add(readMarker(tableName, JSON.parse(version.rowJson)));
         }
       }
     });

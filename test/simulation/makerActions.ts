@@ -1,21 +1,25 @@
 /** What the simulated maker does, through the real services. */
 import type { SeededRandom } from '../../dev/sampleData/seededRandom';
 import { findRows } from '../../src/database/bulkSql';
+import { listAllStatuses } from '../../src/database/queries/statuses';
 import { runWrite } from '../../src/database/write/runWrite';
 import { DAY_MS } from '../../src/domain/dates';
 import type { Order } from '../../src/domain/entities';
+import { RECEIVED_STATUS_ID } from '../../src/domain/statuses';
 import { saveCustomer } from '../../src/services/customers/saveCustomer';
 import { changeOrderStatus } from '../../src/services/orders/changeOrderStatus';
 import { deletePayment } from '../../src/services/payments/deletePayment';
 import { savePayment } from '../../src/services/payments/savePayment';
 import { deletePhoto, savePhotoCaption } from '../../src/services/photos/photoRows';
 import { saveProduct } from '../../src/services/products/saveProduct';
+import { isOrderOpen } from '../../src/services/reminders/orderReminders';
 import { writeSettings } from '../../src/services/settings/settings';
 import { deleteStatus } from '../../src/services/statuses/deleteStatus';
 import { saveStatus } from '../../src/services/statuses/saveStatus';
 import { restoreReplacedVersion } from '../../src/services/sync/replacedVersions';
 import { deleteRecord, undeleteRecord } from '../../src/services/trash/deleteRecord';
 import { eraseRecord } from '../../src/services/trash/purgeRecords';
+import { listRows } from '../helpers/csvFiles';
 import {
   buildCustomerInput,
   buildProductInput,
@@ -24,12 +28,7 @@ import {
   readOrderInput,
   updateOrder,
 } from '../helpers/records';
-import {
-  addPhoto,
-  listAllReplacedVersions,
-  listRows,
-  type SyncDevice,
-} from '../helpers/syncDevices';
+import { addPhoto, listAllReplacedVersions, type SyncDevice } from '../helpers/syncDevices';
 import type { EditHistory, MarkedRow, MarkedTable } from './editHistory';
 
 export interface Step {
@@ -61,12 +60,22 @@ async function drawEditedId(step: Step, tableName: MarkedTable) {
   return row?.id ?? step.device.generateId();
 }
 
+/**
+ * Returns a deadline so distant that no reminder fires during a run. A finished order would get no
+ * reminder with it, so it gets no deadline.
+ */
+async function drawDeadline({ device, random }: Step, statusId: string) {
+  const statuses = await listAllStatuses(device.database);
+  if (!isOrderOpen({ statusId, deletedAt: null }, statuses)) return null;
+  return device.clock.now() + random.drawInteger(3000, 3100) * DAY_MS;
+}
+
 async function addOrder(step: Step) {
   const { device, history, backupOrders } = step;
   const id = await createOrder(device, {
     title: String(history.addEdit()),
     customerId: (await drawRow(step, 'customers'))?.id ?? null,
-    deadline: device.clock.now() + 5 * DAY_MS,
+    deadline: await drawDeadline(step, RECEIVED_STATUS_ID),
     items: [{}],
   });
   backupOrders.push(...(await findRows(device.database, 'orders', [id])));
@@ -75,6 +84,14 @@ async function addOrder(step: Step) {
 async function editOrder(step: Step) {
   const order = await drawSupersededRow(step, 'orders');
   if (order) await updateOrder(step.device, order.id, { title: String(step.history.addEdit()) });
+}
+
+async function changeDeadline(step: Step) {
+  const order = await drawRow(step, 'orders');
+  if (!order) return;
+  const isRemoval = step.random.drawBoolean(0.25);
+  const deadline = isRemoval ? null : await drawDeadline(step, String(order.statusId));
+  await updateOrder(step.device, order.id, { deadline });
 }
 
 async function editOrderItem(step: Step) {
@@ -88,7 +105,7 @@ async function editOrderItem(step: Step) {
   await updateOrder(step.device, order.id, { items: [{ ...item, name, quantity }] });
 }
 
-async function moveOrder(step: Step) {
+async function changeStatus(step: Step) {
   const order = await drawRow(step, 'orders');
   const status = await drawRow(step, 'statuses');
   if (order && status) await changeOrderStatus(step.device, [order.id], status.id);
@@ -184,8 +201,10 @@ async function restoreFromBackup({ device, random, backupOrders }: Step) {
   );
 }
 
+/** A restored reminder would have a time of the maker's choosing, which no invariant predicts. */
 async function restoreVersion({ device, random }: Step) {
-  const versions = await listAllReplacedVersions(device);
+  const allVersions = await listAllReplacedVersions(device);
+  const versions = allVersions.filter((version) => version.tableName !== 'reminders');
   if (versions.length === 0) return;
   await restoreReplacedVersion(device, random.drawItem(versions).id).catch((error) => {
     if (error.code !== 'recordErased') throw error;
@@ -194,7 +213,8 @@ async function restoreVersion({ device, random }: Step) {
 
 /** An action is listed more than once to make it more frequent. */
 export const MAKER_ACTIONS: ((step: Step) => Promise<void>)[] = [
-  ...[addOrder, editOrder, editOrder, editOrder, editOrderItem, moveOrder],
+  ...[addOrder, editOrder, editOrder, editOrder, editOrderItem],
+  ...[changeStatus, changeDeadline, changeDeadline, changeDeadline],
   ...[editCustomer, editProduct, editStatus, removeStatus, removeStatus],
   ...[editPayment, editPayment, editPhoto, editSetting],
   ...[removeRecord, removeRecord, undeleteOrErase, undeleteOrErase],

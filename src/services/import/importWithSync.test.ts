@@ -1,7 +1,13 @@
 import { FakeCloudAccount } from '../../../test/fakes/fakeCloudAccount';
 import { createSpreadsheetRequest, importFile, listRows } from '../../../test/helpers/csvFiles';
 import { updateOrder } from '../../../test/helpers/records';
-import { createOfflineDevice, createOnlineDevice, goOnline, readOrderTitle, syncDevices } from '../../../test/helpers/syncDevices';
+import {
+  createOfflineDevice,
+  createOnlineDevice,
+  goOnline,
+  readOrderTitle,
+  syncDevices,
+} from '../../../test/helpers/syncDevices';
 import { countOrders } from '../../database/queries/orderLists';
 import { DAY_MS } from '../../domain/dates';
 import { deleteRecord } from '../trash/deleteRecord';

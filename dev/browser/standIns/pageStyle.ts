@@ -3,6 +3,12 @@ import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import type { Scenario } from '../scenario';
 
+// The parts of react-native-web's switch have no stable class. Each selector tests the element's own
+// style first: a bare `:has()`, or one on an ancestor, restyles every row of a list for each change.
+const SWITCH = "[style*='width: 40px']:has(> [role='switch'])";
+const SWITCH_TRACK = "[style*='border-radius: 10px']:has(~ [role='switch'])";
+const SWITCH_THUMB = "[style*='width: 20px']:has(+ [role='switch'])";
+
 const PAGE_CSS = `
   body, body * { font-family: Inter, 'Noto Sans CJK JP', 'Hiragino Sans', sans-serif !important; }
   #root * { letter-spacing: -0.014em; scrollbar-width: none; }
@@ -10,11 +16,11 @@ const PAGE_CSS = `
   #root div[style*='display: none'] { display: flex !important; visibility: hidden; }
   input:focus, textarea:focus { outline: none; }
   textarea { field-sizing: content; }
-  div:has(> input[role='switch']) { width: 51px !important; height: 31px !important; }
-  div:has(> input[role='switch']) > div:first-child { height: 100%; border-radius: 16px !important; }
-  div:has(> input[role='switch']) > div:nth-child(2) { width: 27px !important; height: 27px !important;
+  ${SWITCH} { width: 51px !important; height: 31px !important; }
+  ${SWITCH_TRACK} { height: 100%; border-radius: 16px !important; }
+  ${SWITCH_THUMB} { width: 27px !important; height: 27px !important;
     margin-inline-start: 2px !important; background: white !important; }
-  div:has(> input[role='switch']:checked) > div:nth-child(2) { margin-inline-start: -29px !important; }
+  ${SWITCH_THUMB}:has(+ :checked) { margin-inline-start: -29px !important; }
   dialog { color-scheme: light dark; background: light-dark(#fff, #2b2b2f); width: 270px; padding: 0; border: 0; border-radius: 14px; text-align: center; }
   dialog::backdrop { background: #0006; }
   dialog h2 { margin: 20px 16px 4px; font-size: 17px; font-weight: 600; overflow-wrap: anywhere; }

@@ -6,6 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
 import {
   useCallback,
   useEffect,
@@ -29,6 +30,7 @@ import { ReminderFormScreen } from '../screens/reminders/ReminderFormScreen';
 import { SenderFormScreen } from '../screens/settings/SenderFormScreen';
 import { StatusFormScreen } from '../screens/statuses/StatusFormScreen';
 import { useAppContext } from '../state/appContext';
+import { refetchStaleQueries } from '../state/queries';
 import { SheetHost } from '../ui/overlay/SheetHost';
 import { ToastView, useToastDismissal } from '../ui/overlay/toasts';
 import { useColors, useIsDarkTheme } from '../ui/theme/colors';
@@ -39,6 +41,7 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function RootNavigator(): ReactElement {
   const { notifications } = useAppContext();
+  const queryClient = useQueryClient();
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
 
@@ -56,6 +59,7 @@ export function RootNavigator(): ReactElement {
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
+      onStateChange={() => refetchStaleQueries(queryClient)}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +21,7 @@ import { SyncScreen } from '../screens/sync/SyncScreen';
 import { ListStateStore } from '../state/listState';
 import { useColors } from '../ui/theme/colors';
 import { useLayout } from '../ui/theme/useLayout';
-import { DetailPaneContext, type DetailPane } from './detailPane';
+import { DetailPaneProvider } from './detailPane';
 import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -40,6 +39,8 @@ export function TabStack({ title, RootScreen, placeholder }: TabStackProps): Rea
   const colors = useColors();
   const [listState] = useState(() => new Map());
   const isSplit = useLayout().isWide && placeholder !== undefined;
+  // `layout` runs for each navigation, and React skips an element that it has rendered before.
+  const rootScreen = <RootScreen />;
 
   return (
     <Stack.Navigator
@@ -55,41 +56,23 @@ export function TabStack({ title, RootScreen, placeholder }: TabStackProps): Rea
             headerLeft: () => null,
           }),
       })}
-      layout={({ children, state, navigation }) => {
-        const [rootRoute, detailRoute] = state.routes;
-        const detailParams = detailRoute?.params;
-        const detailPane: DetailPane = {
-          openRecordId:
-            isSplit && detailParams && 'id' in detailParams ? detailParams.id : undefined,
-          openDetail: (name, params) =>
-            navigation.dispatch(
-              CommonActions.reset({
-                index: 1,
-                routes: [
-                  { name: 'Root', key: rootRoute?.key },
-                  { name, params },
-                ],
-              }),
-            ),
-        };
-        return (
-          <DetailPaneContext value={detailPane}>
-            <ListStateStore value={listState}>
-              <View style={styles.panes}>
-                {isSplit && (
-                  <View style={[styles.listPane, { borderColor: colors.separator }]}>
-                    <RootScreen />
-                  </View>
-                )}
-                <View style={styles.stackPane}>{children}</View>
-              </View>
-            </ListStateStore>
-          </DetailPaneContext>
-        );
-      }}
+      layout={({ children, state, navigation }) => (
+        <DetailPaneProvider routes={state.routes} dispatch={navigation.dispatch}>
+          <ListStateStore value={listState}>
+            <View style={styles.panes}>
+              {isSplit && (
+                <View style={[styles.listPane, { borderColor: colors.separator }]}>
+                  {rootScreen}
+                </View>
+              )}
+              <View style={styles.stackPane}>{children}</View>
+            </View>
+          </ListStateStore>
+        </DetailPaneProvider>
+      )}
     >
       <Stack.Screen name="Root" options={{ title, headerShown: false }}>
-        {() => (isSplit ? placeholder : <RootScreen />)}
+        {() => (isSplit ? placeholder : rootScreen)}
       </Stack.Screen>
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />

@@ -1,15 +1,17 @@
 /**
  * Reading the database from components. Every write marks every query stale, so no screen can miss
  * a change. Only the queries of the focused screen run again at once; the others wait for focus.
+ * `enabled` is a callback, so that a change of focus renders nothing by itself.
  */
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
+  notifyManager,
   QueryCache,
   QueryClient,
   useInfiniteQuery,
   useQuery,
-  type QueryFilters,
+  type Query,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -21,6 +23,9 @@ import { useAppContext, type AppContext } from './appContext';
 
 const PAGE_SIZE = 50;
 const SNAPSHOT_KEY = 'snapshot';
+
+// The default is a timer, which delays every result by up to a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(errorLog: ErrorLog): QueryClient {
   return new QueryClient({
@@ -35,9 +40,21 @@ export function createQueryClient(errorLog: ErrorLog): QueryClient {
 
 /** Restarts a load that is under way too, because it may have read the database before the write. */
 export function invalidateDatabaseQueries(queryClient: QueryClient): void {
-  const filters: QueryFilters = { predicate: (query) => query.queryKey[0] !== SNAPSHOT_KEY };
-  void queryClient.cancelQueries(filters);
-  void queryClient.invalidateQueries(filters);
+  void queryClient.cancelQueries({ predicate: isLiveQuery });
+  void queryClient.invalidateQueries({ predicate: isLiveQuery });
+}
+
+/** Runs the queries that have waited for focus. Call it after each navigation. */
+export function refetchStaleQueries(queryClient: QueryClient): void {
+  void queryClient.refetchQueries({
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: (query) => isLiveQuery(query) && query.isStaleByTime(Infinity),
+  });
+}
+
+function isLiveQuery(query: Query): boolean {
+  return query.queryKey[0] !== SNAPSHOT_KEY;
 }
 
 export interface QueryState<Data> {
@@ -52,10 +69,11 @@ type Loader<Data> = (context: AppContext) => Promise<Data>;
 /** `queryKey` holds every value that `load` reads. When it changes, the old data stays meanwhile. */
 export function useDatabaseQuery<Data>(queryKey: QueryKey, load: Loader<Data>): QueryState<Data> {
   const context = useAppContext();
+  const navigation = useNavigation();
   return useQuery({
     queryKey,
     queryFn: () => load(context),
-    enabled: useIsFocused(),
+    enabled: () => navigation.isFocused(),
     placeholderData: keepPreviousData,
   });
 }
@@ -80,13 +98,14 @@ export function usePagedQuery<Item>(
   loadPage: (context: AppContext, range: PageRange) => Promise<Item[]>,
 ): PagedQueryState<Item> {
   const context = useAppContext();
+  const navigation = useNavigation();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(context, { offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
       page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
-    enabled: useIsFocused(),
+    enabled: () => navigation.isFocused(),
     placeholderData: keepPreviousData,
   });
   return {

@@ -25,7 +25,7 @@ export function CustomersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openDetail, openRecordId } = useDetailPane();
-  const { selectedIds, startSelection, endSelection, toggleId } = useSelection();
+  const { selectedIds, startSelection, endSelection, toggleId } = useSelection('customers');
   const [searchText, setSearchText] = useListState('searchText', '');
   const query = usePagedQuery(['customers', searchText], ({ database }, range) =>
     listCustomers(database, searchText, range),

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -14,13 +14,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { subscribeToBackButton } from '../androidBackButton';
 import { IconButton } from '../Button';
 import { HStack } from '../Stack';
 import { Text } from '../Text';
 import { useColors } from '../theme/colors';
 import { GUTTER, radii, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
-import { useAndroidBackButton } from '../useAndroidBackButton';
 import { useSheets } from './SheetHost';
 
 const ANIMATION_DURATION_MS = 180;
@@ -43,7 +43,7 @@ export function Sheet({ title, hasList, onDismiss, children }: SheetProps): Reac
   const { isWide } = useLayout();
   const { closeSheet } = useSheets();
   const dismiss = onDismiss ?? closeSheet;
-  useAndroidBackButton(dismiss);
+  useEffect(() => subscribeToBackButton(dismiss), [dismiss]);
 
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));

@@ -32,7 +32,7 @@ export function OrdersScreen(): ReactElement {
   const { openDetail } = useDetailPane();
   const { openSheet } = useSheets();
   const openNewOrder = useNewOrder();
-  const selection = useSelection();
+  const selection = useSelection('orders');
   const overview = useDatabaseQuery(['orderOverview'], async ({ database }) => ({
     statuses: await listStatuses(database),
     statusCounts: await countOrdersByStatus(database),
@@ -110,7 +110,7 @@ export function OrdersScreen(): ReactElement {
         }
       </QueryView>
       {selection.selectedIds && (
-        <OrderSelectionBar selectedIds={selection.selectedIds} onFinish={selection.endSelection} />
+        <OrderSelectionBar orderIds={selection.selectedIds} onFinish={selection.endSelection} />
       )}
     </RootScreen>
   );

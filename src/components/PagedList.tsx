@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { PagedQueryState } from '../state/queries';
 import { EmptyState } from '../ui/EmptyState';
@@ -17,8 +17,8 @@ interface PagedListProps<Item> extends Omit<GroupedListProps<Item>, 'items' | 'o
 }
 
 /**
- * Keeps the rows as they are while `isPaused`. Rendering them is most of the cost of a keystroke or
- * a navigation, and is wasted when they are about to be replaced or covered.
+ * Keeps the rows as they are while `isPaused`. Rendering them is most of the cost of a keystroke,
+ * and is wasted when they are about to be replaced.
  */
 const PausableList = memo(
   ({ children }: { isPaused: boolean; children: ReactElement }) => children,
@@ -29,7 +29,6 @@ PausableList.displayName = 'PausableList';
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
   const { query, searchText = '', emptyState, ...list } = props;
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
 
   // While the next result loads, the previous one stays, so its explanation must stay too.
   const [resultSearchText, setResultSearchText] = useState(searchText);
@@ -44,27 +43,38 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   return (
     <QueryView query={query}>
       {(items) => {
-        if (items.length > 0 || !emptyState) {
-          return (
-            <PausableList isPaused={query.isPlaceholderData || !isFocused}>
-              <GroupedList
-                ref={listHandle}
-                items={items}
-                onEndReached={query.loadNextPage}
-                {...list}
-              />
-            </PausableList>
-          );
-        }
-        if (resultSearchText.trim() === '') return emptyState;
+        const isEmpty = items.length === 0 && emptyState !== undefined;
+        const resultText = resultSearchText.trim();
+        if (isEmpty && resultText === '') return emptyState;
+        // The last rows stay mounted behind "No results". The next keystroke often has results
+        // again, as while romaji turns into kana, and recycling rows is faster than mounting them.
         return (
-          <EmptyState
-            icon={SearchX}
-            title={t('common.noResultsTitle')}
-            message={t('common.noResultsMessage', { searchText: resultSearchText.trim() })}
-          />
+          <View style={styles.frame}>
+            <View aria-hidden={isEmpty} style={[StyleSheet.absoluteFill, isEmpty && styles.hidden]}>
+              <PausableList isPaused={query.isPlaceholderData || isEmpty}>
+                <GroupedList
+                  ref={listHandle}
+                  items={items}
+                  onEndReached={query.loadNextPage}
+                  {...list}
+                />
+              </PausableList>
+            </View>
+            {isEmpty && (
+              <EmptyState
+                icon={SearchX}
+                title={t('common.noResultsTitle')}
+                message={t('common.noResultsMessage', { searchText: resultText })}
+              />
+            )}
+          </View>
         );
       }}
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

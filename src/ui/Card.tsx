@@ -1,20 +1,20 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { useColors } from './theme/colors';
+import { useColorStyles } from './theme/colorStyles';
 import { radii, spacing } from './theme/tokens';
 
-export function Separator(): ReactElement {
-  const colors = useColors();
-  return <View style={[styles.separator, { backgroundColor: colors.separator }]} />;
-}
+export const Separator = memo(function Separator(): ReactElement {
+  const { background } = useColorStyles();
+  return <View style={[styles.separator, background.separator]} />;
+});
 
 /** A rounded surface that draws a separator between its direct children. */
 export function Card({ children }: { children: ReactNode }): ReactElement {
-  const colors = useColors();
+  const { background } = useColorStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+    <View style={[styles.card, background.surface]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Separator />}

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
@@ -14,7 +14,7 @@ interface ColorChipProps {
   color: string;
 }
 
-export function ColorChip({ label, color }: ColorChipProps): ReactElement {
+export const ColorChip = memo(function ColorChip({ label, color }: ColorChipProps): ReactElement {
   const tint = useTint(color);
   return (
     <View style={[styles.colorChip, { backgroundColor: tint.fill }]}>
@@ -24,7 +24,7 @@ export function ColorChip({ label, color }: ColorChipProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 interface ColorChipButtonProps extends ColorChipProps {
   accessibilityLabel: string;

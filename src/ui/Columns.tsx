@@ -17,11 +17,11 @@ interface ColumnsProps {
 /** Two columns where its own width allows them, and otherwise one. */
 export function Columns({ primary, secondary, remainder }: ColumnsProps): ReactElement {
   const { hasLargeText } = useLayout();
-  const [width, setWidth] = useState(0);
-  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH && !hasLargeText;
+  const [isWideEnough, setIsWideEnough] = useState(false);
+  const hasTwoColumns = isWideEnough && !hasLargeText;
   return (
     <View
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => setIsWideEnough(event.nativeEvent.layout.width >= MIN_TWO_COLUMN_WIDTH)}
       style={hasTwoColumns ? styles.twoColumns : styles.oneColumn}
     >
       <VStack gap="md" style={hasTwoColumns && styles.primary}>

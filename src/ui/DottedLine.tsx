@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
@@ -23,21 +23,21 @@ export function DottedLine({ prefix, children }: DottedLineProps): ReactElement 
           {prefix}
         </Text>
         <View style={styles.suffix}>
-          <Text
-            aria-hidden
-            variant="callout"
-            color="secondaryText"
-            isCentered
-            style={styles.separator}
-          >
-            ·
-          </Text>
+          <Dot />
           {children}
         </View>
       </View>
     </View>
   );
 }
+
+const Dot = memo(function Dot(): ReactElement {
+  return (
+    <Text aria-hidden variant="callout" color="secondaryText" isCentered style={styles.separator}>
+      ·
+    </Text>
+  );
+});
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },

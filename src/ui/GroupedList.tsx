@@ -1,16 +1,29 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Separator } from './Card';
 import { ListCell } from './ListCell';
-import { ContentColumn } from './Screen';
-import { useColors } from './theme/colors';
+import { columnStyle } from './Screen';
+import { useColorStyles } from './theme/colorStyles';
 import { radii, spacing } from './theme/tokens';
 
-/** About two rows. Every row beyond the viewport is rendered again for each search keystroke. */
-const DRAW_DISTANCE = 150;
+// Rows beyond the viewport delay the list's first frame and each search keystroke, so only a list
+// that has been scrolled draws several. FlashList draws twice the distance, shared by both ends.
+const INITIAL_DRAW_DISTANCE = 20;
+const SCROLLING_DRAW_DISTANCE = 150;
+
+/** FlashList's default draws the first rows two at a time, with a layout pass for each pair. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 20 };
 
 export interface GroupedListHandle {
   scrollToTop: () => void;
@@ -19,8 +32,6 @@ export interface GroupedListHandle {
 export interface GroupedListProps<Item> {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
-  /** Rows of one kind have the same structure, so the list can reuse one for another. */
-  getRowKind?: (item: Item) => string;
   /** Consecutive items with the same key share one card. Without it, all items do. */
   getSectionKey?: (item: Item) => string;
   renderSectionHeader?: (firstItem: Item, isFirstSection: boolean) => ReactElement;
@@ -50,31 +61,31 @@ export function GroupedList<Item extends { id: string }>(
     onEndReached,
     ref,
   } = props;
-  const colors = useColors();
+  const { background } = useColorStyles();
   const insets = useSafeAreaInsets();
   const entries = useMemo(() => buildEntries(items, getSectionKey), [items, getSectionKey]);
 
+  const [hasScrolled, setHasScrolled] = useState(false);
+
   const list = useRef<FlashListRef<Entry<Item>>>(null);
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    scrollToTop() {
+      if (!list.current || list.current.getAbsoluteLastScrollOffset() === 0) return;
+      list.current.scrollToOffset({ offset: 0, animated: false });
+    },
   }));
 
-  function renderEntry({ item: entry }: { item: Entry<Item> }): ReactElement {
-    if (entry.type === 'header') {
-      return (
-        <ContentColumn>
-          <View style={!entry.isFirst && styles.laterHeader}>
-            {renderSectionHeader?.(entry.item, entry.isFirst)}
-          </View>
-        </ContentColumn>
-      );
-    }
-    return (
-      <ContentColumn>
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: Entry<Item> }): ReactElement =>
+      entry.type === 'header' ? (
+        <View style={!entry.isFirst && styles.laterHeader}>
+          {renderSectionHeader?.(entry.item, entry.isFirst)}
+        </View>
+      ) : (
         <View
           style={[
             styles.item,
-            { backgroundColor: colors.surface },
+            background.surface,
             entry.isFirst && styles.firstItem,
             entry.isLast && styles.lastItem,
           ]}
@@ -82,9 +93,9 @@ export function GroupedList<Item extends { id: string }>(
           {!entry.isFirst && <Separator />}
           {renderItem(entry.item)}
         </View>
-      </ContentColumn>
-    );
-  }
+      ),
+    [renderItem, renderSectionHeader, background],
+  );
 
   return (
     <FlashList
@@ -93,13 +104,13 @@ export function GroupedList<Item extends { id: string }>(
       renderItem={renderEntry}
       CellRendererComponent={ListCell}
       keyExtractor={(entry) => entry.key}
-      getItemType={(entry) =>
-        entry.type === 'item' ? (props.getRowKind?.(entry.item) ?? entry.type) : entry.type
-      }
-      ListHeaderComponent={header && <ContentColumn>{header}</ContentColumn>}
-      ListFooterComponent={footer && <ContentColumn>{footer}</ContentColumn>}
-      contentContainerStyle={{ paddingBottom: spacing.xxxl + insets.bottom }}
-      drawDistance={DRAW_DISTANCE}
+      getItemType={(entry) => entry.type}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={[columnStyle, { paddingBottom: spacing.xxxl + insets.bottom }]}
+      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      onScroll={() => setHasScrolled(true)}
+      overrideProps={OVERRIDE_PROPS}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       // A record that sorts first must become visible, not be inserted above the viewport.

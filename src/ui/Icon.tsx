@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useColors, type ColorName } from './theme/colors';
@@ -11,11 +11,12 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessible name. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon(props: IconProps): ReactElement {
+  const { icon: Glyph, color = 'text', size = 20 } = props;
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={2} />
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { RowButton } from './Row';
 import { SelectionMark } from './SelectionMark';
-import { useColors } from './theme/colors';
+import { useColorStyles } from './theme/colorStyles';
 import type { TouchableProps } from './Touchable';
 
 export interface ListRowState extends Pick<
@@ -19,7 +19,7 @@ export interface ListRowState extends Pick<
 /** The frame of a record's row in a list. */
 export function ListRow(props: ListRowState & { children: ReactNode }): ReactElement {
   const { isHighlighted, isChecked, children, ...touchable } = props;
-  const colors = useColors();
+  const { background } = useColorStyles();
   const isSelecting = isChecked !== undefined;
   const isTinted = isSelecting ? isChecked : isHighlighted;
   return (
@@ -28,7 +28,7 @@ export function ListRow(props: ListRowState & { children: ReactNode }): ReactEle
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isChecked}
       aria-selected={isHighlighted && !isSelecting}
-      style={{ backgroundColor: isTinted ? colors.accentFill : colors.surface }}
+      style={isTinted ? background.accentFill : background.surface}
     >
       {isSelecting && <SelectionMark isChecked={isChecked} />}
       {children}

@@ -172,3 +172,6 @@ const styles = StyleSheet.create({
   bottomBar: { borderTopWidth: 1, paddingTop: spacing.md },
   bottomBarContent: { gap: spacing.xs },
 });
+
+/** The width and gutters of a screen's content. */
+export const columnStyle = styles.column;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HStack, SplitRow } from './Stack';
@@ -14,7 +14,7 @@ interface SectionHeaderProps {
   action?: ReactElement | false;
 }
 
-export function SectionHeader(props: SectionHeaderProps): ReactElement {
+export const SectionHeader = memo(function SectionHeader(props: SectionHeaderProps): ReactElement {
   const title = (
     <HStack style={styles.titleGroup}>
       <Text
@@ -39,7 +39,7 @@ export function SectionHeader(props: SectionHeaderProps): ReactElement {
       <SplitRow leading={title} trailing={props.action || null} />
     </View>
   );
-}
+});
 
 export function SectionFooter({ children }: { children: string }): ReactElement {
   return (

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { Children, isValidElement, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -11,9 +12,7 @@ interface StackProps extends ViewProps {
 }
 
 export function VStack({ gap, isFlexible, style, ...props }: StackProps): ReactElement {
-  return (
-    <View style={[gap && { gap: spacing[gap] }, isFlexible && styles.flexible, style]} {...props} />
-  );
+  return <View style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} {...props} />;
 }
 
 export function HStack({ style, ...props }: StackProps): ReactElement {
@@ -62,6 +61,7 @@ export function SplitRow({
   );
 }
 
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
 const styles = StyleSheet.create({
   horizontal: { flexDirection: 'row', alignItems: 'center' },
   flexible: { flex: 1 },

@@ -1,8 +1,13 @@
 import { clamp } from 'es-toolkit/math/clamp';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 
 import { spacing } from './theme/tokens';
 
@@ -11,8 +16,8 @@ const TRIGGER_DISTANCE = 90;
 const RETURN_DURATION_MS = 180;
 
 interface SwipeActionProps {
-  /** Appears behind the row while it is dragged. */
-  hint: ReactElement;
+  /** Appears behind the row while it is dragged. Without it, the row does not swipe. */
+  hint: ReactElement | undefined;
   onTrigger: () => void;
   /** `isSwiping` lasts until the row is back, because releasing a mouse drag counts as a press. */
   children: (isSwiping: boolean) => ReactNode;
@@ -26,22 +31,30 @@ export function SwipeAction({ hint, onTrigger, children }: SwipeActionProps): Re
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const gesture = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: -spacing.md,
-    failOffsetY: [-spacing.md, spacing.md],
-    enableTrackpadTwoFingerGesture: true,
-    onActivate: () => setIsSwiping(true),
-    onUpdate: (event) => offset.set(clamp(event.translationX, -HINT_WIDTH, 0)),
-    onDeactivate: (event) => {
-      if (!event.canceled && event.translationX <= -TRIGGER_DISTANCE) onTrigger();
-      offset.set(withTiming(0, { duration: RETURN_DURATION_MS }));
-      setTimeout(() => setIsSwiping(false), RETURN_DURATION_MS);
-    },
-  });
+  const isEnabled = hint !== undefined;
+  const triggerAction = useLatestCallback(onTrigger);
+  // Each new configuration is sent to the native handler, and a recycled row renders often.
+  const gestureConfig = useMemo<PanGestureConfig>(
+    () => ({
+      enabled: isEnabled,
+      disableReanimated: true,
+      activeOffsetX: -spacing.md,
+      failOffsetY: [-spacing.md, spacing.md],
+      enableTrackpadTwoFingerGesture: true,
+      onActivate: () => setIsSwiping(true),
+      onUpdate: (event) => offset.set(clamp(event.translationX, -HINT_WIDTH, 0)),
+      onDeactivate: (event) => {
+        if (!event.canceled && event.translationX <= -TRIGGER_DISTANCE) triggerAction();
+        offset.set(withTiming(0, { duration: RETURN_DURATION_MS }));
+        setTimeout(() => setIsSwiping(false), RETURN_DURATION_MS);
+      },
+    }),
+    [isEnabled, offset, triggerAction],
+  );
+  const gesture = usePanGesture(gestureConfig);
 
   return (
-    <View>
+    <>
       {isSwiping && (
         <View aria-hidden style={styles.hint}>
           {hint}
@@ -50,7 +63,7 @@ export function SwipeAction({ hint, onTrigger, children }: SwipeActionProps): Re
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={rowStyle}>{children(isSwiping)}</Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 }
 

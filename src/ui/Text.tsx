@@ -1,7 +1,9 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useColors, type ColorName } from './theme/colors';
+import type { ColorName } from './theme/colors';
+import { useColorStyles } from './theme/colorStyles';
 import { fontWeights, typography } from './theme/tokens';
 import { useLayout } from './theme/useLayout';
 
@@ -29,26 +31,34 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const { hasLargeText, fontScale } = useLayout();
   const isTitle = variant === 'largeTitle' || variant === 'title';
   const isScaleLimited = maxFontSizeMultiplier !== undefined;
   // Reducing both sizes before the system scales them gives the same limit on every platform.
   const maxScale = maxFontSizeMultiplier ?? (isTitle ? LIMITED_FONT_SCALE : fontScale);
   const reduction = Math.min(1, maxScale / fontScale);
-  const { fontSize, lineHeight, fontWeight } = typography[variant];
+  const { fontSize, lineHeight } = typography[variant];
   return (
     <NativeText
       numberOfLines={hasLargeText && !isScaleLimited ? undefined : numberOfLines}
       style={[
-        { fontSize: fontSize * reduction, lineHeight: lineHeight * reduction, fontWeight },
-        { color: colors[color] },
-        weight && { fontWeight: fontWeights[weight] },
-        isTabular && { fontVariant: ['tabular-nums'] },
-        isCentered && { textAlign: 'center' },
+        variantStyles[variant],
+        reduction < 1 && { fontSize: fontSize * reduction, lineHeight: lineHeight * reduction },
+        colorStyles.text[color],
+        weight && weightStyles[weight],
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+const weightStyles = StyleSheet.create(mapValues(fontWeights, (fontWeight) => ({ fontWeight })));
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

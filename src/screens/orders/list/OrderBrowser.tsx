@@ -1,24 +1,26 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Inbox from 'lucide-react-native/icons/inbox';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { PagedList } from '../../../components/PagedList';
-import { listOrders, ORDER_SORTS, type OrderSort } from '../../../database/queries/orderLists';
+import {
+  listOrders,
+  type OrderSort,
+  type OrderSummary,
+} from '../../../database/queries/orderLists';
 import type { Status } from '../../../domain/entities';
 import { findNextStatus } from '../../../domain/statuses';
 import { useDetailPane } from '../../../navigation/detailPane';
 import { useListState } from '../../../state/listState';
 import { usePagedQuery } from '../../../state/queries';
 import type { Selection } from '../../../state/useSelection';
-import { TextButton } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SearchField } from '../../../ui/fields/SearchField';
-import { ChoiceSheet } from '../../../ui/overlay/ChoiceSheet';
-import { useSheets } from '../../../ui/overlay/SheetHost';
 import { ContentColumn } from '../../../ui/Screen';
 import { SectionHeader } from '../../../ui/Section';
 import { useStatusChange } from '../useStatusChange';
+import { SortButton } from './SortButton';
 import { StatusFilter } from './StatusFilter';
 import { SwipeableOrderRow } from './SwipeableOrderRow';
 import { useOrderSections } from './useOrderSections';
@@ -37,7 +39,6 @@ export function OrderBrowser({
 }: OrderBrowserProps): ReactElement {
   const { t } = useTranslation();
   const { openDetail, openRecordId } = useDetailPane();
-  const { openSheet } = useSheets();
   const { moveToNextStatus } = useStatusChange();
   const [searchText, setSearchText] = useListState('searchText', '');
   const [sort, setSort] = useListState<OrderSort>('sort', 'deadline');
@@ -55,22 +56,12 @@ export function OrderBrowser({
   );
   const { getSectionKey, getSectionHeader } = useOrderSections(filter, statusCounts);
 
-  const sortSheet = (
-    <ChoiceSheet
-      title={t('orders.sortBy')}
-      choices={ORDER_SORTS.map((value) => ({ value, label: t(`orders.sorts.${value}`) }))}
-      selectedValue={sort}
-      onSelect={setSort}
-    />
+  // Rows and section headers are memoised, so their props must keep their identity.
+  const pressOrder = useLatestCallback(({ id }: OrderSummary) =>
+    selection.selectedIds ? selection.toggleId(id) : openDetail('OrderDetail', { id }),
   );
-  const sortButton = (
-    <TextButton
-      icon={ArrowUpDown}
-      label={t(`orders.sorts.${sort}`)}
-      accessibilityLabel={`${t('orders.sortBy')}: ${t(`orders.sorts.${sort}`)}`}
-      onPress={() => openSheet(sortSheet)}
-    />
-  );
+  const advanceOrder = useLatestCallback(moveToNextStatus);
+  const sortButton = useMemo(() => <SortButton sort={sort} onSelect={setSort} />, [sort, setSort]);
 
   return (
     <>
@@ -93,7 +84,6 @@ export function OrderBrowser({
             message={t('orders.noneInStatusMessage')}
           />
         }
-        getRowKind={(order) => (order.isFinished ? 'finished' : 'open')}
         getSectionKey={getSectionKey}
         renderSectionHeader={(order, isFirst) => (
           <SectionHeader {...getSectionHeader(order)} action={isFirst && sortButton} />
@@ -104,14 +94,10 @@ export function OrderBrowser({
             nextStatus={
               selection.selectedIds ? undefined : findNextStatus(order.statusId, statuses)
             }
-            onAdvance={() => moveToNextStatus(order)}
+            onAdvance={advanceOrder}
             isHighlighted={order.id === openRecordId}
             isChecked={selection.selectedIds?.includes(order.id)}
-            onPress={() =>
-              selection.selectedIds
-                ? selection.toggleId(order.id)
-                : openDetail('OrderDetail', { id: order.id })
-            }
+            onPress={pressOrder}
           />
         )}
       />

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,33 +14,45 @@ import { Text } from '../../../ui/Text';
 import { useTint } from '../../../ui/theme/tint';
 import { spacing } from '../../../ui/theme/tokens';
 
-interface SwipeableOrderRowProps extends ListRowState {
+interface SwipeableOrderRowProps extends Pick<ListRowState, 'isHighlighted' | 'isChecked'> {
   order: OrderSummary;
   /** The status that a swipe moves the order to. Without it, the row does not swipe. */
   nextStatus: Status | undefined;
-  onAdvance: () => void;
+  onPress: (order: OrderSummary) => void;
+  onAdvance: (order: OrderSummary) => void;
 }
 
-export function SwipeableOrderRow(props: SwipeableOrderRowProps): ReactElement {
-  const { nextStatus, onAdvance, ...row } = props;
+/**
+ * Has one structure whether or not it swipes, so the list can recycle any row for any order. Props
+ * are compared by value, because each search returns new objects for the orders that still match.
+ */
+export const SwipeableOrderRow = memo(function SwipeableOrderRow(
+  props: SwipeableOrderRowProps,
+): ReactElement {
+  const { order, nextStatus, onPress, onAdvance, ...rowState } = props;
   const { t } = useTranslation();
-  if (!nextStatus) return <OrderRow {...row} />;
-
+  const advanceOrder = (): void => onAdvance(order);
   return (
-    <SwipeAction hint={<NextStatusHint status={nextStatus} />} onTrigger={onAdvance}>
+    <SwipeAction
+      hint={nextStatus && <NextStatusHint status={nextStatus} />}
+      onTrigger={advanceOrder}
+    >
       {(isSwiping) => (
         <OrderRow
-          {...row}
-          onPress={isSwiping ? noop : row.onPress}
-          accessibilityActions={[
-            { name: 'advance', label: t('orders.moveTo', { status: nextStatus.name }) },
-          ]}
-          onAccessibilityAction={onAdvance}
+          {...rowState}
+          order={order}
+          onPress={isSwiping ? noop : () => onPress(order)}
+          accessibilityActions={
+            nextStatus && [
+              { name: 'advance', label: t('orders.moveTo', { status: nextStatus.name }) },
+            ]
+          }
+          onAccessibilityAction={nextStatus && advanceOrder}
         />
       )}
     </SwipeAction>
   );
-}
+}, isEqual);
 
 function NextStatusHint({ status }: { status: Status }): ReactElement {
   const tint = useTint(status.color);

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { TableName } from '../database/schema';
 import type { Dependencies } from '../platform/dependencies';
 import { startEntitlementRefresh } from '../services/entitlement/proUnlock';
 import { startPhotoFileCleanup } from '../services/photos/photoFileCleanup';
@@ -26,7 +27,9 @@ export async function startAppSession(dependencies: Dependencies): Promise<AppSe
   const stopFunctions = [
     stopPhotoFileCleanup,
     startEntitlementRefresh(context),
-    context.changeFeed.subscribe(invalidateQueries),
+    context.changeFeed.subscribe((changedTables) => {
+      if (affectsScreens(changedTables)) invalidateQueries();
+    }),
     syncEngine.subscribeToPhotoDownloads(invalidateQueries),
   ];
 
@@ -38,4 +41,9 @@ export async function startAppSession(dependencies: Dependencies): Promise<AppSe
   }
 
   return { context, queryClient, syncEngine, stop };
+}
+
+/** Sync also writes the outbox alone, when it queues a version again. No query reads that table. */
+function affectsScreens(changedTables: ReadonlySet<TableName>): boolean {
+  return [...changedTables].some((tableName) => tableName !== 'outbox');
 }

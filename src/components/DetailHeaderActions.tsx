@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useAppNavigation } from '../navigation/routes';
 import { IconButton, TextButton } from '../ui/Button';
@@ -24,6 +25,11 @@ export function DetailHeaderActions(props: DetailHeaderActionsProps): null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { openSheet } = useSheets();
+  // Setting the options renders the whole stack, so they must not change with each render.
+  const editRecord = useLatestCallback(onEdit);
+  const openMenu = useLatestCallback(() =>
+    openSheet(<MenuSheet title={recordName} actions={menuActions} />),
+  );
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -34,18 +40,14 @@ export function DetailHeaderActions(props: DetailHeaderActionsProps): null {
             variant="body"
             weight="regular"
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-            onPress={onEdit}
+            onPress={editRecord}
           />
-          <IconButton
-            icon={Ellipsis}
-            label={t('common.more')}
-            onPress={() => openSheet(<MenuSheet title={recordName} actions={menuActions} />)}
-          />
+          <IconButton icon={Ellipsis} label={t('common.more')} onPress={openMenu} />
         </HStack>
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, recordName, onEdit, menuActions, openSheet, t]);
+  }, [navigation, editRecord, openMenu, t]);
 
   return null;
 }

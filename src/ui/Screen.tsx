@@ -1,7 +1,7 @@
 /** The frames of the three kinds of screen. They own safe areas, the keyboard and scrolling. */
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardToolbar,
@@ -27,23 +27,32 @@ interface ScrollContentProps {
 }
 
 /** A scrolling column of cards and sections. */
-export function ScrollContent(props: ScrollContentProps): ReactElement {
-  const { maxWidth = MAX_CONTENT_WIDTH, children } = props;
-  const insets = useSafeAreaInsets();
+export function ScrollContent({ maxWidth, children }: ScrollContentProps): ReactElement {
+  const scrollViewProps = useScrollViewProps(maxWidth);
+  return <ScrollView {...scrollViewProps}>{children}</ScrollView>;
+}
+
+/** The same column for text inputs. It keeps the focused one above the keyboard. */
+export function FormScrollContent({ children }: { children: ReactNode }): ReactElement {
+  const scrollViewProps = useScrollViewProps();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      style={styles.fill}
-      contentContainerStyle={[
-        styles.column,
-        styles.scrollContent,
-        { maxWidth, paddingBottom: spacing.xxxl + insets.bottom },
-      ]}
-    >
+    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollViewProps}>
       {children}
     </KeyboardAwareScrollView>
   );
+}
+
+function useScrollViewProps(maxWidth = MAX_CONTENT_WIDTH): ScrollViewProps {
+  const insets = useSafeAreaInsets();
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    style: styles.fill,
+    contentContainerStyle: [
+      styles.column,
+      styles.scrollContent,
+      { maxWidth, paddingBottom: spacing.xxxl + insets.bottom },
+    ],
+  };
 }
 
 interface RootScreenProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import type { AppContext } from '../../state/appContext';
 import { useSnapshotQuery } from '../../state/queries';
-import { ModalScreen, ScrollContent } from '../../ui/Screen';
+import { FormScrollContent, ModalScreen } from '../../ui/Screen';
 import { QueryView } from '../QueryView';
 
 interface FormScreenProps {
@@ -24,7 +24,7 @@ export function FormScreen({ title, onSubmit, footer, children }: FormScreenProp
       confirmAction={{ label: t('common.save'), onPress: onSubmit }}
       footer={footer}
     >
-      <ScrollContent>{children}</ScrollContent>
+      <FormScrollContent>{children}</FormScrollContent>
     </ModalScreen>
   );
 }

@@ -11,7 +11,6 @@ import { QueryView } from '../../../components/QueryView';
 import { TextEntrySheet } from '../../../components/TextEntrySheet';
 import { useNewOrder } from '../../../components/useNewOrder';
 import { useRecordDeletion } from '../../../components/useRecordDeletion';
-import { findOrderDetail, type OrderDetail } from '../../../database/queries/orders';
 import { orderInputSchema } from '../../../domain/inputs';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { saveTrackingNumber } from '../../../services/orders/saveTrackingNumber';
@@ -21,6 +20,7 @@ import { Columns } from '../../../ui/Columns';
 import { useSheets } from '../../../ui/overlay/SheetHost';
 import { ScrollContent } from '../../../ui/Screen';
 import { MAX_COLUMNS_WIDTH } from '../../../ui/theme/tokens';
+import { loadOrderContent, type OrderContent } from './loadOrderContent';
 import { OrderCustomerCard } from './OrderCustomerCard';
 import { OrderHeading } from './OrderHeading';
 import { OrderItemsCard } from './OrderItemsCard';
@@ -29,11 +29,11 @@ import { TrackingNumberCard } from './TrackingNumberCard';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactElement {
   const { id } = route.params;
-  const query = useDatabaseQuery(['order', id], ({ database }) => findOrderDetail(database, id));
-  return <QueryView query={query}>{(detail) => <OrderContent detail={detail} />}</QueryView>;
+  const query = useDatabaseQuery(['order', id], ({ database }) => loadOrderContent(database, id));
+  return <QueryView query={query}>{(content) => <OrderCards {...content} />}</QueryView>;
 }
 
-function OrderContent({ detail }: { detail: OrderDetail }): ReactElement {
+function OrderCards({ detail, payments, reminders }: OrderContent): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const context = useAppContext();
@@ -79,12 +79,12 @@ function OrderContent({ detail }: { detail: OrderDetail }): ReactElement {
       />
       <OrderHeading detail={detail} />
       <Columns
-        primary={<OrderItemsCard detail={detail} />}
+        primary={<OrderItemsCard detail={detail} payments={payments} />}
         secondary={
           <>
             <OrderCustomerCard detail={detail} />
             {trackingNumber !== '' && <TrackingNumberCard trackingNumber={trackingNumber} />}
-            <OrderReminders detail={detail} />
+            <OrderReminders detail={detail} reminders={reminders} />
           </>
         }
         remainder={

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ProductLine } from '../../../components/ProductLine';
-import type { OrderDetail } from '../../../database/queries/orders';
 import { calculateItemTotal } from '../../../domain/orderTotal';
 import { useFormatters } from '../../../state/settings';
 import { Card, CardContent } from '../../../ui/Card';
@@ -11,9 +10,13 @@ import { SplitRow } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme/tokens';
 import { OrderTotalRow } from '../OrderTotalRow';
+import type { OrderContent } from './loadOrderContent';
 import { OrderPayments } from './OrderPayments';
 
-export function OrderItemsCard({ detail }: { detail: OrderDetail }): ReactElement {
+export function OrderItemsCard({
+  detail,
+  payments,
+}: Pick<OrderContent, 'detail' | 'payments'>): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
   const { shippingFee, discount } = detail.order;
@@ -40,7 +43,7 @@ export function OrderItemsCard({ detail }: { detail: OrderDetail }): ReactElemen
         )}
         <OrderTotalRow total={detail.total} />
       </CardContent>
-      <OrderPayments detail={detail} />
+      <OrderPayments detail={detail} payments={payments} />
     </Card>
   );
 }

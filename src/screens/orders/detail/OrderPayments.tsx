@@ -2,14 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LoadErrorBanner } from '../../../components/LoadErrorBanner';
 import type { OrderDetail } from '../../../database/queries/orders';
-import { listOrderPayments } from '../../../database/queries/payments';
 import { toLocalTimestamp } from '../../../domain/dates';
 import { calculateBalance } from '../../../domain/payments';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useNow } from '../../../state/currentTime';
-import { useDatabaseQuery } from '../../../state/queries';
 import { useFormatters } from '../../../state/settings';
 import { TextButton } from '../../../ui/Button';
 import { CardContent } from '../../../ui/Card';
@@ -19,17 +16,18 @@ import { HStack, SplitRow, VStack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import type { OrderContent } from './loadOrderContent';
 
 /** Only "Record payment" until the order has a payment; then also its balance and its payments. */
-export function OrderPayments({ detail }: { detail: OrderDetail }): ReactElement {
+export function OrderPayments({
+  detail,
+  payments,
+}: Pick<OrderContent, 'detail' | 'payments'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatMoney, formatShortDate } = useFormatters();
   const now = useNow();
   const orderId = detail.order.id;
-  const query = useDatabaseQuery(['payments', orderId], ({ database }) =>
-    listOrderPayments(database, orderId),
-  );
   const recordButton = (
     <TextButton
       label={t('payments.record')}
@@ -47,8 +45,7 @@ export function OrderPayments({ detail }: { detail: OrderDetail }): ReactElement
         leading={<Balance detail={detail} />}
         trailing={recordButton}
       />
-      <LoadErrorBanner query={query} />
-      {query.data?.map(({ id, amount, paymentDate, paymentMethod }) => (
+      {payments.map(({ id, amount, paymentDate, paymentMethod }) => (
         <Touchable key={id} onPress={() => navigation.navigate('PaymentForm', { id, orderId })}>
           <HStack gap="xs" style={styles.payment}>
             <View style={styles.paymentText}>

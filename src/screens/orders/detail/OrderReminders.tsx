@@ -1,38 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadErrorBanner } from '../../../components/LoadErrorBanner';
 import { NotificationBanner } from '../../../components/reminders/NotificationBanner';
 import { ReminderRow } from '../../../components/reminders/ReminderRow';
 import { useNewReminder } from '../../../components/reminders/useNewReminder';
-import type { OrderDetail } from '../../../database/queries/orders';
-import { listOrderReminders } from '../../../database/queries/reminders';
 import { isPermanentlyCancelled, isUpcoming } from '../../../domain/reminders';
 import { formatReminderOffset } from '../../../i18n/reminderText';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useNow } from '../../../state/currentTime';
-import { useDatabaseQuery } from '../../../state/queries';
 import { TextButton } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { HStack, VStack } from '../../../ui/Stack';
+import type { OrderContent } from './loadOrderContent';
 
-export function OrderReminders({
-  detail: { order, status },
-}: {
-  detail: OrderDetail;
-}): ReactElement | null {
+export function OrderReminders(
+  props: Pick<OrderContent, 'detail' | 'reminders'>,
+): ReactElement | null {
+  const { order, status } = props.detail;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openNewReminder = useNewReminder();
   const now = useNow();
-  const query = useDatabaseQuery(['orderReminders', order.id], ({ database }) =>
-    listOrderReminders(database, order.id),
-  );
-  const reminders = query.data?.filter((reminder) => !isPermanentlyCancelled(reminder, now));
-  if (query.isError) return <LoadErrorBanner query={query} />;
-  if (!reminders || (status.isFinished && reminders.length === 0)) return null;
+  const reminders = props.reminders.filter((reminder) => !isPermanentlyCancelled(reminder, now));
+  if (status.isFinished && reminders.length === 0) return null;
 
   return (
     <Section

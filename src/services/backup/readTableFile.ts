@@ -55,15 +55,12 @@ export async function readTableFile(
   const { layout, ...columns } = findLayout(file, LAYOUTS, 'notBackup');
   const { tableName } = layout;
 
-  const rows: CsvRow<string>[] = [];
+  // The notation depends on every row. Parsing twice needs far less memory than keeping the rows.
   const samples = new NotationSamples(
     listColumnsOfKind(tableName, 'date'),
     listColumnsOfKind(tableName, 'amount'),
   );
-  await readRows(file, columns, progress.slice(0, 0.3), (row) => {
-    rows.push(row);
-    samples.addRow(row);
-  });
+  await readRows(file, columns, progress.slice(0, 0.3), (row) => samples.addRow(row));
   const dateOrder = answers.dateOrder ?? samples.findDateOrder();
   const notation = samples.findAmountNotation(defaults);
   const reader = new CellReader({ ...notation, dateOrder });
@@ -76,7 +73,7 @@ export async function readTableFile(
     itemCounts: new Map(),
   };
   const readEntity = createEntityReader(tableName, reader);
-  await progress.slice(0.3, 1).forEach(rows, (row) => {
+  await readRows(file, columns, progress.slice(0.3, 1), (row) => {
     const entity = readEntity(row);
     if (tableFile.lineNumbers.has(entity.id)) throw row.createError('duplicateId', 'id');
     tableFile.entities.push(entity);

@@ -56,7 +56,8 @@ function parseSlice(slice: string, delimiter: Delimiter): Papa.ParseStepResult<s
     newline: '\n',
     step: (result) => results.push(result),
   });
-  return results;
+  // papaparse keeps `step` reachable for a while, and with it whatever remains in `results`.
+  return results.splice(0);
 }
 
 /**

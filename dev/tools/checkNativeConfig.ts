@@ -1,4 +1,4 @@
-/** Checks the permissions and entitlements that the config plugins produce. */
+/** Checks the permissions and entitlements that the config plugins produce, and SQLite's options. */
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 
@@ -32,6 +32,9 @@ for (const language of ['en', 'ja']) {
   const texts = JSON.parse(readFileSync(locales[language] ?? '', 'utf8')) as { ios: object };
   assert.deepEqual(Object.keys(texts.ios).sort(), usageKeys);
 }
+
+const packageJson = JSON.parse(readFileSync('package.json', 'utf8')) as Record<string, unknown>;
+assert.deepEqual(packageJson['op-sqlite'], { fts5: true }, 'the search index needs FTS5');
 
 console.log(
   'native configuration: no microphone, no push entitlement, permission texts in en and ja',

@@ -1,5 +1,5 @@
 /**
- * Statements over many rows. Values travel as one JSON parameter, so the SQL text has a constant
+ * Statements over many rows. Values are passed as one JSON parameter, so the SQL text has a constant
  * size, compiles quickly without a JIT, and never reaches SQLite's parameter limit.
  */
 import { chunk } from 'es-toolkit/array/chunk';
@@ -21,20 +21,45 @@ export async function replaceRows<Name extends TableName>(
   tableName: Name,
   rows: readonly DatabaseSchema[Name][],
 ): Promise<void> {
-  const [firstRow] = rows;
-  if (!firstRow) return;
-  const columns = Object.keys(firstRow) as (keyof DatabaseSchema[Name] & string)[];
-  const columnList = sql.join(columns.map((column) => sql.ref(column)));
-  const valueList = sql.raw(columns.map((_column, index) => `value ->> ${index}`).join(', '));
-
+  const columns = Object.keys(rows[0] ?? {});
   for (const batch of chunk(rows, BATCH_SIZE)) {
-    const json = JSON.stringify(batch.map((row) => columns.map((column) => row[column])));
-    // Converting a row to JSONB first saves parsing its text again for each column.
     await sql`
-      INSERT OR REPLACE INTO ${sql.table(tableName)} (${columnList})
-      WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${json}))
-      SELECT ${valueList} FROM batch`.execute(database);
+      ${defineBatch(batch, columns)}
+      INSERT OR REPLACE INTO ${sql.table(tableName)} (${listColumnNames(columns)})
+      SELECT ${listBatchValues(columns)} FROM batch`.execute(database);
   }
+}
+
+/** Sets the columns that `rows` have on the stored rows with their ids. All must have the same ones. */
+export async function updateColumns<Name extends TableName>(
+  database: Database,
+  tableName: Name,
+  rows: readonly (Partial<DatabaseSchema[Name]> & { id: string })[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id');
+  if (columns.length === 0) return;
+  for (const batch of chunk(rows, BATCH_SIZE)) {
+    await sql`
+      ${defineBatch(batch, [...columns, 'id'])}
+      UPDATE ${sql.table(tableName)} SET (${listColumnNames(columns)}) = (${listBatchValues(columns)})
+      FROM batch WHERE id = batchRow ->> ${sql.lit(columns.length)}`.execute(database);
+  }
+}
+
+/** Defines the table `batch`, in which each `batchRow` is the array of a row's values. */
+function defineBatch(rows: readonly object[], columns: readonly string[]): RawBuilder<unknown> {
+  const values = rows.map((row) => columns.map((column) => row[column as keyof object]));
+  // Converting a row to JSONB first saves parsing its text again for each column.
+  return sql`WITH batch AS MATERIALIZED (
+    SELECT jsonb(value) AS batchRow FROM json_each(${JSON.stringify(values)}))`;
+}
+
+function listColumnNames(columns: readonly string[]): RawBuilder<unknown> {
+  return sql.join(columns.map((column) => sql.ref(column)));
+}
+
+function listBatchValues(columns: readonly string[]): RawBuilder<unknown> {
+  return sql.raw(columns.map((_column, index) => `batchRow ->> ${index}`).join());
 }
 
 export async function deleteRows(
@@ -47,13 +72,13 @@ export async function deleteRows(
 }
 
 /** Returns the stored rows with these ids, including soft-deleted ones, in no particular order. */
-export async function findRows<Name extends SyncedTableName>(
+export async function findRows<Name extends TableName>(
   database: Database,
   tableName: Name,
   ids: readonly string[],
-): Promise<SyncedTables[Name][]> {
+): Promise<DatabaseSchema[Name][]> {
   if (ids.length === 0) return [];
-  const { rows } = await sql<SyncedTables[Name]>`
+  const { rows } = await sql<DatabaseSchema[Name]>`
     SELECT * FROM ${sql.table(tableName)} WHERE id IN ${toSqlList(ids)}`.execute(database);
   return rows;
 }
@@ -75,6 +100,14 @@ export async function listLiveRows<Name extends SyncedTableName>(
   ids: readonly string[],
 ): Promise<SyncedTables[Name][]> {
   const rows = await findRows(database, tableName, ids);
+  return sortByIds(rows, ids).filter((row) => row.deletedAt === null);
+}
+
+/** Returns `rows` in the order of `ids`. An id without a row is skipped. */
+export function sortByIds<Row extends { id: string }>(
+  rows: readonly Row[],
+  ids: readonly string[],
+): Row[] {
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return ids.flatMap((id) => rowsById.get(id) ?? []).filter((row) => row.deletedAt === null);
+  return ids.flatMap((id) => rowsById.get(id) ?? []);
 }

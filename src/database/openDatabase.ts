@@ -9,6 +9,7 @@ const PERFORMANCE_PRAGMAS = [
   // Up to 32 MB, allocated as it is used. The default of 2 MB holds no index of a large shop.
   'PRAGMA cache_size = -32000',
   // A statement that writes many rows keeps an undo journal, which would otherwise be a file.
+  // Android 12 and older have no directory for that file.
   'PRAGMA temp_store = MEMORY',
   // The commits of a large sync rewrite the same index pages. Fewer checkpoints copy them less often.
   'PRAGMA wal_autocheckpoint = 8000',

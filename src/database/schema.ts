@@ -104,6 +104,8 @@ export interface DatabaseSchema extends SyncedTables {
 
 export type TableName = keyof DatabaseSchema;
 
+export type ListingTableName = 'orderListings' | 'customerListings' | 'productListings';
+
 /** The database, or a transaction on it. */
 export type Database = Kysely<DatabaseSchema>;
 

@@ -1,5 +1,7 @@
 /** The kana voicing marks are outside this range. */
 const ACCENTS = /[\u0300-\u036f]/g;
+/** SQLite's full-text functions take a null character for the end of the text. */
+const IGNORED_CHARACTERS = /[\s\0]+/g;
 const KATAKANA = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
@@ -31,7 +33,7 @@ export function normalizeSearchText(text: string): string {
     .replace(ACCENTS, '')
     .normalize('NFC')
     .replace(VARIANT_CHARACTERS, (character) => VARIANT_REPLACEMENTS[character] ?? character)
-    .replace(/\s+/g, '')
+    .replace(IGNORED_CHARACTERS, '')
     .replace(KATAKANA, (character) =>
       String.fromCharCode(character.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
     );

@@ -29,8 +29,9 @@ export async function withTemporaryDirectory<Result>(
 /** Returns the schema, its version and the rows of every table, independently of storage order. */
 export async function dumpDatabase(connection: SqlConnection) {
   const dump: Record<string, string[]> = {};
+  // A virtual table has no root page. Its contents are in ordinary tables.
   const tables = await connection.execute(
-    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND rootpage > 0",
     [],
   );
   for (const name of [...tables.map((table) => String(table.name)), 'pragma_user_version']) {

@@ -125,11 +125,9 @@ export function listAllReplacedVersions(device: SyncDevice) {
 export async function readSyncedData(device: SyncDevice) {
   const data: Record<string, unknown[]> = {};
   for (const tableName of [...SYNCED_TABLE_NAMES, 'tombstones', 'orderListings'] as const) {
-    data[tableName] = await device.database
-      .selectFrom(tableName)
-      .selectAll()
-      .orderBy('id')
-      .execute();
+    const rows = await device.database.selectFrom(tableName).selectAll().orderBy('id').execute();
+    // A listing's `rowNumber` depends on the order in which its device stored it.
+    data[tableName] = rows.map((row) => ({ ...row, rowNumber: undefined }));
   }
   return data;
 }

@@ -1,8 +1,11 @@
+import type * as sqliteModule from '@sqlite.org/sqlite-wasm';
+import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
-import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { SqlConnection } from '../../../src/platform/sqlConnection';
+
+/** Metro cannot bundle the package's workers, so `public/sqlite` links to its files. */
+const SQLITE_MODULE_URL = '/sqlite/index.mjs';
 
 /**
  * Opens SQLite in WebAssembly. With a `storageKey`, each commit is copied to IndexedDB before it is
@@ -12,25 +15,38 @@ export async function openBrowserSqlConnection(
   storageKey: string | null,
   { shouldReset }: { shouldReset: boolean },
 ): Promise<SqlConnection> {
-  const sqlite = await initSqlJs({ locateFile: () => sqlWasmUrl });
+  const { default: loadSqlite } = (await import(
+    /* @metro-ignore */ SQLITE_MODULE_URL
+  )) as typeof sqliteModule;
+  const sqlite = await loadSqlite();
+  const database = new sqlite.oo1.DB(':memory:');
   const storedBytes =
     storageKey === null || shouldReset ? undefined : await get<Uint8Array>(storageKey);
-  const database = new sqlite.Database(storedBytes);
+  if (storedBytes) loadBytes(sqlite, database, storedBytes);
   let hasUnsavedWrite = false;
 
   return {
     async execute(statement, parameters) {
-      const [result] = database.exec(statement, parameters);
-      hasUnsavedWrite ||= /^\s*(insert|update|delete|create)/i.test(statement);
+      const changeCount = database.changes(true);
+      const rows = database.selectObjects(
+        statement,
+        parameters.length > 0 ? parameters : undefined,
+      );
+      hasUnsavedWrite ||= database.changes(true) > changeCount;
       if (statement === 'COMMIT' && storageKey !== null && hasUnsavedWrite) {
         hasUnsavedWrite = false;
-        await set(storageKey, database.export());
+        await set(storageKey, sqlite.capi.sqlite3_js_db_export(database));
       }
-      const { columns = [], values = [] } = result ?? {};
-      return values.map((row) =>
-        Object.fromEntries(columns.map((column, index) => [column, row[index]])),
-      );
+      return rows;
     },
     close: async () => undefined,
   };
+}
+
+function loadBytes({ capi, wasm }: Sqlite3Static, database: Database, bytes: Uint8Array): void {
+  const pointer = wasm.allocFromTypedArray(bytes);
+  const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+  database.checkRc(
+    capi.sqlite3_deserialize(database, 'main', pointer, bytes.length, bytes.length, flags),
+  );
 }

@@ -99,9 +99,36 @@ const SYNCED_TABLES = [
   ),
 ];
 
+/** The search index refers to a listing by `rowNumber`. */
+const LISTING_COLUMNS = `
+  rowNumber INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  searchKey TEXT NOT NULL`;
+
+/** Returns the statements that index the trigrams of `table`'s search keys, and keep them current. */
+function defineSearchIndex(table: string): string[] {
+  const index = `${table}Search`;
+  // With two separators appended, every character of a key starts a trigram. A text of one or two
+  // characters is then found as a prefix in the trigram table.
+  const insertion = `INSERT INTO ${index} (rowid, text)
+    VALUES (new.rowNumber, new.searchKey || char(10, 10))`;
+  const deletion = `INSERT INTO ${index} (${index}, rowid, text)
+    VALUES ('delete', old.rowNumber, old.searchKey || char(10, 10))`;
+  return [
+    `CREATE VIRTUAL TABLE ${index}
+      USING fts5(text, content = '', columnsize = 0, tokenize = 'trigram case_sensitive 1')`,
+    // Erases a deleted key from the index instead of only marking it as deleted.
+    `INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 1)`,
+    `CREATE VIRTUAL TABLE ${table}Trigrams USING fts5vocab(${index}, instance)`,
+    `CREATE TRIGGER ${index}Insert AFTER INSERT ON ${table} BEGIN ${insertion}; END`,
+    `CREATE TRIGGER ${index}Delete AFTER DELETE ON ${table} BEGIN ${deletion}; END`,
+    `CREATE TRIGGER ${index}Update AFTER UPDATE OF searchKey ON ${table}
+      BEGIN ${deletion}; ${insertion}; END`,
+  ];
+}
+
 const LISTING_TABLES = [
-  `CREATE TABLE orderListings (
-    id TEXT PRIMARY KEY,
+  `CREATE TABLE orderListings (${LISTING_COLUMNS},
     statusId TEXT NOT NULL,
     customerId TEXT,
     orderDate TEXT NOT NULL,
@@ -109,23 +136,23 @@ const LISTING_TABLES = [
     createdAt INTEGER NOT NULL,
     total INTEGER NOT NULL,
     paidAmount INTEGER NOT NULL,
-    deadlineSortKey INTEGER NOT NULL,
-    searchKey TEXT NOT NULL
+    deadlineSortKey INTEGER NOT NULL
   ) STRICT`,
-  // One index per sort. Each contains the filter columns, so a search reads no table row.
-  'CREATE INDEX orderListingsByDeadline ON orderListings (deadlineSortKey, id, statusId, searchKey)',
-  'CREATE INDEX orderListingsByCreation ON orderListings (createdAt, id, statusId, searchKey)',
-  'CREATE INDEX orderListingsByTotal ON orderListings (total, id, statusId, searchKey)',
-  'CREATE INDEX orderListingsByStatus ON orderListings (statusId, deadlineSortKey, id, searchKey)',
+  // One index per sort. Each contains `statusId`, so the status filter reads no table row.
+  'CREATE INDEX orderListingsByDeadline ON orderListings (deadlineSortKey, id, statusId)',
+  'CREATE INDEX orderListingsByCreation ON orderListings (createdAt, id, statusId)',
+  'CREATE INDEX orderListingsByTotal ON orderListings (total, id, statusId)',
+  'CREATE INDEX orderListingsByStatus ON orderListings (statusId, deadlineSortKey, id)',
   'CREATE INDEX orderListingsByCustomer ON orderListings (customerId, deadlineSortKey)',
   'CREATE INDEX orderListingsBySalesDate ON orderListings (shippedAt, orderDate, statusId, total, id)',
   `CREATE INDEX orderListingsByBalance ON orderListings (deadlineSortKey, id, statusId, total, paidAmount)
     WHERE total > paidAmount`,
   'CREATE TABLE statusCounts (id TEXT PRIMARY KEY, orderCount INTEGER NOT NULL) STRICT',
   ...['customerListings', 'productListings'].flatMap((table) => [
-    `CREATE TABLE ${table} (id TEXT PRIMARY KEY, sortKey TEXT NOT NULL, searchKey TEXT NOT NULL) STRICT`,
-    `CREATE INDEX ${table}ByName ON ${table} (sortKey, id, searchKey)`,
+    `CREATE TABLE ${table} (${LISTING_COLUMNS}, sortKey TEXT NOT NULL) STRICT`,
+    `CREATE INDEX ${table}ByName ON ${table} (sortKey, id)`,
   ]),
+  ...['orderListings', 'customerListings', 'productListings'].flatMap(defineSearchIndex),
 ];
 
 const DEVICE_TABLES = [

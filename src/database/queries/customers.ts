@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 
 import type { Customer, MinorUnits } from '../../domain/entities';
-import { findLiveRow } from '../bulkSql';
+import { findLiveRow, sortByIds, toSqlList } from '../bulkSql';
 import type { Database } from '../schema';
 import { sumAmounts } from './aggregates';
-import { matchSearchKey, type PageRange } from './paging';
+import type { PageRange } from './paging';
+import { listMatchingIds, matchSearchText } from './search';
 
 export interface CustomerSummary extends Customer {
   orderCount: number;
@@ -18,29 +19,29 @@ export interface CustomerDetail {
 }
 
 /** Returns customers in the order of their reading, or of their name where they have none. */
-export function listCustomers(
+export async function listCustomers(
   database: Database,
   searchText: string,
-  { offset, limit }: PageRange,
+  range: PageRange,
 ): Promise<CustomerSummary[]> {
-  const page = database
-    .selectFrom('customerListings')
-    .select(['id', 'sortKey'])
-    .where(matchSearchKey(searchText))
-    .orderBy('sortKey')
-    .orderBy('id')
-    .limit(limit)
-    .offset(offset);
-  return database
-    .selectFrom(page.as('page'))
-    .innerJoin('customers', 'customers.id', 'page.id')
-    .selectAll('customers')
+  const ids = await listMatchingIds(database, searchText, range, (text) =>
+    database
+      .selectFrom('customerListings')
+      .where(matchSearchText('customerListings', text))
+      .orderBy('sortKey')
+      .orderBy('id'),
+  );
+  const customers = await database
+    .selectFrom('customers')
+    .selectAll()
     .select(
-      sql<number>`(SELECT count(*) FROM orderListings WHERE customerId = page.id)`.as('orderCount'),
+      sql<number>`(SELECT count(*) FROM orderListings WHERE customerId = customers.id)`.as(
+        'orderCount',
+      ),
     )
-    .orderBy('page.sortKey')
-    .orderBy('page.id')
+    .where('id', 'in', toSqlList(ids))
     .execute();
+  return sortByIds(customers, ids);
 }
 
 /** Returns `null` when the customer is missing or deleted. */

@@ -7,7 +7,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { toDayRange } from '../../domain/calendarPeriods';
 import type { DeadlineSection, DeadlineSectionName } from '../../domain/deadlines';
 import type { CalendarDate, Order } from '../../domain/entities';
-import { toSqlList } from '../bulkSql';
+import { sortByIds, toSqlList } from '../bulkSql';
 import type { Database, DatabaseSchema, OrderListing } from '../schema';
 import {
   matchBalanceDue,
@@ -18,7 +18,8 @@ import {
   matchSales,
   type ItemGroupKey,
 } from './orderConditions';
-import { matchSearchKey, type PageRange } from './paging';
+import type { PageRange } from './paging';
+import { listMatchingIds, matchSearchText } from './search';
 import { listStatuses } from './statuses';
 
 export const ORDER_SORTS = ['deadline', 'created', 'total', 'status'] as const;
@@ -99,8 +100,7 @@ export async function listOrderSummaries(
     ])
     .where('listing.id', 'in', toSqlList(ids))
     .execute();
-  const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
-  return ids.flatMap((id) => summariesById.get(id) ?? []);
+  return sortByIds(summaries, ids);
 }
 
 export async function countOrders(database: Database, filter: OrderFilter = {}): Promise<number> {
@@ -156,13 +156,16 @@ export function selectListings(
   filter: OrderFilter,
   sort: OrderSort = 'deadline',
 ): ListingQuery<object> {
-  const { statusId, customerId, salesDate, deadlineDate, productId, openItemGroup } = filter;
-  let query = database.selectFrom('orderListings').where(matchSearchKey(filter.searchText ?? ''));
+  const { statusId, customerId, searchText, salesDate, deadlineDate, productId, openItemGroup } =
+    filter;
+  let query = database
+    .selectFrom('orderListings')
+    .where(matchSearchText('orderListings', searchText));
   if (statusId !== undefined) {
     // One status can hold nearly every order. A unary plus keeps the planner off the status index
     // when that index does not give the sort order, or when another one is more selective.
     const selectiveValue = customerId ?? salesDate ?? deadlineDate ?? productId ?? openItemGroup;
-    const usesStatusIndex = sort === 'deadline' && selectiveValue === undefined;
+    const usesStatusIndex = sort === 'deadline' && selectiveValue === undefined && !searchText;
     query = query.where(usesStatusIndex ? sql`statusId` : sql`+statusId`, '=', statusId);
   }
   if (customerId !== undefined) query = query.where('customerId', '=', customerId);
@@ -180,22 +183,18 @@ const SORT_COLUMNS = {
   total: { column: 'total', direction: 'desc' },
 } as const;
 
-/** Selects only the id, so that the sort's index answers the query without reading table rows. */
-async function listOrderIds(
+function listOrderIds(
   database: Database,
   filter: OrderFilter,
   sort: keyof typeof SORT_COLUMNS,
-  { offset, limit }: PageRange,
+  range: PageRange,
 ): Promise<string[]> {
   const { column, direction } = SORT_COLUMNS[sort];
-  const rows = await selectListings(database, filter, sort)
-    .select('id')
-    .orderBy(column, direction)
-    .orderBy('id', direction)
-    .limit(limit)
-    .offset(offset)
-    .execute();
-  return rows.map((row) => row.id);
+  return listMatchingIds(database, filter.searchText ?? '', range, (searchText) =>
+    selectListings(database, { ...filter, searchText }, sort)
+      .orderBy(column, direction)
+      .orderBy('id', direction),
+  );
 }
 
 /** Concatenates the statuses' deadline sorts, so that reordering statuses rewrites no listing. */

@@ -5,7 +5,8 @@ import { findLiveRow } from '../bulkSql';
 import type { Database } from '../schema';
 import { sumAmounts } from './aggregates';
 import { matchSalesStatus } from './orderConditions';
-import { matchSearchKey, type PageRange } from './paging';
+import type { PageRange } from './paging';
+import { matchSearchText } from './search';
 
 export interface ProductFilter {
   searchText: string;
@@ -31,7 +32,7 @@ export function listProducts(
     .selectFrom('productListings')
     .innerJoin('products', 'products.id', 'productListings.id')
     .selectAll('products')
-    .where(matchSearchKey(searchText))
+    .where(matchSearchText('productListings', searchText))
     .$if(!includesInactive, (query) => query.where('active', '=', true))
     .orderBy('sortKey')
     .orderBy('productListings.id')

@@ -7,11 +7,11 @@ import type { Customer, Product, Status } from '../../domain/entities';
 import { calculateOrderTotal } from '../../domain/orderTotal';
 import { buildSearchKey, buildSortKey, extractDigits } from '../../domain/searchText';
 import { resolveStatus } from '../../domain/statuses';
-import { BATCH_SIZE, deleteRows, findRows, replaceRows, toSqlList } from '../bulkSql';
+import { BATCH_SIZE, findRows, toSqlList } from '../bulkSql';
 import { listAllStatuses } from '../queries/statuses';
 import type { Database, NameListing, OrderListing } from '../schema';
 import type { ChangeSet } from './changeSet';
-import { storeOrderListings } from './storeOrderListings';
+import { storeListings, updateStatusCounts } from './storeListings';
 
 /** Receives the completed fraction after each batch. The work continues when its promise resolves. */
 export type BatchListener = (fraction: number) => Promise<void>;
@@ -35,18 +35,18 @@ export async function refreshListings(
 
   for (const ids of chunk([...customerIds], BATCH_SIZE)) {
     const customers = (await findRows(database, 'customers', ids)).filter(isLive);
-    await deleteRows(database, 'customerListings', ids);
-    await replaceRows(database, 'customerListings', customers.map(buildCustomerListing));
+    await storeListings(database, 'customerListings', ids, customers.map(buildCustomerListing));
     await reportBatch(ids);
   }
   for (const ids of chunk([...productIds], BATCH_SIZE)) {
     const products = (await findRows(database, 'products', ids)).filter(isLive);
-    await deleteRows(database, 'productListings', ids);
-    await replaceRows(database, 'productListings', products.map(buildProductListing));
+    await storeListings(database, 'productListings', ids, products.map(buildProductListing));
     await reportBatch(ids);
   }
   for (const ids of chunk(staleOrderIds, BATCH_SIZE)) {
-    await storeOrderListings(database, ids, await buildOrderListings(database, ids, statuses));
+    const listings = await buildOrderListings(database, ids, statuses);
+    const previousListings = await storeListings(database, 'orderListings', ids, listings);
+    await updateStatusCounts(database, previousListings, listings);
     changeSet.changedTables.add('orderListings');
     await reportBatch(ids);
   }

@@ -110,7 +110,7 @@ export class Writer {
     }
   }
 
-  /** Stores tombstones with the `updatedAt` they carry, and erases their rows' every version. */
+  /** Stores tombstones with the `updatedAt` they carry, and erases every version of their rows. */
   async saveTombstones(
     tableName: SyncedTableName,
     tombstones: readonly VersionKey[],

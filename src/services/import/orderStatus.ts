@@ -29,7 +29,9 @@ export function findOrderStatus(
     matchesNames && label && statuses.find((status) => normalizeLabel(status.name) === label);
   if (namedStatus) return namedStatus;
 
-  if (CANCELLED_LABEL.test(label) || findRowWith(rows, 'cancelledDate')) {
+  const paymentLabel = normalizeLabel(getFirstText(rows, 'paymentStatus'));
+  const hasCancelledLabel = CANCELLED_LABEL.test(label) || CANCELLED_LABEL.test(paymentLabel);
+  if (hasCancelledLabel || findRowWith(rows, 'cancelledDate')) {
     const candidates = statuses.filter((status) => status.isFinished && !status.countsAsSales);
     const status = candidates.find(({ id }) => id === CANCELLED_STATUS_ID) ?? candidates[0];
     if (!status) throw rows[0].createError('noCancelledStatus');

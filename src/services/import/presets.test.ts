@@ -114,6 +114,16 @@ describe('Shopify', () => {
     ]);
   });
 
+  test.each([
+    ['refunded', CANCELLED_STATUS_ID],
+    ['voided', CANCELLED_STATUS_ID],
+    ['partially_refunded', SHIPPED_STATUS_ID],
+  ])('the status of a fulfilled order follows its payment being %s', async (label, expectedId) => {
+    const { orders } = await planFixture(FILE_NAME, (text) => text.replace(',paid,', `,${label},`));
+
+    expect(orders[0].order.statusId).toBe(expectedId);
+  });
+
   test('the recipient is the shipping address, or else the billing address', async () => {
     expect((await planFixture(FILE_NAME)).customers).toMatchObject([
       { address1: '5 Orchard Way', address2: '', postalCode: '07102', phone: '+15550100' },

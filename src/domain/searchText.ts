@@ -39,7 +39,10 @@ export function normalizeSearchText(text: string): string {
     );
 }
 
-/** Returns the text in which a normalised query is looked up as a substring. */
+/**
+ * Returns the text in which a normalised query is looked up as a substring. Listings store it and
+ * imported records derive their ids from it, so changing it needs a migration.
+ */
 export function buildSearchKey(fields: readonly string[]): string {
   return fields.filter(Boolean).map(normalizeSearchText).join(FIELD_SEPARATOR);
 }

@@ -44,6 +44,29 @@ test('the id of an order never changes between releases', async () => {
   expect(orders[0].id).toBe('9330f513-a3a0-52bc-9f4e-9bb982108953');
 });
 
+test.each([
+  [
+    'orders',
+    'Date,Customer,Item,Price\n2026-03-01,Élodie ハナ,Straße Mug,10',
+    '1e4b6a38-ce66-59b6-b9b6-9ab73f8b7b47',
+  ],
+  [
+    'customers',
+    'Name,Postal code,Address\nÉlodie ハナ,123-4567,１ Straße',
+    'b3a10644-3b6f-5e00-8f49-3bf7f38417c9',
+  ],
+  ['products', 'Name,Price,SKU\nÉlodie ハナ,10,Ａ-1', '4b0b6d85-ae7b-5040-965d-289419b36bd2'],
+])(
+  'the id that %s derive from their content never changes between releases',
+  async (recordType, text, expectedId) => {
+    const request = await createSpreadsheetRequest(text, recordType);
+
+    const plan = await importFile(await createTestContext(), request);
+
+    expect(plan[recordType][0].id).toBe(expectedId);
+  },
+);
+
 test.each(['etsy-order-items.csv', 'shopify-customers.csv', 'shopify-products.csv'])(
   'importing %s again changes nothing',
   async (fileName) => {

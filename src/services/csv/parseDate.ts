@@ -27,7 +27,7 @@ const MONTH_NAMES =
 const ISO_DATE_PREFIX = /^\d{4}-/;
 
 /** The format of a backup's timestamps, which `Date.parse` reads several times faster. */
-const ISO_TIMESTAMP = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const ISO_TIMESTAMP = /^[12]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):\d\d:\d\d\.\d{3}(Z|[+-]\d\d:\d\d)$/;
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* *| ?\([月火水木金土日]\)/;
 const YEAR_FIRST = /^(\d{4}) *[-/.年] *(\d\d?) *[-/.月] *(\d\d?)(?!\d)日?(.*)$/;
@@ -68,12 +68,12 @@ export function parseDate(text: string, dateOrder: DateOrder): ParsedDate | null
   return timestamp === null ? null : { calendarDate, timestamp };
 }
 
-/** `Date` moves February 30 into March, so the result must format as `text` again. */
 function parseIsoTimestamp(text: string): ParsedDate | null {
-  const date = new Date(text);
-  const timestamp = date.getTime();
-  if (Number.isNaN(timestamp) || date.toISOString() !== text) return null;
-  return { calendarDate: text.slice(0, 10), timestamp };
+  const calendarDate = text.slice(0, 10);
+  const timestamp = Date.parse(text);
+  // `Date` moves February 30 into March.
+  const isExistingDay = new Date(calendarDate).getUTCDate() === Number(calendarDate.slice(-2));
+  return isExistingDay && !Number.isNaN(timestamp) ? { calendarDate, timestamp } : null;
 }
 
 function normalizeDateText(text: string): string {

@@ -49,6 +49,7 @@ export const csvProblems: Record<CsvProblemCode, string> = {
   duplicateId: `${AT_LINE} the id “{{value}}” is also used on an earlier line. Remove one of the two rows.`,
   missingReference: `${AT_LINE} “{{value}}” under “{{column}}” isn’t in {{expected}}. Choose complete files from the same backup.`,
   itemCountDiffers: `${AT_LINE} “{{column}}” is {{value}}, but order_items.csv has {{expected}} for this order. That file may be cut off, so use the original backup. If you changed the items yourself, clear this cell.`,
+  paymentCountDiffers: `${AT_LINE} “{{column}}” is {{value}}, but payments.csv has {{expected}} for this order. That file may be cut off, so use the original backup. If you changed the payments yourself, clear this cell.`,
   roundedOrderKey: `${AT_LINE} a spreadsheet app rounded the order number to “{{value}}”. Download the file again, and import it without opening it first.`,
   conflictingValues: `${AT_LINE} “{{column}}” is “{{value}}” here, but “{{expected}}” on another row of the same order. Give it once for the whole order.`,
   tooManyItems: `${AT_LINE} this order has more than {{expected}} items. Split it into several orders.`,

@@ -48,6 +48,7 @@ export const csvProblems: typeof englishCsvProblems = {
   duplicateId: `${AT_LINE}ID「{{value}}」は前の行でも使われています。どちらかの行を削除してください。`,
   missingReference: `${AT_LINE}「{{column}}」の「{{value}}」が{{expected}}にありません。同じバックアップの、欠けていないファイルを選んでください。`,
   itemCountDiffers: `${AT_LINE}「{{column}}」は{{value}}ですが、order_items.csvにあるこの注文の明細は{{expected}}件です。ファイルが途中で切れている可能性があるため、元のバックアップを使ってください。ご自身で明細を変えた場合は、このセルを空欄にしてください。`,
+  paymentCountDiffers: `${AT_LINE}「{{column}}」は{{value}}ですが、payments.csvにあるこの注文の入金は{{expected}}件です。ファイルが途中で切れている可能性があるため、元のバックアップを使ってください。ご自身で入金を変えた場合は、このセルを空欄にしてください。`,
   roundedOrderKey: `${AT_LINE}表計算アプリによって注文番号が「{{value}}」に丸められています。もう一度ダウンロードし、開かずに取り込んでください。`,
   conflictingValues: `${AT_LINE}「{{column}}」が「{{value}}」ですが、同じ注文の別の行では「{{expected}}」です。注文ごとに1つの値にしてください。`,
   tooManyItems: `${AT_LINE}この注文の明細は{{expected}}件を超えています。複数の注文に分けてください。`,

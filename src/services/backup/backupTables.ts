@@ -152,6 +152,11 @@ export const BACKUP_TABLES: { [Name in BackupTableName]: BackupTable<SyncedTable
   },
 };
 
+/** These derived columns of orders.csv let a restore detect that a child table's file was cut off. */
+export const CHILD_COUNT_COLUMNS = ['itemCount', 'paymentCount'] as const;
+
+export type ChildCountColumn = (typeof CHILD_COUNT_COLUMNS)[number];
+
 export function listColumns(tableName: BackupTableName): [string, ColumnCodec<unknown>][] {
   const columns: Record<string, ColumnCodec<unknown>> = BACKUP_TABLES[tableName].columns;
   return Object.entries(columns);

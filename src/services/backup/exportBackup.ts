@@ -1,7 +1,8 @@
+import { countBy } from 'es-toolkit/array/countBy';
 import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { toCalendarDate } from '../../domain/dates';
-import type { Order, OrderItem } from '../../domain/entities';
+import type { Order } from '../../domain/entities';
 import { getDecimalCount } from '../../domain/money';
 import { calculateOrderTotal } from '../../domain/orderTotal';
 import { Progress, type ProgressOptions } from '../csv/progress';
@@ -13,6 +14,7 @@ import {
   BACKUP_TABLES,
   hasAmountColumns,
   listColumns,
+  type BackupRows,
   type BackupTableName,
 } from './backupTables';
 import { totalCodec } from './columnCodecs';
@@ -39,7 +41,7 @@ export async function exportBackup(
   for (const [index, tableName] of BACKUP_TABLE_NAMES.entries()) {
     const formatters = {
       ...createFieldFormatters(tableName, currency),
-      ...(tableName === 'orders' && createSummaryFormatters(snapshot.orderItems, currency)),
+      ...(tableName === 'orders' && createSummaryFormatters(snapshot, currency)),
       ...(hasAmountColumns(tableName) && { currency: () => currency }),
     } as ColumnFormatters<object>;
     const file = { fileName: BACKUP_TABLES[tableName].fileName, formatters };
@@ -62,15 +64,17 @@ function createFieldFormatters(
   );
 }
 
-/** `itemCount` lets a restore detect missing lines. `total` is for people who open the file. */
+/** The counts let a restore detect missing rows. `total` is for people who open the file. */
 function createSummaryFormatters(
-  items: readonly OrderItem[],
+  { orderItems, payments }: BackupRows,
   currency: string,
 ): ColumnFormatters<Order> {
   const decimalCount = getDecimalCount(currency);
-  const itemsByOrderId = groupBy(items, (item) => item.orderId);
+  const itemsByOrderId = groupBy(orderItems, (item) => item.orderId);
+  const paymentCounts = countBy(payments, (payment) => payment.orderId);
   return {
     itemCount: (order) => itemsByOrderId[order.id]?.length ?? 0,
+    paymentCount: (order) => paymentCounts[order.id] ?? 0,
     total({ id, shippingFee, discount }) {
       const total = calculateOrderTotal({ items: itemsByOrderId[id] ?? [], shippingFee, discount });
       return totalCodec.format(total, decimalCount);

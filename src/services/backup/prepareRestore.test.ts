@@ -84,6 +84,11 @@ test.each([
     { code: 'itemCountDiffers', fileName: 'orders.csv', lineNumber: 4, value: '1', expected: '0' },
   ],
   [
+    'payments.csv',
+    removeLastLine,
+    { code: 'paymentCountDiffers', fileName: 'orders.csv', lineNumber: 2, expected: '0' },
+  ],
+  [
     'customers.csv',
     removeLastLine,
     { code: 'missingReference', fileName: 'orders.csv', lineNumber: 4, expected: 'customers.csv' },

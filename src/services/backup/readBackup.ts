@@ -8,6 +8,7 @@ import {
   BACKUP_TABLES,
   type BackupRows,
   type BackupTableName,
+  type ChildCountColumn,
 } from './backupTables';
 import { readTableFile, type ReadOptions, type TableFile } from './readTableFile';
 
@@ -38,7 +39,8 @@ export async function readBackup(
   await assertReferences(orderItems, 'orderId', orders, checkProgress);
   await assertReferences(orderItems, 'productId', products, checkProgress);
   if (payments) await assertReferences(payments, 'orderId', orders, checkProgress);
-  assertItemCounts(files);
+  assertChildCounts(orders, 'itemCount', orderItems.entities);
+  if (payments) assertChildCounts(orders, 'paymentCount', payments.entities);
 
   return {
     rows: {
@@ -106,21 +108,23 @@ async function assertReferences<Column extends string>(
   });
 }
 
-/** Detects an order_items.csv that was cut off between two rows. */
-function assertItemCounts({ orders, orderItems }: TableFiles): void {
-  const itemCounts = new Map<string, number>();
-  for (const { orderId } of orderItems.entities) {
-    itemCounts.set(orderId, (itemCounts.get(orderId) ?? 0) + 1);
-  }
-  for (const [orderId, statedCount] of orders.itemCounts) {
-    const itemCount = itemCounts.get(orderId) ?? 0;
-    if (itemCount === statedCount) continue;
-    throw new CsvError('itemCountDiffers', {
+/** Detects a file of lines or payments that was cut off between two rows. */
+function assertChildCounts(
+  orders: TableFile<'orders'>,
+  column: ChildCountColumn,
+  children: readonly { orderId: string }[],
+): void {
+  const childCounts = new Map<string, number>();
+  for (const { orderId } of children) childCounts.set(orderId, (childCounts.get(orderId) ?? 0) + 1);
+  for (const [orderId, statedCount] of orders.childCounts[column]) {
+    const childCount = childCounts.get(orderId) ?? 0;
+    if (childCount === statedCount) continue;
+    throw new CsvError(`${column}Differs`, {
       fileName: orders.fileName,
       lineNumber: orders.lineNumbers.get(orderId),
-      column: 'itemCount',
+      column,
       value: String(statedCount),
-      expected: String(itemCount),
+      expected: String(childCount),
     });
   }
 }

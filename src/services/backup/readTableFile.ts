@@ -2,7 +2,7 @@
 import type { SyncedTables } from '../../database/schema';
 import { CellReader } from '../csv/cellReader';
 import type { CsvRow } from '../csv/csvRow';
-import { findLayout, type CsvLayout } from '../csv/findHeader';
+import { findLayout, type ColumnNames, type CsvLayout } from '../csv/findHeader';
 import { NotationSamples, type AmountDefaults } from '../csv/notationSamples';
 import { decodeFile, type BinaryFile } from '../csv/openFiles';
 import type { CsvAnswers } from '../csv/preparation';
@@ -10,10 +10,12 @@ import type { Progress } from '../csv/progress';
 import { readRows } from '../csv/readRows';
 import {
   BACKUP_TABLE_NAMES,
+  CHILD_COUNT_COLUMNS,
   hasAmountColumns,
   listColumns,
   listColumnsOfKind,
   type BackupTableName,
+  type ChildCountColumn,
 } from './backupTables';
 
 export interface ReadOptions {
@@ -29,8 +31,8 @@ export interface TableFile<Name extends BackupTableName = BackupTableName> {
   entities: SyncedTables[Name][];
   /** The line of each entity, by id. */
   lineNumbers: Map<string, number>;
-  /** The `itemCount` of each order that states one, by id. */
-  itemCounts: Map<string, number>;
+  /** The counts that orders state, by id. */
+  childCounts: Record<ChildCountColumn, Map<string, number>>;
 }
 
 /** Files are recognised by their columns, so their names and their order do not matter. */
@@ -40,11 +42,15 @@ const LAYOUTS = BACKUP_TABLE_NAMES.map(
     if (hasAmountColumns(tableName)) columns.push('currency');
     return {
       tableName,
-      requiredColumns: Object.fromEntries(columns.map((column) => [column, [column]])),
-      optionalColumns: tableName === 'orders' ? { itemCount: ['itemCount'] } : {},
+      requiredColumns: toColumnNames(columns),
+      optionalColumns: tableName === 'orders' ? toColumnNames(CHILD_COUNT_COLUMNS) : {},
     };
   },
 );
+
+function toColumnNames(columns: readonly string[]): ColumnNames<string> {
+  return Object.fromEntries(columns.map((column) => [column, [column]]));
+}
 
 export async function readTableFile(
   binaryFile: BinaryFile,
@@ -70,7 +76,7 @@ export async function readTableFile(
     fileName: file.fileName,
     entities: [],
     lineNumbers: new Map(),
-    itemCounts: new Map(),
+    childCounts: { itemCount: new Map(), paymentCount: new Map() },
   };
   const readEntity = createEntityReader(tableName, reader);
   await readRows(file, columns, progress.slice(0.3, 1), (row) => {
@@ -78,8 +84,9 @@ export async function readTableFile(
     if (tableFile.lineNumbers.has(entity.id)) throw row.createError('duplicateId', 'id');
     tableFile.entities.push(entity);
     tableFile.lineNumbers.set(entity.id, row.lineNumber);
-    if (row.getText('itemCount') !== '') {
-      tableFile.itemCounts.set(entity.id, reader.readInteger(row, 'itemCount'));
+    for (const column of CHILD_COUNT_COLUMNS) {
+      if (row.getText(column) === '') continue;
+      tableFile.childCounts[column].set(entity.id, reader.readInteger(row, column));
     }
   });
   const hasAmounts = tableFile.entities.length > 0 && hasAmountColumns(tableName);

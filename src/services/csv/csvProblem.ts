@@ -37,6 +37,7 @@ export type CsvProblemCode =
   | 'duplicateId'
   | 'missingReference'
   | 'itemCountDiffers'
+  | 'paymentCountDiffers'
   | 'roundedOrderKey'
   | 'conflictingValues'
   | 'tooManyItems'

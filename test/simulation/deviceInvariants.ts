@@ -10,8 +10,9 @@ import { isOrderOpen } from '../../src/services/reminders/orderReminders';
 import { getSettings } from '../../src/services/settings/settings';
 import { listRows } from '../helpers/csvFiles';
 import type { SyncDevice } from '../helpers/syncDevices';
+import type { EditHistory } from './editHistory';
 
-export async function assertDeviceInvariants(device: SyncDevice) {
+export async function assertDeviceInvariants(device: SyncDevice, history: EditHistory) {
   const { kind, pendingCount, quarantinedCount } = device.engine.getState();
   assert.deepEqual(
     { kind, pendingCount, quarantinedCount },
@@ -20,7 +21,7 @@ export async function assertDeviceInvariants(device: SyncDevice) {
   assert.ifError(device.errorLog.errors.find((error) => !(error instanceof CloudError)));
   assert.notEqual((await listStatuses(device.database)).length, 0, 'no status is live');
   await assertPhotoFilesExist(device);
-  await assertRemindersMatchOrders(device);
+  await assertRemindersMatchOrders(device, history);
 }
 
 async function assertPhotoFilesExist(device: SyncDevice) {
@@ -30,14 +31,17 @@ async function assertPhotoFilesExist(device: SyncDevice) {
   }
 }
 
-/** An order that returned after a purge is exempt, because its reminders were purged with it. */
-async function assertRemindersMatchOrders(device: SyncDevice) {
+/** An order that was purged, or restored from a backup or as finished, may have no reminder. */
+async function assertRemindersMatchOrders(device: SyncDevice, history: EditHistory) {
   const { database, clock } = device;
   const statuses = await listAllStatuses(database);
   const { defaultReminderDays } = await getSettings(device);
   for (const order of (await listRows(device, 'orders')) as Order[]) {
-    if (order.restoredAt !== null) continue;
-    const reminders = await listOrderReminders(database, order.id);
+    const { id, restoredAt } = order;
+    if (restoredAt !== null || history.purgedIds.has(id) || history.finishedRestoreIds.has(id)) {
+      continue;
+    }
+    const reminders = await listOrderReminders(database, id);
     const times = reminders
       .filter((reminder) => isUpcoming(reminder, clock.now()))
       .map((reminder) => reminder.fireAt);
@@ -45,6 +49,6 @@ async function assertRemindersMatchOrders(device: SyncDevice) {
       order.deadline !== null && isOrderOpen(order, statuses)
         ? [calculateDefaultFireAt(order.deadline, defaultReminderDays)]
         : [];
-    assert.deepEqual(times, expectedTimes, `order ${order.id} has reminders at [${times}]`);
+    assert.deepEqual(times, expectedTimes, `order ${id} has reminders at [${times}]`);
   }
 }

@@ -31,7 +31,10 @@ export class EditHistory {
   private readonly parentIds = new Map<number, string | null>();
   private readonly supersededMarkers = new Set<number>();
   private readonly keptMarkers = new Set<number>();
-  private readonly purgedIds = new Set<string>();
+  /** The ids of the rows that any device has purged, even if they have returned since. */
+  readonly purgedIds = new Set<string>();
+  /** An order that is restored into a finished status gets no reminder. */
+  readonly finishedRestoreIds = new Set<string>();
 
   get editCount() {
     return this.parentIds.size;

@@ -202,11 +202,15 @@ async function restoreFromBackup({ device, random, backupOrders }: Step) {
 }
 
 /** A restored reminder would have a time of the maker's choosing, which no invariant predicts. */
-async function restoreVersion({ device, random }: Step) {
+async function restoreVersion({ device, random, history }: Step) {
   const allVersions = await listAllReplacedVersions(device);
   const versions = allVersions.filter((version) => version.tableName !== 'reminders');
   if (versions.length === 0) return;
-  await restoreReplacedVersion(device, random.drawItem(versions).id).catch((error) => {
+  const { id, tableName, row } = random.drawItem(versions);
+  if (tableName === 'orders' && !isOrderOpen(row, await listAllStatuses(device.database))) {
+    history.finishedRestoreIds.add(row.id);
+  }
+  await restoreReplacedVersion(device, id).catch((error) => {
     if (error.code !== 'recordErased') throw error;
   });
 }

@@ -163,7 +163,7 @@ export async function runSimulation(seed: number) {
 
   const expectedData = await readSyncedData(devices[0]);
   for (const device of devices) {
-    await assertDeviceInvariants(device);
+    await assertDeviceInvariants(device, history);
     assert.deepEqual(await readSyncedData(device), expectedData);
   }
   const lostMarkers = await history.findLostMarkers(devices[0]);

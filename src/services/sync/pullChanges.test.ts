@@ -246,7 +246,13 @@ test('a deferred record that is then deleted from the cloud can be uploaded agai
   await createOrder(phone, { items: [{}] });
   await syncDevices(phone);
   account.pageSize = 1;
-  runDuringRequest(tablet, 'pull', () => account.deleteRecord(`statuses.${statusId}`), 2);
+  function deleteBeforeLastPage() {
+    account.deleteRecord(`statuses.${statusId}`);
+    for (const { name, payload } of [...account.records.values()]) {
+      account.writeRecord(name, payload);
+    }
+  }
+  runDuringRequest(tablet, 'pull', deleteBeforeLastPage, 2);
 
   await syncDevices(tablet);
 

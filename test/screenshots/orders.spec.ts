@@ -19,6 +19,36 @@ defineTour('order list', async ({ preview, t, open, capture, pressRow }) => {
   await capture('documents-packing-slips');
 });
 
+defineTour('order swipe', async ({ preview, shop, open, capture }) => {
+  await open();
+  const row = preview.findRow(shop.orders.portrait.title);
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  await preview.page.mouse.down();
+  await preview.page.mouse.move(x + width / 2 - 130, y + height / 2, { steps: 8 });
+  await capture('orders-swipe');
+});
+
+defineTour('an order with only a title', async ({ preview, t, open, capture, pressRow }) => {
+  await open('data=empty');
+  await preview.press(t('orders.new'));
+  await preview.enterText(t('orders.fields.title'), 'Mug');
+  await preview.press(t('common.save'));
+  await preview.press(t('orders.moreActions'));
+  await preview.press(t('orders.openItems.title'));
+  await capture('empty-open-items');
+  await preview.openTab(t('orders.title'));
+  await preview.press(t('orders.moreActions'));
+  await preview.press(t('payments.balanceDue'));
+  await capture('empty-balance-due');
+  await preview.openTab(t('orders.title'));
+  await pressRow('Mug');
+  await capture('order-minimal');
+  await preview.press(t('documents.title'));
+  await preview.press(t('documents.kinds.receipt'), 'tab');
+  await capture('document-unpaid');
+});
+
 for (const [name, key] of [
   ['open-items', 'orders.openItems.title'],
   ['balance-due', 'payments.balanceDue'],
@@ -113,10 +143,12 @@ defineTour('printing', async ({ preview, t, shop, open, capture, captureBothEnds
   await capture('label-layouts');
 });
 
-defineTour('sales', async ({ preview, t, open, capture, captureBothEnds }) => {
+defineTour('sales', async ({ preview, t, open, capture, captureBothEnds, pressRow }) => {
   await open();
   await preview.openTab(t('sales.title'));
   await captureBothEnds('sales-year');
   await preview.press(t('sales.month'), 'tab');
   await capture('sales-month');
+  await pressRow(t('common.orderCount', { count: 2 }));
+  await capture('sales-day');
 });

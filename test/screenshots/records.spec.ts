@@ -16,12 +16,33 @@ defineTour('customers', async ({ preview, t, shop, open, capture, captureBothEnd
   await capture('countries');
 });
 
+defineTour('a customer without an address', async ({ preview, t, open, capture, pressRow }) => {
+  await open('data=empty');
+  await preview.openTab(t('customers.title'));
+  await preview.press(t('customers.new'));
+  await preview.enterText(t('customers.fields.name'), 'Sam Ito');
+  await preview.press(t('common.save'));
+  await preview.press(t('customers.select'));
+  await preview.page.getByRole('checkbox').click();
+  await preview.press(t('labels.title'));
+  await capture('label-no-address');
+  await preview.press(t('common.close'));
+  await preview.press(t('common.done'));
+  await pressRow('Sam Ito');
+  await capture('customer-no-address');
+});
+
 defineTour('products', async ({ preview, t, shop, open, capture, captureBothEnds, pressRow }) => {
   await open();
   await preview.openTab(t('products.title'));
   await capture('products');
   await preview.press(t('products.new'));
   await captureBothEnds('product-form');
+  await preview.press(t('photos.add'));
+  await preview.chooseFiles(t('photos.chooseFromLibrary'), 'assets/icon.png');
+  await preview.press(t('photos.photoNumber', { number: 1 }));
+  await capture('product-form-photo');
+  await preview.press(t('common.remove'));
   await preview.press(t('common.cancel'));
   await pressRow(shop.products.mug.name);
   await capture('product');

@@ -27,7 +27,7 @@ defineTour('custom reminder', async ({ preview, t, open, capture, pressRow }) =>
   await capture('reminder-form-custom');
 });
 
-defineTour('statuses', async ({ preview, t, open, capture, pressRow }) => {
+defineTour('statuses', async ({ preview, t, language, open, capture, pressRow }) => {
   await open();
   await preview.openTab(t('settings.title'));
   await capture('settings');
@@ -37,6 +37,9 @@ defineTour('statuses', async ({ preview, t, open, capture, pressRow }) => {
   await capture('statuses-reorder');
   await pressRow(t('statuses.countsAsSales'));
   await capture('status-form');
+  await preview.enterText(t('statuses.name'), language === 'ja' ? '発送済み' : 'Shipped');
+  await preview.press(t('common.save'));
+  await capture('status-form-duplicate');
   await preview.press(t('statuses.delete'));
   await capture('status-delete');
 });

@@ -11,6 +11,8 @@ import { JAPAN_LOCALE, US_LOCALE } from '../fakes/deviceLocales';
 /** Longer than the slowest entering animation and the delay of the loading spinner. */
 const SETTLE_DURATION_MS = 700;
 
+const MAX_SCROLL_DISTANCE = 1_000_000;
+
 const PHONE = { width: 393, height: 852 };
 
 const VARIANTS = {
@@ -27,6 +29,7 @@ const VARIANTS = {
 interface Tour {
   preview: Preview;
   t: TFunction;
+  language: string;
   shop: ShopProfile;
   /** Opens the preview with these URL parameters, in the variant's language and text size. */
   open: (parameters?: string) => Promise<void>;
@@ -58,6 +61,7 @@ export function defineTour(title: string, visit: (tour: Tour) => Promise<void>) 
         await visit({
           preview,
           t: createTranslator(language === 'ja' ? JAPAN_LOCALE : US_LOCALE).t,
+          language,
           shop: language === 'ja' ? JAPANESE_SHOP : ENGLISH_SHOP,
           open: (parameters = '') =>
             preview.open(
@@ -66,9 +70,9 @@ export function defineTour(title: string, visit: (tour: Tour) => Promise<void>) 
           capture,
           async captureBothEnds(name) {
             await capture(name);
-            await scrollScreen(preview, 10_000);
+            await scrollScreen(preview, MAX_SCROLL_DISTANCE);
             await capture(`${name}-end`);
-            await scrollScreen(preview, -10_000);
+            await scrollScreen(preview, -MAX_SCROLL_DISTANCE);
           },
           async pressRow(text) {
             const row = preview.findRow(text);

@@ -24,7 +24,7 @@ interface CodeSheetProps {
   searchLabel: string;
   options: readonly CodeOption[];
   selectedCode: string;
-  /** Listed first, in this order. The rest follow by name. */
+  /** Listed first, in this order. The rest follow by name, with the disabled ones last. */
   suggestedCodes: readonly string[];
   header?: ReactElement;
   onSelect: (code: string) => void;
@@ -41,10 +41,11 @@ export function CodeSheet(props: CodeSheetProps): ReactElement {
     const keyedOptions = options.map((option) => ({
       ...option,
       rank: suggestedCodes.includes(option.id) ? suggestedCodes.indexOf(option.id) : Infinity,
+      isDisabled: option.disabledReason !== undefined,
       sortKey: buildSortKey(option.name),
       searchKey: buildSearchKey([option.name, option.id, ...(option.aliases ?? [])]),
     }));
-    return sortBy(keyedOptions, ['rank', 'sortKey']);
+    return sortBy(keyedOptions, ['rank', 'isDisabled', 'sortKey']);
   }, [options, suggestedCodes]);
   const query = normalizeSearchText(searchText);
   const matches = sortedOptions.filter((option) => option.searchKey.includes(query));
@@ -64,13 +65,13 @@ export function CodeSheet(props: CodeSheetProps): ReactElement {
             <SectionFooter>{t('common.noResultsMessage', { searchText })}</SectionFooter>
           ) : null
         }
-        renderItem={({ id, name, disabledReason }) => (
+        renderItem={({ id, name, disabledReason, isDisabled }) => (
           <ChoiceRow
             label={name}
             description={disabledReason}
             value={id}
             isSelected={id === selectedCode}
-            isDisabled={disabledReason !== undefined}
+            isDisabled={isDisabled}
             onPress={() => {
               closeSheet();
               onSelect(id);

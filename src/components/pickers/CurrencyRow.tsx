@@ -85,7 +85,6 @@ function CurrencySheet({ hasAmounts, onSelect }: CurrencySheetProps): ReactEleme
       }),
     [currency, hasAmounts, locale, t],
   );
-  const explanation = t('settings.currency.limited', { decimalCount: getDecimalCount(currency) });
   return (
     <CodeSheet
       title={t('settings.currency.title')}
@@ -95,7 +94,7 @@ function CurrencySheet({ hasAmounts, onSelect }: CurrencySheetProps): ReactEleme
       suggestedCodes={[currency, locale.currencyCode, ...COMMON_CURRENCIES]}
       header={
         <View style={hasAmounts && styles.header}>
-          {hasAmounts && <Banner message={explanation} />}
+          {hasAmounts && <Banner message={t('settings.currency.limited')} />}
         </View>
       }
       onSelect={onSelect}

@@ -6,6 +6,7 @@ export const labels = {
   needsAddress: 'Add an address to print a label',
   needsCustomer: 'Choose a customer to print a label',
   needsSender: 'Add your sender address first',
+  emptyTitle: 'No label to print yet',
   leftOut: 'Left out',
   layout: 'Layout',
   single: 'Single label',

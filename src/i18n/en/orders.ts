@@ -1,5 +1,6 @@
 export const orders = {
   title: 'Orders',
+  countLabel: 'Orders',
   new: 'New order',
   add: 'Add order',
   edit: 'Edit order',
@@ -13,7 +14,7 @@ export const orders = {
   moreActions: 'More for orders',
   all: 'All',
   emptyTitle: 'No orders yet',
-  emptyMessage: 'Add an order, and get a reminder before it’s due.',
+  emptyMessage: 'Add an order, and you’ll get a reminder before it’s due.',
   noSelection: 'Select an order',
   noneInStatus: 'No orders here',
   noneInStatusMessage: 'Orders appear here when you give them this status.',

@@ -14,12 +14,12 @@ export const sales = {
   byDay: 'By day',
   comparison: {
     year: {
-      toDate: 'vs. this time last year',
-      whole: 'vs. the year before',
+      toDate: '<change>{{change}}</change> vs. this time last year',
+      whole: '<change>{{change}}</change> vs. the year before',
     },
     month: {
-      toDate: 'vs. this time last month',
-      whole: 'vs. the month before',
+      toDate: '<change>{{change}}</change> vs. this time last month',
+      whole: '<change>{{change}}</change> vs. the month before',
     },
   },
 };

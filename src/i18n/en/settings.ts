@@ -9,7 +9,7 @@ export const settings = {
     confirmMessage: 'Amounts are not converted: 100 {{currency}} becomes 100 {{nextCurrency}}.',
     confirm: 'Change',
     limited:
-      'Your amounts are stored with {{decimalCount}} decimal places. A currency with more or fewer would change them, so it can’t be chosen.',
+      'To keep your amounts as they are, you can only choose a currency with the same number of decimal places.',
     decimals: 'Has {{decimalCount}} decimal places',
   },
   sender: {

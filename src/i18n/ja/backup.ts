@@ -4,7 +4,7 @@ import type { JapaneseText } from '../japaneseText';
 export const backup: JapaneseText<typeof english> = {
   title: 'バックアップと復元',
   export: 'CSVバックアップを書き出す',
-  exportDescription: '表計算ソフトで開けるCSVをZIPにまとめます',
+  exportDescription: 'CSVファイルをZIPにまとめます',
   exportHint:
     '注文・入金・顧客・商品・ステータスが含まれます。写真・リマインダー・差出人は含まれません。',
   exporting: 'バックアップを作成中',

@@ -18,7 +18,7 @@ export const common: JapaneseText<typeof english> = {
   more: 'その他',
   none: 'なし',
   noResultsTitle: '見つかりませんでした',
-  noResultsMessage: '「{{searchText}}」に一致するものはありません。別の言葉でお試しください。',
+  noResultsMessage: '「{{searchText}}」に一致するものはありません。\n別の言葉でお試しください。',
   notes: 'メモ',
   off: 'オフ',
   on: 'オン',

@@ -15,7 +15,7 @@ export const customers: JapaneseText<typeof english> = {
   searchCountries: '国・地域を検索',
   select: '顧客を選択',
   emptyTitle: '顧客はまだいません',
-  emptyMessage: '住所を登録しておくと、宛名ラベルをすぐに印刷できます。',
+  emptyMessage: '住所を登録しておくと、\n宛名ラベルをすぐに印刷できます。',
   noSelection: '顧客を選んでください',
   lifetimeTotal: '累計購入額',
   address: '住所',

@@ -19,5 +19,5 @@ export const documents: JapaneseText<typeof english> = {
   documentCount_other: '{{count, number}}件',
   partialPreview_other: '{{count, number}}件中{{previewCount}}件を表示',
   noPaymentTitle: '入金がまだありません',
-  noPaymentMessage: '領収書には入金額が記載されます。先に入金を記録してください。',
+  noPaymentMessage: '領収書には入金額が記載されます。\n先に入金を記録してください。',
 };

@@ -3,10 +3,9 @@ import type { JapaneseText } from '../japaneseText';
 
 export const errors: JapaneseText<typeof english> = {
   loadTitle: '読み込めませんでした',
-  loadMessage: 'データは変更されていません。もう一度お試しください。',
+  loadMessage: 'データは変更されていません。\nもう一度お試しください。',
   unexpected: '処理できませんでした。データは変更されていません。もう一度お試しください。',
-  storageFull:
-    '端末の空き容量がないため、保存できませんでした。空き容量を増やして、もう一度お試しください。',
+  storageFull: '端末の空き容量が足りず、保存できませんでした。空きを増やしてお試しください。',
   open: {
     title: 'データを開けませんでした',
     message:

@@ -9,6 +9,7 @@ export const labels: JapaneseText<typeof english> = {
   needsAddress: '住所を追加するとラベルを印刷できます',
   needsCustomer: '顧客を選ぶとラベルを印刷できます',
   needsSender: '先に差出人を登録してください',
+  emptyTitle: '印刷できるラベルがありません',
   leftOut: '印刷されない宛先',
   layout: '用紙',
   single: 'ラベル1枚',

@@ -3,6 +3,7 @@ import type { JapaneseText } from '../japaneseText';
 
 export const orders: JapaneseText<typeof english> = {
   title: '注文',
+  countLabel: '注文数',
   new: '新しい注文',
   add: '注文を追加',
   edit: '注文を編集',
@@ -17,7 +18,7 @@ export const orders: JapaneseText<typeof english> = {
   moreActions: '注文のメニュー',
   all: 'すべて',
   emptyTitle: '注文はまだありません',
-  emptyMessage: '注文を追加すると、納期の前にお知らせします。',
+  emptyMessage: '注文を追加すると、\n納期の前にお知らせします。',
   noSelection: '注文を選んでください',
   noneInStatus: '該当する注文はありません',
   noneInStatusMessage: 'このステータスにした注文がここに表示されます。',
@@ -84,8 +85,8 @@ export const orders: JapaneseText<typeof english> = {
   costPlaceholder: '原価（任意）',
   openItems: {
     title: '制作リスト',
-    footer: '未完了の注文の明細を、納期の近い順にまとめています。',
+    footer: '未完了の注文の明細です（納期の近い順）。',
     emptyTitle: '制作するものはありません',
-    emptyMessage: '未完了の注文の明細が、商品ごとにここに集計されます。',
+    emptyMessage: '未完了の注文の明細を、\n商品ごとに集計します。',
   },
 };

@@ -26,5 +26,5 @@ export const payments: JapaneseText<typeof english> = {
   allPaidTitle: 'すべて入金済みです',
   allPaidMessage: '未入金の注文はありません。',
   unusedTitle: '入金の記録はまだありません',
-  unusedMessage: '注文に入金を記録すると、未入金の注文がここに表示されます。',
+  unusedMessage: '注文に入金を記録すると、\n未入金の注文が表示されます。',
 };

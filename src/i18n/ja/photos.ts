@@ -16,7 +16,7 @@ export const photos: JapaneseText<typeof english> = {
   delete: '写真を削除',
   deleted: '写真を削除しました',
   missingTitle: 'まだこの端末にありません',
-  missingMessage: 'iCloudからダウンロードされると表示されます。',
+  missingMessage: 'iCloudから届くと表示されます。',
   damagedTitle: 'この写真は表示できません',
   problems: {
     permissionDenied: 'カメラまたは写真へのアクセスが許可されていません。設定から許可できます。',

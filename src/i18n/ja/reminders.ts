@@ -33,7 +33,7 @@ export const reminders: JapaneseText<typeof english> = {
   allow: '通知を許可',
   access: {
     undetermined: 'この端末でリマインダーを受け取るには、通知を許可してください。',
-    denied: '通知がオフのため、リマインダーは届きません。',
+    denied: '通知がオフになっているため、この端末にリマインダーは届きません。',
     granted: '「アラームとリマインダー」を許可しないと、通知が遅れることがあります。',
   },
 };

@@ -16,12 +16,12 @@ export const sales: JapaneseText<typeof english> = {
   byDay: '日別',
   comparison: {
     year: {
-      toDate: '前年同期比',
-      whole: '前年比',
+      toDate: '前年同期比 <change>{{change}}</change>',
+      whole: '前年比 <change>{{change}}</change>',
     },
     month: {
-      toDate: '前月同期比',
-      whole: '前月比',
+      toDate: '前月同期比 <change>{{change}}</change>',
+      whole: '前月比 <change>{{change}}</change>',
     },
   },
 };

@@ -11,8 +11,7 @@ export const settings: JapaneseText<typeof english> = {
     confirmTitle: '通貨を{{nextCurrency}}に変更しますか？',
     confirmMessage: '金額は換算されません。100 {{currency}}は100 {{nextCurrency}}になります。',
     confirm: '変更',
-    limited:
-      '金額は小数点以下{{decimalCount}}桁で保存されています。桁数の異なる通貨は金額が変わってしまうため、選べません。',
+    limited: '登録済みの金額が変わらないよう、小数点以下の桁数が同じ通貨だけを選べます。',
     decimals: '小数点以下{{decimalCount}}桁',
   },
   sender: {

@@ -51,7 +51,7 @@ export const sync: JapaneseText<typeof english> = {
         'データはこの端末にのみ保存されています。iPhone・iPad・Macでは、システムの設定でiCloudにサインインすると同期とバックアップができます。',
     },
     accountUnavailable: {
-      title: 'iCloudアカウントを確認してください',
+      title: 'アカウントの確認が必要です',
       message: 'システムの設定でApple Accountを確認してください。データはこの端末に残っています。',
     },
     storageFull: {
@@ -74,7 +74,7 @@ export const sync: JapaneseText<typeof english> = {
         'この端末は{{deviceCurrency}}、iCloudのデータは{{cloudCurrency}}のため、同期を一時停止しています。',
     },
     updateRequired: {
-      title: '同期するにはアプリを更新してください',
+      title: 'アプリの更新が必要です',
       message: 'ほかの端末で新しいバージョンが使われています。変更はこの端末に保存されています。',
     },
     configurationError: {

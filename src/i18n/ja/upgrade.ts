@@ -47,7 +47,7 @@ export const upgrade: JapaneseText<typeof english> = {
   unlocked: 'Proが有効になりました。ありがとうございます！',
   refused: '購入できませんでした：{{message}}',
   storeUnreachable: 'ストアに接続できません。通信状況を確認して、もう一度お試しください。',
-  cancelled: 'キャンセルしました。料金は発生していません。',
+  cancelled: '購入をキャンセルしました。料金は発生していません。',
   awaitingApproval: '購入は承認待ちです。承認されるとProが有効になります。',
   nothingToRestore: 'このストアアカウントに購入履歴は見つかりませんでした。',
 };

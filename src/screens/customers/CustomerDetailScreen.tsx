@@ -62,7 +62,7 @@ function CustomerContent({ customer, orderCount, lifetimeTotal }: CustomerDetail
       <CustomerActions customer={customer} />
       <TileRow>
         <StatTile label={t('customers.lifetimeTotal')} value={formatMoney(lifetimeTotal)} />
-        <StatTile label={t('orders.title')} value={formatNumber(orderCount)} />
+        <StatTile label={t('orders.countLabel')} value={formatNumber(orderCount)} />
       </TileRow>
       <ContactCard customer={customer} />
       <NotesSection title={t('common.notes')} notes={customer.notes} />

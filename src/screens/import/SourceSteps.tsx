@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { LinkRow, Row } from '../../ui/Row';
-import { ScrollContent } from '../../ui/Screen';
+import { ModalFooter, ScrollContent } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 
 export function SourceList({
@@ -48,19 +48,23 @@ export function SourceInstructions({
 }: SourceInstructionsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollContent>
-      <Section title={t(`importSources.${source}.name`)} footer={t('dataImport.previewFirst')}>
-        <Card>
-          {([1, 2, 3] as const).map((number) => (
-            <Row
-              key={number}
-              leading={<Avatar name={String(number)} size={32} />}
-              label={t(`importSources.${source}.step${number}`)}
-            />
-          ))}
-        </Card>
-      </Section>
-      <Button label={t('dataImport.chooseFile')} onPress={onChooseFile} />
-    </ScrollContent>
+    <>
+      <ScrollContent>
+        <Section title={t(`importSources.${source}.name`)} footer={t('dataImport.previewFirst')}>
+          <Card>
+            {([1, 2, 3] as const).map((number) => (
+              <Row
+                key={number}
+                leading={<Avatar name={String(number)} size={32} />}
+                label={t(`importSources.${source}.step${number}`)}
+              />
+            ))}
+          </Card>
+        </Section>
+      </ScrollContent>
+      <ModalFooter>
+        <Button label={t('dataImport.chooseFile')} onPress={onChooseFile} />
+      </ModalFooter>
+    </>
   );
 }

@@ -46,7 +46,7 @@ export function BalanceDueScreen(): ReactElement {
             header={
               <TileRow style={styles.summary}>
                 <StatTile label={t('payments.totalDue')} value={formatMoney(summary.amount)} />
-                <StatTile label={t('orders.title')} value={formatNumber(summary.orderCount)} />
+                <StatTile label={t('orders.countLabel')} value={formatNumber(summary.orderCount)} />
               </TileRow>
             }
           />

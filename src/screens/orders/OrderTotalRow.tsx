@@ -5,7 +5,10 @@ import { View } from 'react-native';
 import type { MinorUnits } from '../../domain/entities';
 import { useFormatters } from '../../state/settings';
 import { SplitRow } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '../../ui/Text';
+
+/** A longer amount grows less with the text size, so that it does not break between its digits. */
+const MAX_FULL_SCALE_LENGTH = 12;
 
 export function OrderTotalRow({ total }: { total: MinorUnits }): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +18,13 @@ export function OrderTotalRow({ total }: { total: MinorUnits }): ReactElement {
       <SplitRow
         leading={<Text variant="heading">{t('orders.total')}</Text>}
         trailing={
-          <Text variant="heading" isTabular>
+          <Text
+            variant="heading"
+            isTabular
+            maxFontSizeMultiplier={
+              amount.length > MAX_FULL_SCALE_LENGTH ? LIMITED_FONT_SCALE : undefined
+            }
+          >
             {amount}
           </Text>
         }

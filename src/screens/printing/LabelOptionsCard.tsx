@@ -20,6 +20,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
 const OFFSET_STEP_MM = 0.5;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface LabelOptionsCardProps {
   options: LabelOptions;
@@ -38,7 +39,7 @@ export function LabelOptionsCard({ options, onChange }: LabelOptionsCardProps): 
       sheet.productName === null
         ? t('labels.single')
         : t('labels.sheet', { paper: sheet.paperName, labelCount: countSheetLabels(sheet) });
-    const size = `${sheet.firstLabel.width} × ${sheet.firstLabel.height} mm`;
+    const size = [sheet.firstLabel.width, '×', sheet.firstLabel.height, 'mm'].join(NO_BREAK_SPACE);
     return { value, label, description: `${sheet.productName ?? sheet.paperName} · ${size}` };
   });
 

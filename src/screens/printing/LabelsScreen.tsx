@@ -1,3 +1,4 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ import { useAppContext } from '../../state/appContext';
 import { useDatabaseQuery } from '../../state/queries';
 import { useSettings } from '../../state/settings';
 import { Card } from '../../ui/Card';
+import { EmptyStateContent } from '../../ui/EmptyState';
 import { LinkRow } from '../../ui/Row';
 import { ModalScreen, ScrollContent } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -64,6 +66,9 @@ function LabelEditor({ source, initialOptions }: LabelEditorProps): ReactElement
       <QueryView query={query}>
         {({ omissions }) => (
           <ScrollContent>
+            {!hasRecipients && (
+              <EmptyStateContent icon={MapPinOff} title={t('labels.emptyTitle')} />
+            )}
             {omissions.length > 0 && <Omissions omissions={omissions} />}
             {hasRecipients && (
               <LabelPreview

@@ -151,5 +151,10 @@ function FireAtField({ control, deadline }: FireAtFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   below: { paddingHorizontal: spacing.lg },
-  shortcuts: { flexWrap: 'wrap', columnGap: spacing.sm, paddingBottom: spacing.sm },
+  shortcuts: {
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

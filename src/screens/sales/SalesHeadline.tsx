@@ -1,7 +1,7 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarPeriod, PeriodUnit } from '../../domain/calendarPeriods';
@@ -11,7 +11,7 @@ import { useFormatters } from '../../state/settings';
 import { Icon } from '../../ui/Icon';
 import { PagingButtons } from '../../ui/PagingButtons';
 import { HStack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 
 /** Longer totals take a smaller size, so that they stay on one line of a small phone. */
@@ -49,6 +49,7 @@ export function SalesHeadline({ report, onChangePeriod }: SalesHeadlineProps): R
       <Text
         variant={total.length > MAX_LARGE_TOTAL_LENGTH ? 'heading' : 'largeTitle'}
         weight="bold"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         isTabular
       >
         {total}
@@ -65,7 +66,6 @@ function Comparison({
   comparison: SalesComparison;
   unit: PeriodUnit;
 }): ReactElement {
-  const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const percentage = Math.round(comparison.changeRatio * 100);
   const isDown = percentage < 0;
@@ -74,10 +74,11 @@ function Comparison({
     <HStack gap="xs">
       <Icon icon={isDown ? TrendingDown : TrendingUp} color={color} size={16} />
       <Text variant="callout" color="secondaryText" style={styles.text}>
-        <Text variant="callout" weight="medium" color={color}>
-          {`${isDown ? '−' : '+'}${formatNumber(Math.abs(percentage))}% `}
-        </Text>
-        {t(`sales.comparison.${unit}.${comparison.isToDate ? 'toDate' : 'whole'}`)}
+        <Trans
+          i18nKey={`sales.comparison.${unit}.${comparison.isToDate ? 'toDate' : 'whole'}`}
+          values={{ change: `${isDown ? '−' : '+'}${formatNumber(Math.abs(percentage))}%` }}
+          components={{ change: <Text variant="callout" weight="medium" color={color} /> }}
+        />
       </Text>
     </HStack>
   );

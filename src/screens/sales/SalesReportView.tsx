@@ -86,7 +86,7 @@ function SalesFigures({ report }: { report: SalesReport }): ReactElement {
   return (
     <Section footer={grossProfit ? notes.filter(Boolean).join(' ') : undefined}>
       <TileRow>
-        <StatTile label={t('orders.title')} value={formatNumber(report.orderCount)} />
+        <StatTile label={t('orders.countLabel')} value={formatNumber(report.orderCount)} />
         <StatTile label={t('sales.average')} value={formatMoney(report.averageOrderValue)} />
         {grossProfit && (
           <StatTile label={t('sales.grossProfit')} value={formatMoney(grossProfit.amount)} />

@@ -78,7 +78,7 @@ export function SyncScreen(): ReactElement {
           )}
           <LinkRow
             label={t('sync.replaced.title')}
-            value={formatNumber(replacedCount ?? 0)}
+            value={replacedCount ? formatNumber(replacedCount) : undefined}
             onPress={() => navigation.navigate('ReplacedVersions')}
           />
         </Card>

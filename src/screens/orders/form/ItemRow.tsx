@@ -26,7 +26,7 @@ interface ItemRowProps {
 /** One line of the order, edited in place. Its cost and Remove appear once the line is touched. */
 export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useLayout();
+  const { fontScale, hasLargeText } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const name = useTextInput({ control, name: `items.${index}.name` });
   const quantity = useTextInput({ control, name: `items.${index}.quantity` });
@@ -91,7 +91,7 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.stackedRow]}>
       <SplitRow leading={nameAndPrice} trailing={stepper} />
       <FieldError message={unitPrice.errorMessage} />
       <FieldError message={quantity.errorMessage} />
@@ -123,6 +123,7 @@ export function ItemRow({ control, index, onRemove }: ItemRowProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingBottom: 2 },
+  stackedRow: { paddingBottom: spacing.md },
   name: {
     minHeight: 36,
     paddingTop: spacing.md,

@@ -19,7 +19,7 @@ export function CustomerRow({ customer, ...row }: CustomerRowProps): ReactElemen
   ];
   return (
     <ListRow {...row}>
-      <Avatar name={customer.name} />
+      <Avatar name={customer.name} isOnTint={row.isHighlighted && row.isChecked === undefined} />
       <VStack isFlexible>
         <Text weight="semibold" numberOfLines={1}>
           {customer.name}

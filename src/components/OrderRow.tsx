@@ -9,6 +9,7 @@ import { useNow } from '../state/currentTime';
 import { useFormatters } from '../state/settings';
 import { ColorChip } from '../ui/Chip';
 import { DottedLine } from '../ui/DottedLine';
+import { Figure } from '../ui/Figure';
 import { ListRow, type ListRowState } from '../ui/ListRow';
 import { SplitRow, VStack } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -16,16 +17,27 @@ import { Text } from '../ui/Text';
 interface OrderRowProps extends ListRowState {
   order: OrderSummary;
   showsCustomer?: boolean;
+  /** A section header above the row says on which day the order is due. */
+  isInDeadlineSection?: boolean;
   /** Shown in place of the total. */
   amount?: MinorUnits;
 }
 
 export function OrderRow(props: OrderRowProps): ReactElement {
-  const { order, showsCustomer = true, amount = order.total, ...row } = props;
+  const {
+    order,
+    showsCustomer = true,
+    isInDeadlineSection = false,
+    amount = order.total,
+    ...row
+  } = props;
   const { formatMoney } = useFormatters();
   const isLate = isOverdue(order, useNow());
   const customerName = showsCustomer ? order.customerName : null;
-  const dateText = useOrderDateText(order, customerName === null);
+  const dateText = useOrderDateText(order, {
+    isLabelled: customerName === null,
+    isInDeadlineSection,
+  });
   const date = (
     <Text
       variant="callout"
@@ -46,11 +58,7 @@ export function OrderRow(props: OrderRowProps): ReactElement {
               {order.title}
             </Text>
           }
-          trailing={
-            <Text weight="medium" isTabular>
-              {formatMoney(amount)}
-            </Text>
-          }
+          trailing={<Figure weight="medium">{formatMoney(amount)}</Figure>}
         />
         <SplitRow
           minLeadingWidth="45%"
@@ -64,8 +72,17 @@ export function OrderRow(props: OrderRowProps): ReactElement {
   );
 }
 
-/** Returns the date that matters for the order now. `isLabelled` says which date it is. */
-function useOrderDateText(order: OrderSummary, isLabelled: boolean): string {
+interface DateTextOptions {
+  /** The text says which of the order's dates it is. */
+  isLabelled: boolean;
+  isInDeadlineSection: boolean;
+}
+
+/** Returns the date that matters for the order now. */
+function useOrderDateText(
+  order: OrderSummary,
+  { isLabelled, isInDeadlineSection }: DateTextOptions,
+): string {
   const { t } = useTranslation();
   const { formatShortDate, formatTime, formatWeekdayDate } = useFormatters();
   const now = useNow();
@@ -83,6 +100,10 @@ function useOrderDateText(order: OrderSummary, isLabelled: boolean): string {
     return dayCount === 0
       ? t('orders.sections.overdue')
       : t('orders.daysLate', { count: -dayCount });
+  }
+  if (dayCount === 0 && !isInDeadlineSection) {
+    const time = formatTime(deadline);
+    return isLabelled ? t('reminders.dueToday', { time }) : `${t('orders.sections.today')} ${time}`;
   }
   const date = dayCount === 0 ? formatTime(deadline) : formatWeekdayDate(deadline, now);
   return isLabelled ? t('orders.dueOn', { date }) : date;

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Figure } from '../ui/Figure';
 import { HStack, SplitRow, VStack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ProductThumbnail } from './photos/ProductThumbnail';
@@ -22,31 +24,29 @@ export function ProductLine(props: ProductLineProps): ReactElement {
   const { productId, name, description, value, isDimmed, showsFullName, children } = props;
   const color = isDimmed ? 'secondaryText' : 'text';
   return (
-    <HStack gap="md" style={{ flexGrow: 1, flexShrink: 1 }}>
+    <HStack gap="md" style={styles.line}>
       <ProductThumbnail productId={productId} />
       <VStack isFlexible gap="sm">
-        <SplitRow
-          minLeadingWidth="45%"
-          leading={
-            <>
+        <View>
+          <SplitRow
+            minLeadingWidth="45%"
+            leading={
               <Text weight="medium" color={color} numberOfLines={showsFullName ? undefined : 2}>
                 {name}
               </Text>
-              {Boolean(description) && (
-                <Text variant="callout" color="secondaryText" numberOfLines={2}>
-                  {description}
-                </Text>
-              )}
-            </>
-          }
-          trailing={
-            <Text color={color} isTabular>
-              {value}
+            }
+            trailing={<Figure color={color}>{value}</Figure>}
+          />
+          {Boolean(description) && (
+            <Text variant="callout" color="secondaryText" numberOfLines={2}>
+              {description}
             </Text>
-          }
-        />
+          )}
+        </View>
         {children}
       </VStack>
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({ line: { flexGrow: 1, flexShrink: 1 } });

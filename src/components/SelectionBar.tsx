@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonAction } from '../ui/Button';
 import { BottomBar } from '../ui/Screen';
-import { TileRow } from '../ui/Stack';
+import { HStack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useLayout } from '../ui/theme/useLayout';
 
@@ -24,17 +25,19 @@ export function SelectionBar({ selectedCount, actions }: SelectionBarProps): Rea
       <Text role="status" variant="footnote" color="secondaryText" isCentered>
         {t('common.selectedCount', { count: selectedCount })}
       </Text>
-      <TileRow>
+      <HStack gap="sm" style={styles.actions}>
         {actions.map((action) => (
-          <Button
-            key={action.label}
-            variant="tinted"
-            isDisabled={selectedCount === 0}
-
-            {...action}
-          />
+          <View key={action.label} style={styles.action}>
+            <Button variant="tinted" isDisabled={selectedCount === 0} {...action} />
+          </View>
         ))}
-      </TileRow>
+      </HStack>
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({
+  // Unlike in a `TileRow`, the widths follow the labels, so that three fit in a 320-point window.
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

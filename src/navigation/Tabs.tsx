@@ -9,15 +9,18 @@ import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { listCustomers } from '../database/queries/customers';
+import { listOrders } from '../database/queries/orderLists';
+import { listProducts } from '../database/queries/products';
 import { CustomersScreen } from '../screens/customers/CustomersScreen';
 import { OrdersScreen } from '../screens/orders/list/OrdersScreen';
 import { ProductsScreen } from '../screens/products/ProductsScreen';
 import { SalesScreen } from '../screens/sales/SalesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { EmptyState } from '../ui/EmptyState';
 import { useSheets } from '../ui/overlay/SheetHost';
 import { TabBar } from '../ui/TabBar';
 import { useLayout } from '../ui/theme/useLayout';
+import { DetailPlaceholder } from './DetailPlaceholder';
 import type { ScreenProps, TabName, TabRoutes } from './routes';
 import { TabStack } from './TabStack';
 
@@ -29,7 +32,7 @@ interface TabDefinition {
   icon: LucideIcon;
   RootScreen: ComponentType;
   /** Shown beside the list in a wide window while no record is open. */
-  placeholderTitle?: string;
+  placeholder?: ReactElement;
 }
 
 export function Tabs({ route: { params } }: ScreenProps<'Tabs'>): ReactElement {
@@ -46,21 +49,41 @@ export function Tabs({ route: { params } }: ScreenProps<'Tabs'>): ReactElement {
       title: t('orders.title'),
       icon: Package,
       RootScreen: OrdersScreen,
-      placeholderTitle: t('orders.noSelection'),
+      placeholder: (
+        <DetailPlaceholder
+          icon={Package}
+          title={t('orders.noSelection')}
+          listRecords={(database, range) => listOrders(database, {}, 'deadline', range)}
+        />
+      ),
     },
     {
       name: 'Customers',
       title: t('customers.title'),
       icon: Users,
       RootScreen: CustomersScreen,
-      placeholderTitle: t('customers.noSelection'),
+      placeholder: (
+        <DetailPlaceholder
+          icon={Users}
+          title={t('customers.noSelection')}
+          listRecords={(database, range) => listCustomers(database, '', range)}
+        />
+      ),
     },
     {
       name: 'Products',
       title: t('products.title'),
       icon: Tag,
       RootScreen: ProductsScreen,
-      placeholderTitle: t('products.noSelection'),
+      placeholder: (
+        <DetailPlaceholder
+          icon={Tag}
+          title={t('products.noSelection')}
+          listRecords={(database, range) =>
+            listProducts(database, { searchText: '', includesInactive: true }, range)
+          }
+        />
+      ),
     },
     { name: 'Sales', title: t('sales.title'), icon: ChartLine, RootScreen: SalesScreen },
     { name: 'Settings', title: t('settings.title'), icon: Settings, RootScreen: SettingsScreen },
@@ -87,17 +110,9 @@ export function Tabs({ route: { params } }: ScreenProps<'Tabs'>): ReactElement {
         />
       )}
     >
-      {tabs.map(({ name, title, icon, RootScreen, placeholderTitle }) => (
+      {tabs.map(({ name, title, RootScreen, placeholder }) => (
         <Tab.Screen key={name} name={name}>
-          {() => (
-            <TabStack
-              title={title}
-              RootScreen={RootScreen}
-              placeholder={
-                placeholderTitle ? <EmptyState icon={icon} title={placeholderTitle} /> : undefined
-              }
-            />
-          )}
+          {() => <TabStack title={title} RootScreen={RootScreen} placeholder={placeholder} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

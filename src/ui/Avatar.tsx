@@ -14,13 +14,18 @@ function getInitials(name: string): string {
   return (hasLetterCase ? first + second : first).toUpperCase();
 }
 
-export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactElement {
+interface AvatarProps {
+  name: string;
+  size?: number;
+  /** The background behind the avatar is `accentFill`, its own usual colour. */
+  isOnTint?: boolean;
+}
+
+export function Avatar({ name, size = 44, isOnTint }: AvatarProps): ReactElement {
   const colors = useColors();
+  const backgroundColor = isOnTint ? colors.surface : colors.accentFill;
   return (
-    <View
-      aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: colors.accentFill }]}
-    >
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       <Text
         variant={size > 60 ? 'title' : 'callout'}
         weight="semibold"

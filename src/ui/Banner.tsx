@@ -10,6 +10,7 @@ import { VStack } from './Stack';
 import { Text } from './Text';
 import { useColors } from './theme/colors';
 import { radii, spacing } from './theme/tokens';
+import { useLayout } from './theme/useLayout';
 import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
@@ -27,6 +28,7 @@ interface BannerProps {
 export function Banner({ tone = 'info', icon, message, action }: BannerProps): ReactElement {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
+  const { hasLargeText } = useLayout();
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
@@ -37,8 +39,8 @@ export function Banner({ tone = 'info', icon, message, action }: BannerProps): R
       <VStack isFlexible>
         <Text variant="callout">{message}</Text>
         {action && (
-          <View style={styles.action}>
-            <TextButton {...action} color={foreground} weight="semibold" />
+          <View style={[styles.action, !hasLargeText && styles.shortAction]}>
+            <TextButton {...action} color={foreground} weight="semibold" alignment="flex-start" />
           </View>
         )}
       </VStack>
@@ -48,5 +50,7 @@ export function Banner({ tone = 'info', icon, message, action }: BannerProps): R
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: spacing.md, padding: 14, borderRadius: radii.card },
-  action: { alignItems: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
+  action: { alignItems: 'flex-start' },
+  // Takes back the part of the touch target that a small label leaves empty.
+  shortAction: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

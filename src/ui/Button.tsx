@@ -59,21 +59,34 @@ export function Button({ variant = 'filled', isBusy, ...props }: ButtonProps): R
 }
 
 interface TextButtonProps
-  extends ButtonAction, Pick<TextProps, 'variant' | 'weight' | 'maxFontSizeMultiplier'> {
+  extends
+    ButtonAction,
+    Pick<TextProps, 'variant' | 'weight' | 'maxFontSizeMultiplier' | 'isCentered'> {
   color?: ColorName;
+  /** Where a label that is narrower than the touch target stands. */
+  alignment?: 'flex-start' | 'center' | 'flex-end';
   accessibilityLabel?: string;
   isDisabled?: boolean;
 }
 
 /** A button without a background, for bars and section headers. */
 export function TextButton(props: TextButtonProps): ReactElement {
-  const { label, icon, onPress, accessibilityLabel, isDisabled, color = 'accent', ...text } = props;
+  const {
+    label,
+    icon,
+    onPress,
+    accessibilityLabel,
+    isDisabled,
+    color = 'accent',
+    alignment = 'center',
+    ...text
+  } = props;
   return (
     <Touchable
       onPress={onPress}
       disabled={isDisabled}
       aria-label={accessibilityLabel}
-      style={styles.textButton}
+      style={[styles.textButton, { justifyContent: alignment }]}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
       <Text variant="callout" weight="medium" color={color} style={styles.label} {...text}>
@@ -105,7 +118,7 @@ export function IconButton({ variant = 'plain', ...props }: IconButtonProps): Re
       disabled={props.isDisabled}
       style={[styles.iconButton, background && { backgroundColor: colors[background] }]}
     >
-      <Icon icon={props.icon} color={foreground} size={variant === 'muted' ? 18 : 22} />
+      <Icon icon={props.icon} color={foreground} size={variant === 'muted' ? 18 : 22} isFixedSize />
     </Touchable>
   );
 }
@@ -126,7 +139,6 @@ const styles = StyleSheet.create({
   textButton: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

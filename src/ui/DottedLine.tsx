@@ -2,8 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { useLayout } from './theme/useLayout';
 
-const SEPARATOR_WIDTH = 12;
+const DOT_WIDTH = 12;
 
 interface DottedLineProps {
   /** Cut off at the end of its line. */
@@ -16,14 +17,20 @@ interface DottedLineProps {
  * dot that starts a line lies outside the clipped area.
  */
 export function DottedLine({ prefix, children }: DottedLineProps): ReactElement {
+  const dotWidth = DOT_WIDTH * useLayout().fontScale;
   return (
     <View style={styles.clip}>
-      <View style={styles.line}>
-        <Text variant="callout" color="secondaryText" numberOfLines={1} style={styles.prefix}>
+      <View style={[styles.line, { marginStart: -dotWidth }]}>
+        <Text
+          variant="callout"
+          color="secondaryText"
+          numberOfLines={1}
+          style={[styles.prefix, { paddingStart: dotWidth }]}
+        >
           {prefix}
         </Text>
         <View style={styles.suffix}>
-          <Dot />
+          <Dot width={dotWidth} />
           {children}
         </View>
       </View>
@@ -31,9 +38,9 @@ export function DottedLine({ prefix, children }: DottedLineProps): ReactElement 
   );
 }
 
-const Dot = memo(function Dot(): ReactElement {
+const Dot = memo(function Dot({ width }: { width: number }): ReactElement {
   return (
-    <Text aria-hidden variant="callout" color="secondaryText" isCentered style={styles.separator}>
+    <Text aria-hidden variant="callout" color="secondaryText" isCentered style={{ width }}>
       ·
     </Text>
   );
@@ -41,8 +48,7 @@ const Dot = memo(function Dot(): ReactElement {
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', marginStart: -SEPARATOR_WIDTH },
-  prefix: { maxWidth: '100%', paddingStart: SEPARATOR_WIDTH },
+  line: { flexDirection: 'row', flexWrap: 'wrap' },
+  prefix: { maxWidth: '100%' },
   suffix: { flexDirection: 'row' },
-  separator: { width: SEPARATOR_WIDTH },
 });

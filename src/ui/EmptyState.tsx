@@ -46,7 +46,12 @@ export function EmptyStateContent(props: EmptyStateProps): ReactElement {
             { backgroundColor: sideIcons ? colors.surface : colors.fill },
           ]}
         >
-          <Icon icon={icon} color={sideIcons ? 'accent' : plainColor} size={sideIcons ? 46 : 30} />
+          <Icon
+            icon={icon}
+            color={sideIcons ? 'accent' : plainColor}
+            size={sideIcons ? 46 : 30}
+            isFixedSize
+          />
         </View>
         {sideIcons && <SideTile icon={sideIcons[1]} color="#B8605C" rotation="10deg" />}
       </View>

@@ -3,22 +3,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { useColors } from './theme/colors';
+import { useColorStyles } from './theme/colorStyles';
 import { radii } from './theme/tokens';
+
+const TONES = {
+  accent: { background: 'accentFill', foreground: 'accent' },
+  neutral: { background: 'fill', foreground: 'secondaryText' },
+  danger: { background: 'dangerFill', foreground: 'danger' },
+} as const;
 
 interface IconTileProps {
   icon: LucideIcon;
   size?: number;
-  tone?: 'accent' | 'neutral';
+  tone?: keyof typeof TONES;
 }
 
 export function IconTile({ icon, size = 44, tone = 'accent' }: IconTileProps): ReactElement {
-  const colors = useColors();
-  const isAccent = tone === 'accent';
-  const backgroundColor = isAccent ? colors.accentFill : colors.fill;
+  const colorStyles = useColorStyles();
+  const { background, foreground } = TONES[tone];
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor }]}>
-      <Icon icon={icon} color={isAccent ? 'accent' : 'secondaryText'} size={size * 0.46} />
+    <View style={[styles.tile, colorStyles.background[background], { width: size, height: size }]}>
+      <Icon icon={icon} color={foreground} size={size * 0.46} isFixedSize />
     </View>
   );
 }

@@ -21,13 +21,13 @@ export function ListRow(props: ListRowState & { children: ReactNode }): ReactEle
   const { isHighlighted, isChecked, children, ...touchable } = props;
   const { background } = useColorStyles();
   const isSelecting = isChecked !== undefined;
-  const isTinted = isSelecting ? isChecked : isHighlighted;
+  const isTinted = isHighlighted && !isSelecting;
   return (
     <RowButton
       {...touchable}
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isChecked}
-      aria-selected={isHighlighted && !isSelecting}
+      aria-selected={isTinted}
       style={isTinted ? background.accentFill : background.surface}
     >
       {isSelecting && <SelectionMark isChecked={isChecked} />}

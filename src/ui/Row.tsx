@@ -11,6 +11,7 @@ import { SplitRow, VStack } from './Stack';
 import { Text } from './Text';
 import { useColors, type ColorName } from './theme/colors';
 import { spacing } from './theme/tokens';
+import { useLayout } from './theme/useLayout';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface RowContentProps {
@@ -65,8 +66,10 @@ export function Chevron(): ReactElement {
 
 /** Shows a value, or holds a control in `value`. */
 export function Row(props: RowContentProps): ReactElement {
+  const { hasLargeText } = useLayout();
+  const controlStyle = hasLargeText ? styles.stackedControlRow : styles.controlRow;
   return (
-    <View style={[cardStyles.content, styles.row, props.hasControl && styles.controlRow]}>
+    <View style={[cardStyles.content, styles.row, props.hasControl && controlStyle]}>
       <RowContent {...props} />
     </View>
   );
@@ -149,6 +152,7 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 48 },
   controlRow: { paddingVertical: 2 },
+  stackedControlRow: { paddingTop: 2, paddingBottom: spacing.sm },
   controlLabel: { paddingVertical: spacing.sm },
   chevron: { marginStart: -spacing.sm, marginEnd: -spacing.xs },
   switch: { alignSelf: 'center', marginVertical: -spacing.xs },

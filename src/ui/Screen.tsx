@@ -102,7 +102,7 @@ export function ModalScreen(props: ModalScreenProps): ReactElement {
     >
       <HStack gap="sm" style={[styles.column, styles.modalBar]}>
         <View onLayout={(event) => setDismissWidth(event.nativeEvent.layout.width)}>
-          <TextButton {...dismissAction} {...barText} weight="regular" />
+          <TextButton {...dismissAction} {...barText} weight="regular" alignment="flex-start" />
         </View>
         <Text
           role="heading"
@@ -115,7 +115,9 @@ export function ModalScreen(props: ModalScreenProps): ReactElement {
           {title}
         </Text>
         <View style={[styles.barEnd, { width: dismissWidth }]}>
-          {confirmAction && <TextButton {...confirmAction} {...barText} weight="semibold" />}
+          {confirmAction && (
+            <TextButton {...confirmAction} {...barText} weight="semibold" alignment="flex-end" />
+          )}
         </View>
       </HStack>
       {children}

@@ -13,7 +13,7 @@ export function SelectionMark({ isChecked }: { isChecked: boolean }): ReactEleme
     : { borderColor: colors.secondaryText };
   return (
     <View style={[styles.mark, markColors]}>
-      {isChecked && <Icon icon={Check} color="onAccent" size={15} />}
+      {isChecked && <Icon icon={Check} color="onAccent" size={15} isFixedSize />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Figure } from './Figure';
 import { Text } from './Text';
 import { useColors } from './theme/colors';
 import { radii, spacing } from './theme/tokens';
@@ -17,9 +18,7 @@ export function StatTile({ label, value }: { label: string; value: string }): Re
       <Text variant="footnote" color="secondaryText">
         {label}
       </Text>
-      <Text variant="heading" isTabular>
-        {value}
-      </Text>
+      <Figure variant="heading">{value}</Figure>
     </View>
   );
 }

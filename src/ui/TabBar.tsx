@@ -54,7 +54,7 @@ export function TabBar({ tabs, selectedIndex, onSelect }: TabBarProps): ReactEle
               isWide && isSelected && { backgroundColor: colors.accentFill },
             ]}
           >
-            <Icon icon={icon} color={color} size={24} />
+            <Icon icon={icon} color={color} size={24} isFixedSize />
             <Text
               variant="tabLabel"
               color={color}

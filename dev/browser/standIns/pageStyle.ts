@@ -11,6 +11,8 @@ const SWITCH_THUMB = "[style*='width: 20px']:has(+ [role='switch'])";
 
 const PAGE_CSS = `
   body, body * { font-family: Inter, 'Noto Sans CJK JP', 'Hiragino Sans', sans-serif !important; }
+  /* A phone cannot scroll to the keyboard's toolbar, which waits below the window. */
+  #root { overflow: clip; }
   #root * { letter-spacing: -0.014em; scrollbar-width: none; }
   /* A phone keeps the layout of a covered screen. Without it, a list lays all its rows out again. */
   #root div[style*='display: none'] { display: flex !important; visibility: hidden; }

@@ -39,7 +39,7 @@ export function NumberField({ label, errorMessage, ...input }: NumberFieldProps)
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stack: { paddingTop: spacing.sm },
+  stack: { paddingVertical: spacing.sm },
   inputColumn: { flex: 1 },
   input: { minHeight: 48 },
 });

@@ -34,12 +34,14 @@ export function OrderReminders(
           <TextButton
             label={t('reminders.showAll')}
             accessibilityLabel={t('reminders.showAllLabel')}
+            alignment="flex-end"
             onPress={() => navigation.navigate('Reminders')}
           />
           {!status.isFinished && (
             <TextButton
               label={t('common.add')}
               accessibilityLabel={t('reminders.add')}
+              alignment="flex-end"
               onPress={() => openNewReminder(order.id)}
             />
           )}

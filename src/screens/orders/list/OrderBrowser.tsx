@@ -91,6 +91,7 @@ export function OrderBrowser({
         renderItem={(order) => (
           <SwipeableOrderRow
             order={order}
+            isInDeadlineSection={order.sort === 'deadline'}
             nextStatus={
               selection.selectedIds ? undefined : findNextStatus(order.statusId, statuses)
             }

@@ -103,6 +103,7 @@ export function OrdersScreen(): ReactElement {
               <Button icon={Plus} label={t('orders.add')} onPress={() => openNewOrder()} />
               <TextButton
                 label={t('dataImport.fromMarketplace')}
+                isCentered
                 onPress={() => navigation.navigate('Import')}
               />
             </EmptyState>

@@ -16,6 +16,7 @@ import { spacing } from '../../../ui/theme/tokens';
 
 interface SwipeableOrderRowProps extends Pick<ListRowState, 'isHighlighted' | 'isChecked'> {
   order: OrderSummary;
+  isInDeadlineSection: boolean;
   /** The status that a swipe moves the order to. Without it, the row does not swipe. */
   nextStatus: Status | undefined;
   onPress: (order: OrderSummary) => void;
@@ -29,7 +30,7 @@ interface SwipeableOrderRowProps extends Pick<ListRowState, 'isHighlighted' | 'i
 export const SwipeableOrderRow = memo(function SwipeableOrderRow(
   props: SwipeableOrderRowProps,
 ): ReactElement {
-  const { order, nextStatus, onPress, onAdvance, ...rowState } = props;
+  const { order, nextStatus, onPress, onAdvance, ...row } = props;
   const { t } = useTranslation();
   const advanceOrder = (): void => onAdvance(order);
   return (
@@ -39,7 +40,7 @@ export const SwipeableOrderRow = memo(function SwipeableOrderRow(
     >
       {(isSwiping) => (
         <OrderRow
-          {...rowState}
+          {...row}
           order={order}
           onPress={isSwiping ? noop : () => onPress(order)}
           accessibilityActions={

@@ -15,6 +15,7 @@ import type {
   Status,
   Timestamp,
 } from '../domain/entities';
+import type { OrderProfit } from '../domain/orderProfit';
 
 /** These have no foreign key or UNIQUE constraint: sync can deliver a child before its parent. */
 export interface SyncedTables {
@@ -32,7 +33,7 @@ export interface SyncedTables {
 export type SyncedTableName = keyof SyncedTables;
 
 /** What lists, search and reports need of one non-deleted order, derived by the write path. */
-export interface OrderListing {
+export interface OrderListing extends OrderProfit {
   id: string;
   /** The status that the order is listed under, after following replacements. */
   statusId: string;

@@ -136,6 +136,8 @@ const LISTING_TABLES = [
     createdAt INTEGER NOT NULL,
     total INTEGER NOT NULL,
     paidAmount INTEGER NOT NULL,
+    grossProfit INTEGER,
+    uncostedItemCount INTEGER NOT NULL,
     deadlineSortKey INTEGER NOT NULL
   ) STRICT`,
   // One index per sort. Each contains `statusId`, so the status filter reads no table row.
@@ -144,7 +146,8 @@ const LISTING_TABLES = [
   'CREATE INDEX orderListingsByTotal ON orderListings (total, id, statusId)',
   'CREATE INDEX orderListingsByStatus ON orderListings (statusId, deadlineSortKey, id)',
   'CREATE INDEX orderListingsByCustomer ON orderListings (customerId, deadlineSortKey)',
-  'CREATE INDEX orderListingsBySalesDate ON orderListings (shippedAt, orderDate, statusId, total, id)',
+  `CREATE INDEX orderListingsBySalesDate
+    ON orderListings (shippedAt, orderDate, statusId, total, grossProfit, uncostedItemCount, id)`,
   `CREATE INDEX orderListingsByBalance ON orderListings (deadlineSortKey, id, statusId, total, paidAmount)
     WHERE total > paidAmount`,
   'CREATE TABLE statusCounts (id TEXT PRIMARY KEY, orderCount INTEGER NOT NULL) STRICT',

@@ -7,6 +7,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { toDayRange } from '../../domain/calendarPeriods';
 import type { DeadlineSection, DeadlineSectionName } from '../../domain/deadlines';
 import type { CalendarDate, Order } from '../../domain/entities';
+import type { OrderProfit } from '../../domain/orderProfit';
 import { sortByIds, toSqlList } from '../bulkSql';
 import type { Database, DatabaseSchema, OrderListing } from '../schema';
 import {
@@ -45,7 +46,7 @@ export interface OrderFilter {
 
 /** What a row in a list of orders shows. */
 export interface OrderSummary
-  extends Omit<OrderListing, 'searchKey'>, Pick<Order, 'title' | 'deadline'> {
+  extends Omit<OrderListing, 'searchKey' | keyof OrderProfit>, Pick<Order, 'title' | 'deadline'> {
   /** `null` when the order has no customer or its customer is deleted. */
   customerName: string | null;
   statusName: string;

@@ -12,13 +12,9 @@ export interface SalesTotals {
   orderCount: number;
 }
 
+/** The sums of the orders' `OrderProfit`. */
 export interface GrossProfit {
-  /**
-   * The revenue of the lines that have a cost, less that cost and less their share of their orders'
-   * discounts. Shipping fees are left out, because postage is not recorded as a cost.
-   */
   amount: MinorUnits;
-  /** The number of lines that `amount` leaves out because their cost is unknown. */
   uncostedItemCount: number;
 }
 
@@ -45,25 +41,14 @@ export async function findGrossProfit(
   database: Database,
   dateRange: DateRange,
 ): Promise<GrossProfit | null> {
-  // The part of a discount that exceeds the lines' subtotal reduces the shipping fee instead.
-  const discountShare = 'round(min(discount, subtotal) * costedSubtotal / subtotal)';
-  const { rows } = await sql<GrossProfit & { costedItemCount: number }>`
-    SELECT ${sumAmounts('costedSubtotal - cost')} - ${sumAmounts(discountShare)} AS amount,
-      total(costedItemCount) AS costedItemCount,
-      total(itemCount - costedItemCount) AS uncostedItemCount
-    FROM (
-      SELECT orderId,
-        count(*) AS itemCount,
-        count(unitCost) AS costedItemCount,
-        ${sumAmounts('quantity * unitPrice')} AS subtotal,
-        ${sumAmounts('quantity * unitPrice * (unitCost IS NOT NULL)')} AS costedSubtotal,
-        ${sumAmounts('quantity * unitCost')} AS cost
-      FROM orderItems
-      WHERE orderId IN (SELECT id FROM orderListings WHERE ${matchSales(dateRange)})
-        AND deletedAt IS NULL
-      GROUP BY orderId
-    ) CROSS JOIN orders ON orders.id = orderId`.execute(database);
-  const [row] = rows;
-  if (!row || row.costedItemCount === 0) return null;
-  return { amount: row.amount, uncostedItemCount: row.uncostedItemCount };
+  const { costedOrderCount, ...grossProfit } = await database
+    .selectFrom('orderListings')
+    .select([
+      sumAmounts('grossProfit').as('amount'),
+      sql<number>`total(uncostedItemCount)`.as('uncostedItemCount'),
+      sql<number>`count(grossProfit)`.as('costedOrderCount'),
+    ])
+    .where(matchSales(dateRange))
+    .executeTakeFirstOrThrow();
+  return costedOrderCount === 0 ? null : grossProfit;
 }

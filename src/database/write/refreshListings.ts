@@ -4,6 +4,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { calculateDeadlineSortKey } from '../../domain/deadlines';
 import type { Customer, Product, Status } from '../../domain/entities';
+import { calculateOrderProfit } from '../../domain/orderProfit';
 import { calculateOrderTotal } from '../../domain/orderTotal';
 import { buildSearchKey, buildSortKey, extractDigits } from '../../domain/searchText';
 import { resolveStatus } from '../../domain/statuses';
@@ -137,7 +138,7 @@ async function buildOrderListings(
     .execute();
   const items = await database
     .selectFrom('orderItems')
-    .select(['orderId', 'quantity', 'unitPrice'])
+    .select(['orderId', 'quantity', 'unitPrice', 'unitCost'])
     .where('orderId', 'in', toSqlList(orderIds))
     .where('deletedAt', 'is', null)
     .execute();
@@ -145,6 +146,7 @@ async function buildOrderListings(
 
   return orders.map((order) => {
     const { id, shippingFee, discount } = order;
+    const orderItems = itemsByOrderId[id] ?? [];
     const status = resolveStatus(order.statusId, statuses);
     return {
       id,
@@ -153,8 +155,9 @@ async function buildOrderListings(
       orderDate: order.orderDate,
       shippedAt: order.shippedAt,
       createdAt: order.createdAt,
-      total: calculateOrderTotal({ items: itemsByOrderId[id] ?? [], shippingFee, discount }),
+      total: calculateOrderTotal({ items: orderItems, shippingFee, discount }),
       paidAmount: order.paidAmount ?? 0,
+      ...calculateOrderProfit(orderItems, discount),
       deadlineSortKey: calculateDeadlineSortKey(order, status?.isFinished ?? false),
       searchKey: buildSearchKey([
         order.title,

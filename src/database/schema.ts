@@ -105,7 +105,13 @@ export interface DatabaseSchema extends SyncedTables {
 
 export type TableName = keyof DatabaseSchema;
 
-export type ListingTableName = 'orderListings' | 'customerListings' | 'productListings';
+export const LISTING_TABLE_NAMES = [
+  'orderListings',
+  'customerListings',
+  'productListings',
+] as const;
+
+export type ListingTableName = (typeof LISTING_TABLE_NAMES)[number];
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<DatabaseSchema>;

@@ -117,8 +117,6 @@ function defineSearchIndex(table: string): string[] {
   return [
     `CREATE VIRTUAL TABLE ${index}
       USING fts5(text, content = '', columnsize = 0, tokenize = 'trigram case_sensitive 1')`,
-    // Erases a deleted key from the index instead of only marking it as deleted.
-    `INSERT INTO ${index} (${index}, rank) VALUES ('secure-delete', 1)`,
     `CREATE VIRTUAL TABLE ${table}Trigrams USING fts5vocab(${index}, instance)`,
     `CREATE TRIGGER ${index}Insert AFTER INSERT ON ${table} BEGIN ${insertion}; END`,
     `CREATE TRIGGER ${index}Delete AFTER DELETE ON ${table} BEGIN ${deletion}; END`,

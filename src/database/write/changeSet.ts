@@ -3,6 +3,8 @@ import type { SyncedTableName, SyncedTables, TableName } from '../schema';
 
 type AnySyncedRow = SyncedTables[SyncedTableName];
 
+const SEARCHED_TABLES: readonly SyncedTableName[] = ['orders', 'customers', 'products'];
+
 /** Collects what one transaction changed, and which listings that makes stale. */
 export class ChangeSet {
   readonly changedTables = new Set<TableName>();
@@ -11,6 +13,8 @@ export class ChangeSet {
   readonly productIds = new Set<string>();
   /** Each changed status as it was before the transaction; `undefined` if it did not exist. */
   readonly previousStatuses = new Map<string, Status | undefined>();
+  /** Whether a row was purged whose text a search index may hold. */
+  hasPurgedSearchText = false;
 
   /** `previousRow` is absent for an insertion, and `nextRow` for a purge. */
   addRowChange(
@@ -20,6 +24,7 @@ export class ChangeSet {
     nextRow: AnySyncedRow | undefined,
   ): void {
     this.changedTables.add(tableName);
+    if (!nextRow && SEARCHED_TABLES.includes(tableName)) this.hasPurgedSearchText = true;
     switch (tableName) {
       case 'orders':
         this.orderIds.add(id);
@@ -51,5 +56,6 @@ export class ChangeSet {
     this.customerIds.clear();
     this.productIds.clear();
     this.previousStatuses.clear();
+    this.hasPurgedSearchText = false;
   }
 }

@@ -12,7 +12,7 @@ import { BATCH_SIZE, findRows, toSqlList } from '../bulkSql';
 import { listAllStatuses } from '../queries/statuses';
 import type { Database, NameListing, OrderListing } from '../schema';
 import type { ChangeSet } from './changeSet';
-import { storeListings, updateStatusCounts } from './storeListings';
+import { compactSearchIndexes, storeListings, updateStatusCounts } from './storeListings';
 
 /** Receives the completed fraction after each batch. The work continues when its promise resolves. */
 export type BatchListener = (fraction: number) => Promise<void>;
@@ -51,6 +51,7 @@ export async function refreshListings(
     changeSet.changedTables.add('orderListings');
     await reportBatch(ids);
   }
+  if (changeSet.hasPurgedSearchText) await compactSearchIndexes(database);
   changeSet.clearStaleListings();
 }
 

@@ -3,7 +3,13 @@ import { sql } from 'kysely';
 
 import { getChangedFields } from '../../domain/edits';
 import { deleteRows, findRows, replaceRows, updateColumns } from '../bulkSql';
-import type { Database, DatabaseSchema, ListingTableName, OrderListing } from '../schema';
+import {
+  LISTING_TABLE_NAMES,
+  type Database,
+  type DatabaseSchema,
+  type ListingTableName,
+  type OrderListing,
+} from '../schema';
 
 /**
  * Makes `listings` the only listings among `ids`, and returns those that were stored before. Indexes
@@ -35,6 +41,17 @@ export async function storeListings<Name extends ListingTableName>(
     await updateColumns(database, tableName, rows);
   }
   return storedListings;
+}
+
+/**
+ * Erases the text of deleted listings, which a search index only marks as deleted. FTS5's
+ * `secure-delete` option would erase it at once, but makes every change of a key 90 times slower.
+ */
+export async function compactSearchIndexes(database: Database): Promise<void> {
+  for (const tableName of LISTING_TABLE_NAMES) {
+    const index = sql.id(`${tableName}Search`);
+    await sql`INSERT INTO ${index} (${index}) VALUES ('optimize')`.execute(database);
+  }
 }
 
 export async function updateStatusCounts(

@@ -39,6 +39,14 @@ test('a placeholder stands beside the list while nothing is selected', async () 
   expect(screen.getByText('Select an order')).toBeOnTheScreen();
 });
 
+test('no placeholder stands beside an empty list', async () => {
+  await launchInWideWindow();
+
+  await openTab('Products');
+
+  expect(screen.queryByText('Select a product')).not.toBeOnTheScreen();
+});
+
 test('an order opens beside its highlighted row', async () => {
   await launchInWideWindow();
 

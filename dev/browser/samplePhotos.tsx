@@ -1,4 +1,4 @@
-/** Draws the sample shop's photos: an icon on a tinted ground. */
+/** Draws the sample shop's photos: an icon on a tinted background. */
 import type { LucideIcon } from 'lucide-react-native';
 import Amphora from 'lucide-react-native/icons/amphora';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -21,7 +21,7 @@ import type { BrowserContext } from './prepareShop';
 
 const PHOTO_SIZE = 600;
 
-type Picture = [icon: LucideIcon, ground: string, ink: string];
+type Picture = [icon: LucideIcon, backgroundColor: string, iconColor: string];
 
 const PICTURES: Record<ProductKey, Picture> = {
   mug: [Coffee, '#E9DCCB', '#7A5A35'],
@@ -56,7 +56,7 @@ export async function addSamplePhotos(context: BrowserContext): Promise<void> {
 }
 
 /** Returns the object URL of an SVG image. */
-function drawPicture([Icon, ground, ink]: Picture): string {
+function drawPicture([Icon, backgroundColor, iconColor]: Picture): string {
   const markup = renderToStaticMarkup(
     <svg
       xmlns="http://www.w3.org/2000/svg"
@@ -64,8 +64,8 @@ function drawPicture([Icon, ground, ink]: Picture): string {
       width={PHOTO_SIZE}
       height={PHOTO_SIZE}
     >
-      <rect x={-13} y={-13} width={50} height={50} fill={ground} />
-      <Icon color={ink} size={24} strokeWidth={1.6} />
+      <rect x={-13} y={-13} width={50} height={50} fill={backgroundColor} />
+      <Icon color={iconColor} size={24} strokeWidth={1.6} />
     </svg>,
   );
   return URL.createObjectURL(new Blob([markup], { type: 'image/svg+xml' }));

@@ -5,7 +5,10 @@ import type { BrowserDependencies } from './createBrowserDependencies';
 import type { Scenario } from './scenario';
 
 /** Makes the services fail as `scenario` asks. Apply it after the shop has been seeded. */
-export function withFailures(dependencies: BrowserDependencies, scenario: Scenario): Dependencies {
+export function injectFailures(
+  dependencies: BrowserDependencies,
+  scenario: Scenario,
+): Dependencies {
   const { billing } = dependencies;
   const { store } = scenario;
   if (store === 'loading') billing.isResponding = false;
@@ -16,7 +19,7 @@ export function withFailures(dependencies: BrowserDependencies, scenario: Scenar
     ...dependencies,
     ...createPhotoFailures(dependencies, scenario),
     openSqlConnection: async () =>
-      withDatabaseFailure(await dependencies.openSqlConnection(), scenario),
+      injectDatabaseFailure(await dependencies.openSqlConnection(), scenario),
   };
 }
 
@@ -37,7 +40,7 @@ function createPhotoFailures(
   return { photoSource, fileStorage: photos === 'storageFull' ? fullStorage : fileStorage };
 }
 
-function withDatabaseFailure(connection: SqlConnection, { database }: Scenario): SqlConnection {
+function injectDatabaseFailure(connection: SqlConnection, { database }: Scenario): SqlConnection {
   return {
     ...connection,
     async execute(statement, parameters) {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { CustomerSummary } from '../database/queries/customers';
 import { Avatar } from '../ui/Avatar';
-import { ListRow, type ListRowState } from '../ui/ListRow';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { VStack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-interface CustomerRowProps extends ListRowState {
+interface CustomerRowProps extends ListRowProps {
   customer: CustomerSummary;
 }
 

@@ -10,11 +10,11 @@ import { useFormatters } from '../state/settings';
 import { ColorChip } from '../ui/Chip';
 import { DottedLine } from '../ui/DottedLine';
 import { Figure } from '../ui/Figure';
-import { ListRow, type ListRowState } from '../ui/ListRow';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { SplitRow, VStack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-interface OrderRowProps extends ListRowState {
+interface OrderRowProps extends ListRowProps {
   order: OrderSummary;
   showsCustomer?: boolean;
   /** A section header above the row says on which day the order is due. */

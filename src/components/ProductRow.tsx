@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Product } from '../domain/entities';
 import { useFormatters } from '../state/settings';
-import { ListRow, type ListRowState } from '../ui/ListRow';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { ProductLine } from './ProductLine';
 
-export function ProductRow({ product, ...row }: ListRowState & { product: Product }): ReactElement {
+export function ProductRow({ product, ...row }: ListRowProps & { product: Product }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const details = [!product.active && t('products.inactive'), product.category, product.sku];

@@ -38,7 +38,7 @@ export function TextEntrySheet({
   const [refusal, setRefusal] = useState<string>();
   const validationMessage = useValidationMessage(issue);
 
-  async function submit(): Promise<void> {
+  async function submitText(): Promise<void> {
     const result = schema.safeParse(text);
     setIssue(result.error?.issues[0]);
     if (!result.success) return;
@@ -47,12 +47,12 @@ export function TextEntrySheet({
     else closeSheet();
   }
 
-  async function dismiss(): Promise<void> {
+  async function dismissSheet(): Promise<void> {
     if (text === initialText || (await confirmDiscard())) closeSheet();
   }
 
   return (
-    <Sheet title={title} onDismiss={() => runAction(dismiss)}>
+    <Sheet title={title} onDismiss={() => runAction(dismissSheet)}>
       <Card>
         <TextField
           label={title}
@@ -65,10 +65,10 @@ export function TextEntrySheet({
           autoCorrect={!isCode}
           autoCapitalize={isCode ? 'characters' : 'sentences'}
           returnKeyType="done"
-          onSubmitEditing={() => runAction(submit)}
+          onSubmitEditing={() => runAction(submitText)}
         />
       </Card>
-      <Button label={t('common.save')} onPress={() => runAction(submit)} />
+      <Button label={t('common.save')} onPress={() => runAction(submitText)} />
     </Sheet>
   );
 }

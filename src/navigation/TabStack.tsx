@@ -57,7 +57,7 @@ export function TabStack({ title, RootScreen, placeholder }: TabStackProps): Rea
           }),
       })}
       layout={({ children, state, navigation }) => (
-        <DetailPaneProvider routes={state.routes} dispatch={navigation.dispatch}>
+        <DetailPaneProvider routes={state.routes} navigation={navigation}>
           <ListStateStore value={listState}>
             <View style={styles.panes}>
               {isSplit && (

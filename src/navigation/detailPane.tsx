@@ -16,13 +16,13 @@ const DetailPaneContext = createContext<DetailPane | null>(null);
 interface DetailPaneProviderProps {
   /** The routes of the tab's stack. */
   routes: readonly Route<string>[];
-  dispatch: (action: NavigationAction) => void;
+  navigation: { dispatch: (action: NavigationAction) => void };
   children: ReactNode;
 }
 
 /** Keeps its value across navigations that leave the open record alone, so the list stays as it is. */
 export function DetailPaneProvider(props: DetailPaneProviderProps): ReactElement {
-  const { routes, dispatch, children } = props;
+  const { routes, navigation, children } = props;
   const { isWide } = useLayout();
   const [rootRoute, detailRoute] = routes;
   const rootKey = rootRoute?.key;
@@ -33,7 +33,7 @@ export function DetailPaneProvider(props: DetailPaneProviderProps): ReactElement
     () => ({
       openRecordId,
       openDetail: (name, params) =>
-        dispatch(
+        navigation.dispatch(
           CommonActions.reset({
             index: 1,
             routes: [
@@ -43,7 +43,7 @@ export function DetailPaneProvider(props: DetailPaneProviderProps): ReactElement
           }),
         ),
     }),
-    [openRecordId, rootKey, dispatch],
+    [openRecordId, rootKey, navigation],
   );
   return <DetailPaneContext value={detailPane}>{children}</DetailPaneContext>;
 }

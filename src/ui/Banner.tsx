@@ -27,7 +27,7 @@ interface BannerProps {
 
 export function Banner({ tone = 'info', icon, message, action }: BannerProps): ReactElement {
   const colors = useColors();
-  const { background, foreground } = TONES[tone];
+  const { background, foreground, icon: toneIcon } = TONES[tone];
   const { hasLargeText } = useLayout();
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
@@ -35,7 +35,7 @@ export function Banner({ tone = 'info', icon, message, action }: BannerProps): R
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <Icon icon={icon ?? TONES[tone].icon} color={foreground} />
+      <Icon icon={icon ?? toneIcon} color={foreground} />
       <VStack isFlexible>
         <Text variant="callout">{message}</Text>
         {action && (

@@ -11,9 +11,9 @@ import { radii, spacing } from './theme/tokens';
 
 interface EmptyStateProps {
   icon: LucideIcon;
-  /** Two more icons that turn `icon` into an illustration, for a screen's first impression. */
+  /** Two more icons that turn `icon` into an illustration, for a list that has no records yet. */
   sideIcons?: readonly [LucideIcon, LucideIcon];
-  /** Marks good news. */
+  /** Draws `icon` in the success colour. */
   isSuccess?: boolean;
   title: string;
   message?: string;

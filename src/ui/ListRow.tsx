@@ -5,7 +5,7 @@ import { SelectionMark } from './SelectionMark';
 import { useColorStyles } from './theme/colorStyles';
 import type { TouchableProps } from './Touchable';
 
-export interface ListRowState extends Pick<
+export interface ListRowProps extends Pick<
   TouchableProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
@@ -17,7 +17,7 @@ export interface ListRowState extends Pick<
 }
 
 /** The frame of a record's row in a list. */
-export function ListRow(props: ListRowState & { children: ReactNode }): ReactElement {
+export function ListRow(props: ListRowProps & { children: ReactNode }): ReactElement {
   const { isHighlighted, isChecked, children, ...touchable } = props;
   const { background } = useColorStyles();
   const isSelecting = isChecked !== undefined;

@@ -19,7 +19,7 @@ interface RowContentProps {
   description?: string;
   labelColor?: ColorName;
   icon?: LucideIcon;
-  /** Takes the place of `icon`. */
+  /** Replaces `icon`. */
   leading?: ReactNode;
   /** Text is shown in the secondary colour. */
   value?: string | ReactElement;

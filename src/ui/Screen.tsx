@@ -16,7 +16,7 @@ import { useColors } from './theme/colors';
 import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from './theme/tokens';
 
 /** Keeps the focused field and its error above the keyboard's toolbar. */
-const KEYBOARD_CLEARANCE = 96;
+const KEYBOARD_BOTTOM_OFFSET = 96;
 
 /** An iPad's keyboard has its own dismiss key, and its modals do not reach the window's bottom. */
 const NEEDS_KEYBOARD_TOOLBAR = !(Platform.OS === 'ios' && Platform.isPad);
@@ -36,7 +36,7 @@ export function ScrollContent({ maxWidth, children }: ScrollContentProps): React
 export function FormScrollContent({ children }: { children: ReactNode }): ReactElement {
   const scrollViewProps = useScrollViewProps();
   return (
-    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollViewProps}>
+    <KeyboardAwareScrollView bottomOffset={KEYBOARD_BOTTOM_OFFSET} {...scrollViewProps}>
       {children}
     </KeyboardAwareScrollView>
   );
@@ -95,14 +95,19 @@ export function ModalScreen(props: ModalScreenProps): ReactElement {
   const [dismissWidth, setDismissWidth] = useState(MIN_TOUCH_SIZE);
   // iOS presents a modal as a card that already starts below the status bar.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
-  const barText = { variant: 'body', maxFontSizeMultiplier: LIMITED_FONT_SCALE } as const;
+  const barTextProps = { variant: 'body', maxFontSizeMultiplier: LIMITED_FONT_SCALE } as const;
   return (
     <View
       style={[styles.fill, { paddingTop, paddingStart: insets.left, paddingEnd: insets.right }]}
     >
       <HStack gap="sm" style={[styles.column, styles.modalBar]}>
         <View onLayout={(event) => setDismissWidth(event.nativeEvent.layout.width)}>
-          <TextButton {...dismissAction} {...barText} weight="regular" alignment="flex-start" />
+          <TextButton
+            {...dismissAction}
+            {...barTextProps}
+            weight="regular"
+            alignment="flex-start"
+          />
         </View>
         <Text
           role="heading"
@@ -110,13 +115,18 @@ export function ModalScreen(props: ModalScreenProps): ReactElement {
           numberOfLines={1}
           isCentered
           style={styles.barTitle}
-          {...barText}
+          {...barTextProps}
         >
           {title}
         </Text>
         <View style={[styles.barEnd, { width: dismissWidth }]}>
           {confirmAction && (
-            <TextButton {...confirmAction} {...barText} weight="semibold" alignment="flex-end" />
+            <TextButton
+              {...confirmAction}
+              {...barTextProps}
+              weight="semibold"
+              alignment="flex-end"
+            />
           )}
         </View>
       </HStack>
@@ -144,11 +154,11 @@ export function ModalFooter({ children }: { children: ReactNode }): ReactElement
 }
 
 interface BottomBarProps {
-  bottomInset?: number;
+  bottomInset: number;
   children: ReactNode;
 }
 
-export function BottomBar({ bottomInset = 0, children }: BottomBarProps): ReactElement {
+export function BottomBar({ bottomInset, children }: BottomBarProps): ReactElement {
   const colors = useColors();
   const barStyle = { backgroundColor: colors.surface, borderColor: colors.separator };
   return (
@@ -177,7 +187,7 @@ const styles = StyleSheet.create({
   rootHeader: { flexWrap: 'wrap', paddingTop: spacing.md, paddingBottom: spacing.sm },
   rootTitle: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 1 },
   modalBar: { minHeight: 56 },
-  // As wide as the other end, which centres the title, until a long title needs the room.
+  // As wide as the other end, which centres the title, until a long title needs the width.
   barEnd: { flexShrink: 1000, minWidth: 56, alignItems: 'flex-end' },
   barTitle: { flexGrow: 1, flexShrink: 1 },
   bottomBar: { borderTopWidth: 1, paddingTop: spacing.md },

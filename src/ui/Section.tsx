@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, spacing } from './theme/tokens';
 
 interface SectionHeaderProps {
   title: string;
-  /** Shown after the title in a quieter colour, such as a count. */
+  /** Shown after the title in the secondary colour, such as a count. */
   detail?: string;
   titleColor?: ColorName;
   action?: ReactElement | false;

@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 2, borderRadius: radii.field - 2 },
+  track: { flexDirection: 'row', padding: 2, borderRadius: radii.control },
   growingSegment: { flexGrow: 1 },
   segment: {
     flexShrink: 1,

@@ -9,11 +9,10 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
-import { spacing } from './theme/tokens';
+import { ANIMATION_DURATION_MS, spacing } from './theme/tokens';
 
 const HINT_WIDTH = 150;
 const TRIGGER_DISTANCE = 90;
-const RETURN_DURATION_MS = 180;
 
 interface SwipeActionProps {
   /** Appears behind the row while it is dragged. Without it, the row does not swipe. */
@@ -45,8 +44,8 @@ export function SwipeAction({ hint, onTrigger, children }: SwipeActionProps): Re
       onUpdate: (event) => offset.set(clamp(event.translationX, -HINT_WIDTH, 0)),
       onDeactivate: (event) => {
         if (!event.canceled && event.translationX <= -TRIGGER_DISTANCE) triggerAction();
-        offset.set(withTiming(0, { duration: RETURN_DURATION_MS }));
-        setTimeout(() => setIsSwiping(false), RETURN_DURATION_MS);
+        offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+        setTimeout(() => setIsSwiping(false), ANIMATION_DURATION_MS);
       },
     }),
     [isEnabled, offset, triggerAction],

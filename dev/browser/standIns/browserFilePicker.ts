@@ -1,16 +1,10 @@
 import type { FilePicker } from '../../../src/platform/filePicker';
+import { chooseFiles } from './chooseFiles';
 
 export const browserFilePicker: FilePicker = {
   async pickFiles({ allowsMultiple }) {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.multiple = allowsMultiple;
-    await new Promise((resolve) => {
-      input.addEventListener('change', resolve);
-      input.addEventListener('cancel', resolve);
-      input.click();
-    });
-    return Array.from(input.files ?? [], (file) => ({
+    const files = await chooseFiles({ multiple: allowsMultiple });
+    return files.map((file) => ({
       name: file.name,
       byteCount: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),

@@ -1,6 +1,7 @@
 import { createStore, del, entries, set } from 'idb-keyval';
 
 import type { FileStorage } from '../../../src/platform/fileStorage';
+import { createFileUrl } from './fileUrls';
 
 /**
  * Keeps files in the IndexedDB database `databaseName`. `getUri` is synchronous, so every file gets
@@ -32,7 +33,7 @@ export async function openBrowserFileStorage(databaseName: string): Promise<File
       [...objectUrls.keys()].filter((path) => path.slice(0, path.lastIndexOf('/')) === directory),
 
     writeTemporaryFile: async (fileName, bytes) =>
-      `${URL.createObjectURL(new Blob([new Uint8Array(bytes)]))}#${encodeURIComponent(fileName)}`,
+      createFileUrl(new Blob([new Uint8Array(bytes)]), fileName),
 
     async getAvailableByteCount() {
       const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();

@@ -1,20 +1,13 @@
 import type { PhotoSource } from '../../../src/platform/photoSource';
+import { chooseFiles } from './chooseFiles';
 
 /** The browser's file chooser stands in for both the camera and the library. */
 export const browserPhotoSource: PhotoSource = {
-  selectImages: (origin) =>
-    new Promise((resolve) => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.accept = 'image/*';
-      input.multiple = origin === 'library';
-      input.addEventListener('cancel', () => resolve({ type: 'cancelled' }));
-      input.addEventListener('change', () => {
-        const uris = Array.from(input.files ?? [], (file) => URL.createObjectURL(file));
-        resolve({ type: 'selected', uris });
-      });
-      input.click();
-    }),
+  async selectImages(origin) {
+    const files = await chooseFiles({ accept: 'image/*', multiple: origin === 'library' });
+    if (files.length === 0) return { type: 'cancelled' };
+    return { type: 'selected', uris: files.map((file) => URL.createObjectURL(file)) };
+  },
 
   async encodeImage(uri, { maxDimension, jpegQuality }) {
     const file = await (await fetch(uri)).blob();

@@ -1,4 +1,5 @@
 import type { Printer } from '../../../src/platform/printer';
+import { createFileUrl } from './fileUrls';
 
 export const browserPrinter: Printer = {
   async printJob({ html }) {
@@ -15,7 +16,7 @@ export const browserPrinter: Printer = {
 
   /** A page cannot write a PDF, so the file holds the HTML that a phone would render. */
   async createPdf({ html, fileName }) {
-    const url = URL.createObjectURL(new Blob([html], { type: 'text/html' }));
-    return `${url}#${encodeURIComponent(fileName.replace(/\.pdf$/, '.html'))}`;
+    const blob = new Blob([html], { type: 'text/html' });
+    return createFileUrl(blob, fileName.replace(/\.pdf$/, '.html'));
   },
 };

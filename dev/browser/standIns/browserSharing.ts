@@ -1,11 +1,12 @@
 import type { Sharing } from '../../../src/platform/sharing';
+import { getFileName } from './fileUrls';
 
-/** Downloads the file. An object URL has no file name, so its fragment supplies one. */
+/** Downloads the file. */
 export const browserSharing: Sharing = {
   async shareFile({ uri }) {
     const link = document.createElement('a');
     link.href = uri;
-    link.download = decodeURIComponent(link.hash.slice(1));
+    link.download = getFileName(uri);
     link.click();
   },
 };

@@ -1,5 +1,4 @@
 import interUrl from '@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2';
-import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import type { Scenario } from '../scenario';
 
@@ -33,17 +32,9 @@ const PAGE_CSS = `
   dialog button.destructive { color: light-dark(#b42318, #ff9288); }
 `;
 
-/** Supplies Inter in place of the system font, and imitates the system's text size. */
-export async function applyPageStyle({ language, textScale }: Scenario): Promise<void> {
+/** Supplies Inter in place of the system font, and styles the browser's controls like a phone's. */
+export async function applyPageStyle({ language }: Scenario): Promise<void> {
   document.documentElement.lang = language;
   document.fonts.add(await new FontFace('Inter', `url(${interUrl})`, { weight: '100 900' }).load());
   document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_CSS }));
-  // react-native-web always reports a screen reader.
-  AccessibilityInfo.isScreenReaderEnabled = async () => false;
-  if (textScale === 1) return;
-
-  // Chromium applies `text-size-adjust` only while it emulates a phone.
-  document.documentElement.style.setProperty('text-size-adjust', `${textScale * 100}%`);
-  const getDimensions = Dimensions.get.bind(Dimensions);
-  Dimensions.get = (name) => ({ ...getDimensions(name), fontScale: textScale });
 }

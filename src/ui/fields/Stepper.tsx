@@ -52,6 +52,6 @@ function StepButton({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start' },
-  background: { ...StyleSheet.absoluteFill, marginVertical: 4, borderRadius: radii.field - 2 },
+  background: { ...StyleSheet.absoluteFill, marginVertical: 4, borderRadius: radii.control },
   button: { alignItems: 'center', justifyContent: 'center', width: 36, height: MIN_TOUCH_SIZE },
 });

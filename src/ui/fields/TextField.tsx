@@ -14,7 +14,7 @@ export interface TextFieldProps extends InputProps {
   errorMessage?: string;
 }
 
-const RETURN_KEY_MOVES_ON: InputProps = {
+const NEXT_KEY_PROPS: InputProps = {
   returnKeyType: 'next',
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
@@ -45,7 +45,7 @@ export function TextField({
         ]}
         accessibilityHint={errorMessage}
         {...(input.multiline && { scrollEnabled: false })}
-        {...(hasReturnKey && RETURN_KEY_MOVES_ON)}
+        {...(hasReturnKey && NEXT_KEY_PROPS)}
         {...input}
       />
       <FieldError message={errorMessage} />

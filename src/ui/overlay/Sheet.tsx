@@ -19,11 +19,10 @@ import { IconButton } from '../Button';
 import { HStack } from '../Stack';
 import { Text } from '../Text';
 import { useColors } from '../theme/colors';
-import { GUTTER, radii, spacing } from '../theme/tokens';
+import { ANIMATION_DURATION_MS, GUTTER, radii, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useSheets } from './SheetHost';
 
-const ANIMATION_DURATION_MS = 180;
 const DISMISS_DRAG_DISTANCE = 80;
 
 interface SheetProps {
@@ -42,8 +41,8 @@ export function Sheet({ title, hasList, onDismiss, children }: SheetProps): Reac
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
   const { closeSheet } = useSheets();
-  const dismiss = onDismiss ?? closeSheet;
-  useEffect(() => subscribeToBackButton(dismiss), [dismiss]);
+  const dismissSheet = onDismiss ?? closeSheet;
+  useEffect(() => subscribeToBackButton(dismissSheet), [dismissSheet]);
 
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -52,7 +51,7 @@ export function Sheet({ title, hasList, onDismiss, children }: SheetProps): Reac
     activeOffsetY: spacing.sm,
     onUpdate: (event) => dragOffset.set(Math.max(0, event.translationY)),
     onDeactivate: (event) => {
-      if (event.translationY > DISMISS_DRAG_DISTANCE) dismiss();
+      if (event.translationY > DISMISS_DRAG_DISTANCE) dismissSheet();
       dragOffset.set(withTiming(0));
     },
   });
@@ -63,7 +62,7 @@ export function Sheet({ title, hasList, onDismiss, children }: SheetProps): Reac
       exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     >
-      <Pressable aria-hidden onPress={dismiss} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden onPress={dismissSheet} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView
         behavior="padding"
         automaticOffset
@@ -77,7 +76,7 @@ export function Sheet({ title, hasList, onDismiss, children }: SheetProps): Reac
             role="dialog"
             aria-modal
             aria-label={title}
-            onAccessibilityEscape={dismiss}
+            onAccessibilityEscape={dismissSheet}
             style={[
               styles.sheet,
               isWide && styles.wideSheet,
@@ -96,7 +95,7 @@ export function Sheet({ title, hasList, onDismiss, children }: SheetProps): Reac
                     variant="muted"
                     icon={X}
                     label={t('common.close')}
-                    onPress={dismiss}
+                    onPress={dismissSheet}
                   />
                 </HStack>
               </View>

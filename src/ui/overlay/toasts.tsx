@@ -9,13 +9,13 @@ import {
 } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { TextButton, type ButtonAction } from '../Button';
 import { TAB_BAR_HEIGHT } from '../TabBar';
 import { Text } from '../Text';
 import { useColors } from '../theme/colors';
-import { GUTTER, radii, spacing } from '../theme/tokens';
+import { ANIMATION_DURATION_MS, GUTTER, radii, spacing } from '../theme/tokens';
 
 const TOAST_DURATION_MS = 7000;
 /** Moving to the toast's action takes many gestures with a screen reader. */
@@ -35,7 +35,7 @@ const SetToastContext = createContext<(toast: Toast | null) => void>(() => {
 /** Holds the one visible toast, so that it outlives the screen that showed it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
-  const hasScreenReader = useScreenReader();
+  const hasScreenReader = useIsScreenReaderEnabled();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -54,7 +54,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-function useScreenReader(): boolean {
+function useIsScreenReaderEnabled(): boolean {
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
@@ -88,7 +88,7 @@ export function ToastView(): ReactElement | null {
   return (
     <View style={[styles.container, { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.md }]}>
       <Animated.View
-        entering={FadeInDown.duration(180)}
+        entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
         style={[styles.toast, { backgroundColor }]}
       >
         <Text role="status" variant="callout" color="background" style={styles.message}>

@@ -3,12 +3,22 @@ import type { TextStyle } from 'react-native';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 
-export const radii = { chip: 8, field: 12, button: 14, card: 16, sheet: 24, round: 999 } as const;
+export const radii = {
+  chip: 8,
+  control: 10,
+  field: 12,
+  button: 14,
+  card: 16,
+  sheet: 24,
+  round: 999,
+} as const;
 
 export const GUTTER = spacing.lg;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 680;
 export const MAX_COLUMNS_WIDTH = 1000;
+
+export const ANIMATION_DURATION_MS = 180;
 
 export const typography = {
   largeTitle: { fontSize: 34, lineHeight: 41, fontWeight: '700' },

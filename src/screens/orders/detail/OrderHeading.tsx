@@ -94,10 +94,10 @@ interface DateNoteProps {
 }
 
 function DateNote({ icon, text, remark, isLate }: DateNoteProps): ReactElement {
-  const quietColor = isLate ? 'danger' : 'secondaryText';
+  const secondaryColor = isLate ? 'danger' : 'secondaryText';
   return (
     <HStack style={styles.note}>
-      <Icon icon={icon} color={quietColor} size={16} />
+      <Icon icon={icon} color={secondaryColor} size={16} />
       <Text
         variant="callout"
         weight="medium"
@@ -105,7 +105,9 @@ function DateNote({ icon, text, remark, isLate }: DateNoteProps): ReactElement {
         style={styles.noteText}
       >
         {text}
-        {remark !== undefined && <Text variant="callout" color={quietColor}>{` · ${remark}`}</Text>}
+        {remark !== undefined && (
+          <Text variant="callout" color={secondaryColor}>{` · ${remark}`}</Text>
+        )}
       </Text>
     </HStack>
   );

@@ -8,13 +8,13 @@ import { StyleSheet, View } from 'react-native';
 import { OrderRow } from '../../../components/OrderRow';
 import type { OrderSummary } from '../../../database/queries/orderLists';
 import type { Status } from '../../../domain/entities';
-import type { ListRowState } from '../../../ui/ListRow';
+import type { ListRowProps } from '../../../ui/ListRow';
 import { SwipeAction } from '../../../ui/SwipeAction';
 import { Text } from '../../../ui/Text';
 import { useTint } from '../../../ui/theme/tint';
 import { spacing } from '../../../ui/theme/tokens';
 
-interface SwipeableOrderRowProps extends Pick<ListRowState, 'isHighlighted' | 'isChecked'> {
+interface SwipeableOrderRowProps extends Pick<ListRowProps, 'isHighlighted' | 'isChecked'> {
   order: OrderSummary;
   isInDeadlineSection: boolean;
   /** The status that a swipe moves the order to. Without it, the row does not swipe. */

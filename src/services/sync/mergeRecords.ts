@@ -22,7 +22,11 @@ import { CURRENCY_RECORD_NAME, resolveCurrencyVersions } from './cloudCurrency';
 import { SYNCED_TABLE_NAMES } from './cloudFieldSchemas';
 import { decodeRecord, type CloudVersion } from './recordFormat';
 import { alignReminders, findMisalignedReminders } from './reminderAlignment';
-import { overrideCloudCancellations, withdrawLocalCancellations } from './reminderConflicts';
+import {
+  findLosingCancellations,
+  overrideCloudCancellations,
+  withdrawCancellations,
+} from './reminderConflicts';
 import { keepReplacedVersions } from './replacedVersions';
 import { resolveVersions, type ResolvedPair } from './resolveVersions';
 
@@ -66,8 +70,10 @@ export async function mergeRecords(
     resolvedPairs.push(...tablePairs);
   }
   if (previousStatuses) await ensureLiveStatus(writer, previousStatuses);
-  await withdrawLocalCancellations(writer, resolvedPairs);
+
+  const losingCancellations = await findLosingCancellations(writer, resolvedPairs);
   await alignReminders(writer, resolvedPairs);
+  await withdrawCancellations(context, writer, losingCancellations);
   return deferredRecords;
 }
 

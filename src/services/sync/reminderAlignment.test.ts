@@ -13,7 +13,8 @@ import {
 } from '../../../test/helpers/syncDevices';
 import { parseLocalTime } from '../../../test/helpers/testContext';
 import { getDefaultReminderId } from '../../domain/reminders';
-import { SHIPPED_STATUS_ID } from '../../domain/statuses';
+import { IN_PROGRESS_STATUS_ID, SHIPPED_STATUS_ID } from '../../domain/statuses';
+import { changeOrderStatus } from '../orders/changeOrderStatus';
 import { removeReminder } from '../reminders/saveReminder';
 import { saveStatus } from '../statuses/saveStatus';
 
@@ -157,6 +158,32 @@ test.each([
   await goOnline(pair[first], pair[second], pair[first]);
 
   expect(await listReminderTimes(loser, orderId)).toEqual(['2026-10-17T12:00', '2026-10-19T09:00']);
+});
+
+test('a synced removal of the deadline that loses after a refill cancels nothing', async () => {
+  const { account, loser, winner, orderId } = await createOfflinePair();
+  await updateOrder(loser, orderId, EDITS.noDeadline);
+  await updateOrder(winner, orderId, EDITS.notes);
+  await goOnline(loser);
+  account.removeZones('encryptedDataReset');
+  account.pageSize = 1;
+
+  await goOnline(winner, loser);
+
+  expect(await listReminderTimes(loser, orderId)).toEqual(['2026-10-19T09:00']);
+});
+
+test('a default reminder that a losing edit cancelled before its first push returns', async () => {
+  const { loser, winner, orderId } = await createOfflinePair(null);
+  await updateOrder(loser, orderId, { deadline: DEADLINE });
+  runDuringRequest(loser, 'push', () => loser.cloudStore.failNext('push', 'networkFailure'), 2);
+  await goOnline(loser, winner);
+  await updateOrder(loser, orderId, EDITS.noDeadline);
+  await changeOrderStatus(winner, [orderId], IN_PROGRESS_STATUS_ID);
+
+  await syncDevices(winner, loser);
+
+  expect(await listReminderTimes(loser, orderId)).toEqual(['2026-10-19T09:00']);
 });
 
 test('an edit under a slower clock does not reinstate a reminder without a deadline', async () => {

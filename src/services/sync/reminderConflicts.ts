@@ -2,16 +2,26 @@
  * A deadline that is removed or moved too close cancels reminders permanently, which erases their
  * times. When that deadline loses a conflict, the winning side's versions of them have to stay.
  */
-import { deleteRows, findRows } from '../../database/bulkSql';
-import { listRemindersOfOrders } from '../../database/queries/reminders';
+import { deleteRows } from '../../database/bulkSql';
+import { listOrderReminders } from '../../database/queries/reminders';
+import { listAllStatuses } from '../../database/queries/statuses';
 import { findPendingIds, toRow } from '../../database/queries/syncRecords';
 import type { Writer } from '../../database/write/writer';
-import type { Order } from '../../domain/entities';
+import type { Order, Reminder } from '../../domain/entities';
+import { calculateDefaultFireAt, getDefaultReminderId } from '../../domain/reminders';
 import { EARLIEST_UPDATED_AT } from '../../domain/rowVersions';
-import { isCancellationFinal } from '../reminders/orderReminders';
+import { isCancellationFinal, isOrderOpen } from '../reminders/orderReminders';
+import type { ServiceContext } from '../serviceContext';
+import { getSettings } from '../settings/settings';
 import { getRecordName } from './recordFormat';
 import { alignReminder } from './reminderAlignment';
-import { isCloudAncestor, type ResolvedPair } from './resolveVersions';
+import { hasSharedHistory, isCloudAncestor, type ResolvedPair } from './resolveVersions';
+
+interface LosingCancellation {
+  reminder: Reminder;
+  /** The version that has won. */
+  order: Order;
+}
 
 /**
  * Where a local order has won, dates its reminders like it, so that the cloud's cancellations lose.
@@ -29,7 +39,7 @@ export async function overrideCloudCancellations(
     const { id, updatedAt, deadline } = toRow(winner) as Order;
     const losingOrder = toRow(cloud) as Order;
     const schedule = { isOpen: true, previousDeadline: deadline, deadline: losingOrder.deadline };
-    const reminders = (await listRemindersOfOrders(database, [id]))
+    const reminders = (await listOrderReminders(database, id))
       .filter((reminder) => reminder.updatedAt < updatedAt)
       .filter((reminder) => !isCancellationFinal(reminder, now))
       .filter((reminder) => isCancellationFinal(alignReminder(reminder, schedule, now), now))
@@ -39,30 +49,57 @@ export async function overrideCloudCancellations(
 }
 
 /**
- * Where the cloud's order has won, backdates the unsent cancellations and forgets their change
- * tags. Their push then conflicts, which delivers the cloud's versions, and those win. Call it
- * after merging the reminders.
+ * Where the cloud's order has won, returns the local cancellations that its writer has not seen.
+ * Call it after merging the reminders, and before aligning them.
  */
-export async function withdrawLocalCancellations(
-  writer: Writer,
+export async function findLosingCancellations(
+  { database, now }: Writer,
   resolvedPairs: readonly ResolvedPair[],
-): Promise<void> {
-  const { database, now } = writer;
-  const orderIds = resolvedPairs
-    .filter((pair) => pair.winner === pair.cloud && hasDeadlineDifference(pair))
-    .map(({ cloud }) => cloud.id);
-  if (orderIds.length === 0) return;
+): Promise<LosingCancellation[]> {
+  const cloudWins = resolvedPairs
+    .filter((pair) => pair.winner === pair.cloud)
+    .filter(hasDeadlineDifference);
+  const cancellations: LosingCancellation[] = [];
+  for (const pair of cloudWins) {
+    const order = toRow(pair.cloud) as Order;
+    const reminders = await listOrderReminders(database, order.id);
+    const reminderIds = reminders.map((reminder) => reminder.id);
+    const pendingIds = await findPendingIds(database, 'reminders', reminderIds);
+    for (const reminder of reminders) {
+      const isUnseen = pendingIds.includes(reminder.id) || !hasSharedHistory(pair);
+      if (isUnseen && isCancellationFinal(reminder, now)) cancellations.push({ reminder, order });
+    }
+  }
+  return cancellations;
+}
 
-  const cancelledIds = (await listRemindersOfOrders(database, orderIds))
-    .filter((reminder) => isCancellationFinal(reminder, now))
-    .map((reminder) => reminder.id);
-  const pendingIds = await findPendingIds(database, 'reminders', cancelledIds);
-  const reminders = (await findRows(database, 'reminders', pendingIds)).map((reminder) => ({
-    ...reminder,
-    updatedAt: EARLIEST_UPDATED_AT,
-  }));
-  await writer.saveVersions('reminders', reminders, { shouldUpload: true });
-  const recordNames = pendingIds.map((id) => getRecordName('reminders', id));
+/**
+ * Backdates the reminders and forgets their change tags. Their push then conflicts, which delivers
+ * the cloud's versions, and those win. In case the cloud has none, a default gets its time again.
+ */
+export async function withdrawCancellations(
+  context: ServiceContext,
+  writer: Writer,
+  cancellations: readonly LosingCancellation[],
+): Promise<void> {
+  if (cancellations.length === 0) return;
+  const { database, now } = writer;
+  const { defaultReminderDays } = await getSettings({ database, locale: context.locale });
+  const statuses = await listAllStatuses(database);
+
+  const backdatedReminders = cancellations.map(({ reminder, order }): Reminder => {
+    const backdated = { ...reminder, updatedAt: EARLIEST_UPDATED_AT };
+    if (order.deadline === null || reminder.id !== getDefaultReminderId(order.id)) return backdated;
+    const fireAt = calculateDefaultFireAt(order.deadline, defaultReminderDays);
+    if (fireAt <= now) return backdated;
+    return {
+      ...backdated,
+      fireAt,
+      state: isOrderOpen(order, statuses) ? 'scheduled' : 'cancelled',
+    };
+  });
+  await writer.saveVersions('reminders', backdatedReminders, { shouldUpload: true });
+  const recordNames = backdatedReminders.map(({ id }) => getRecordName('reminders', id));
   await deleteRows(database, 'cloudRecords', recordNames);
 }
 

@@ -39,4 +39,6 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup/renderingLibraries.ts'],
   testTimeout: 120_000,
+  // On a busy machine a worker needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
 };

@@ -30,15 +30,15 @@ test("a product's lines are summed over the open orders", async () => {
   ]);
 });
 
-test.each([SHIPPED_STATUS_ID, CANCELLED_STATUS_ID])(
-  'an order with finished status %s is left out',
-  async (statusId) => {
-    const context = await createTestContext();
-    await createOrder(context, { statusId, items: [{}] });
+test.each([
+  ['shipped', SHIPPED_STATUS_ID],
+  ['cancelled', CANCELLED_STATUS_ID],
+])('a %s order is left out', async (_name, statusId) => {
+  const context = await createTestContext();
+  await createOrder(context, { statusId, items: [{}] });
 
-    expect(await listOpenItemGroups(context.database, FIRST_PAGE)).toEqual([]);
-  },
-);
+  expect(await listOpenItemGroups(context.database, FIRST_PAGE)).toEqual([]);
+});
 
 test('groups are sorted by earliest deadline, with none last', async () => {
   const context = await createTestContext();

@@ -4,6 +4,7 @@ import { getDeadlineSections } from '../../domain/deadlines';
 import {
   CANCELLED_STATUS_ID,
   IN_PROGRESS_STATUS_ID,
+  RECEIVED_STATUS_ID,
   SHIPPED_STATUS_ID,
 } from '../../domain/statuses';
 import {
@@ -49,7 +50,7 @@ describe('sorting and paging', () => {
     ['created', ['Overdue', 'Undated', 'October', 'Later', 'September']],
     ['total', ['Later', 'Overdue', 'Undated', 'September', 'October']],
     ['status', ['Later', 'Undated', 'Overdue', 'October', 'September']],
-  ])('the %s sort', async (sort, expectedTitles) => {
+  ])('the %s sort lists %j', async (sort, expectedTitles) => {
     const context = await createContextWithOrders();
 
     expect(await listTitles(context, {}, sort)).toEqual(expectedTitles);
@@ -67,7 +68,7 @@ describe('sorting and paging', () => {
 });
 
 describe('counts', () => {
-  test('by deadline section', async () => {
+  test('each order counts in its deadline section', async () => {
     const { database, clock } = await createContextWithOrders();
 
     const counts = await countOrdersByDeadlineSection(
@@ -86,7 +87,7 @@ describe('counts', () => {
     });
   });
 
-  test('by deadline section, under a filter', async () => {
+  test('section counts cover only the orders that match the filter', async () => {
     const { database, clock } = await createContextWithOrders();
     const sections = getDeadlineSections(clock.now());
 
@@ -95,10 +96,11 @@ describe('counts', () => {
     expect(counts).toMatchObject({ overdue: 1, later: 0, finished: 1 });
   });
 
-  test('by status', async () => {
+  test('each order counts under its status', async () => {
     const { database } = await createContextWithOrders();
 
-    expect(await countOrdersByStatus(database)).toMatchObject({
+    expect(await countOrdersByStatus(database)).toEqual({
+      [RECEIVED_STATUS_ID]: 2,
       [IN_PROGRESS_STATUS_ID]: 1,
       [SHIPPED_STATUS_ID]: 2,
     });
@@ -106,7 +108,7 @@ describe('counts', () => {
 });
 
 describe('filters', () => {
-  test.each(ORDER_SORTS)('a status, in the %s sort', async (sort) => {
+  test.each(ORDER_SORTS)('a status has only its orders in the %s sort', async (sort) => {
     const context = await createContextWithOrders();
 
     expect(await listTitles(context, { statusId: IN_PROGRESS_STATUS_ID }, sort)).toEqual([
@@ -114,7 +116,7 @@ describe('filters', () => {
     ]);
   });
 
-  test("a customer's orders", async () => {
+  test('a customer has only their orders', async () => {
     const context = await createContextWithOrders();
     const customerId = await createCustomer(context);
     await createOrder(context, { title: 'Linked', customerId });

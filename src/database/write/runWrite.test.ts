@@ -21,17 +21,13 @@ test('a saved row enters the outbox with its updatedAt', async () => {
 
 test('saving unchanged content keeps updatedAt', async () => {
   const context = await createTestContext();
-  const createdAt = context.clock.now();
   const id = await createOrder(context, { items: [{}] });
+  const expectedVersions = await listOutbox(context);
   context.clock.advanceBy(1000);
 
   await updateOrder(context, id, {});
 
-  expect((await listOutbox(context)).map((entry) => entry.updatedAt)).toEqual([
-    createdAt,
-    createdAt,
-    createdAt,
-  ]);
+  expect(await listOutbox(context)).toEqual(expectedVersions);
 });
 
 test('updatedAt increases when the clock has moved backwards', async () => {
@@ -80,7 +76,7 @@ test('a subscriber that throws does not fail the write', async () => {
   expect(context.errorLog.errors).toEqual([error]);
 });
 
-test('a full disk is reported as such and leaves the database usable', async () => {
+test('a write to a full disk fails with that cause, and stores nothing', async () => {
   const context = await createTestContext();
   const connection = await context.openSqlConnection();
   await connection.execute('PRAGMA max_page_count = 1', []);

@@ -176,8 +176,9 @@ test('a synced removal of the deadline that loses after a refill cancels nothing
 test('a default reminder that a losing edit cancelled before its first push returns', async () => {
   const { loser, winner, orderId } = await createOfflinePair(null);
   await updateOrder(loser, orderId, { deadline: DEADLINE });
-  runDuringRequest(loser, 'push', () => loser.cloudStore.failNext('push', 'networkFailure'), 2);
+  loser.cloudStore.recordErrorCodes.set(`reminders.${getDefaultReminderId(orderId)}`, 'unknown');
   await goOnline(loser, winner);
+  loser.cloudStore.recordErrorCodes.clear();
   await updateOrder(loser, orderId, EDITS.noDeadline);
   await changeOrderStatus(winner, [orderId], IN_PROGRESS_STATUS_ID);
 

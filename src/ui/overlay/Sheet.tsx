@@ -129,6 +129,8 @@ const styles = StyleSheet.create({
   sheet: {
     flexGrow: 1,
     flexShrink: 1,
+    // The scrim alone does not set a dark sheet apart from a dark screen.
+    borderTopWidth: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     overflow: 'hidden',

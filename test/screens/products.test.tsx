@@ -35,7 +35,7 @@ describe('a new product', () => {
     await press('Save');
 
     const row = screen.getByRole('button', { name: /Stoneware mug/ });
-    expect(row).toHaveTextContent(/Tableware · MUG-01.*\$34\.50/);
+    expect(row).toHaveTextContent(/\$34\.50.*Tableware · MUG-01/);
   });
 
   test.each([

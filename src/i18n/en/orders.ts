@@ -65,7 +65,7 @@ export const orders = {
     discount: 'Discount',
     trackingNumber: 'Tracking number',
   },
-  titlePlaceholder: 'What are you making?',
+  titlePlaceholder: 'What’s the order?',
   items: 'Items',
   addItem: 'Add item',
   customItem: 'Custom item',
@@ -86,6 +86,6 @@ export const orders = {
     title: 'To make',
     footer: 'The items of all open orders, most urgent first.',
     emptyTitle: 'Nothing to make',
-    emptyMessage: 'The items of your open orders are added up here.',
+    emptyMessage: 'The items of your open orders appear here, added up by product.',
   },
 };

@@ -16,7 +16,7 @@ export const reminders = {
   cancelled: 'Cancelled',
   notDelivered: 'Not delivered — notifications off',
   defaultOn: 'Remind me before deadlines',
-  defaultHint: 'Added when you give an order a deadline. It arrives at {{time}}.',
+  defaultHint: 'Set for {{time}} when you give an order a deadline.',
   when: 'When',
   date: 'Remind on',
   onTheDay: 'On the day',

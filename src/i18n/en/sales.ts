@@ -6,7 +6,7 @@ export const sales = {
   emptyMessage: 'Orders count on the day they ship, or on their order date until then.',
   average: 'Average',
   grossProfit: 'Profit',
-  profitHint: 'Profit is item sales less your costs and discounts, without shipping.',
+  profitHint: 'Profit is sales less costs and discounts, without shipping.',
   uncostedItems_one: 'It leaves out 1 item that has no cost.',
   uncostedItems_other: 'It leaves out {{count, number}} items that have no cost.',
   topProducts: 'Top products',

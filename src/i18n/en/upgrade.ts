@@ -30,7 +30,7 @@ export const upgrade = {
     },
     reminders: {
       title: 'Up to {{reminderLimit}} reminders per order',
-      message: 'A week before, the day before, the morning of',
+      message: 'A week, a day or an hour before',
     },
     customReminders: {
       title: 'Custom reminders',

@@ -11,7 +11,7 @@ import { useNow } from '../../state/currentTime';
 import { usePagedQuery } from '../../state/queries';
 import { useFormatters } from '../../state/settings';
 import { EmptyState } from '../../ui/EmptyState';
-import { Chevron, RowButton } from '../../ui/Row';
+import { RowButton } from '../../ui/Row';
 import { SectionFooter } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
@@ -75,7 +75,6 @@ function OpenItemRow({ group }: { group: OpenItemGroup }): ReactElement {
           </>
         }
       />
-      <Chevron />
     </RowButton>
   );
 }

@@ -4,11 +4,9 @@ import { View } from 'react-native';
 
 import type { MinorUnits } from '../../domain/entities';
 import { useFormatters } from '../../state/settings';
+import { Figure } from '../../ui/Figure';
 import { SplitRow } from '../../ui/Stack';
-import { LIMITED_FONT_SCALE, Text } from '../../ui/Text';
-
-/** A longer amount grows less with the text size, so that it does not break between its digits. */
-const MAX_FULL_SCALE_LENGTH = 12;
+import { Text } from '../../ui/Text';
 
 export function OrderTotalRow({ total }: { total: MinorUnits }): ReactElement {
   const { t } = useTranslation();
@@ -17,17 +15,7 @@ export function OrderTotalRow({ total }: { total: MinorUnits }): ReactElement {
     <View accessible aria-label={`${t('orders.total')}, ${amount}`}>
       <SplitRow
         leading={<Text variant="heading">{t('orders.total')}</Text>}
-        trailing={
-          <Text
-            variant="heading"
-            isTabular
-            maxFontSizeMultiplier={
-              amount.length > MAX_FULL_SCALE_LENGTH ? LIMITED_FONT_SCALE : undefined
-            }
-          >
-            {amount}
-          </Text>
-        }
+        trailing={<Figure variant="heading">{amount}</Figure>}
       />
     </View>
   );

@@ -30,11 +30,13 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 import { useSyncSummary } from './useSyncSummary';
 
+/** Every other state needs an action by the maker, and shows an alert in the danger tone. */
 const STATE_ICONS: Partial<Record<SyncState['kind'], LucideIcon>> = {
   starting: RefreshCw,
   syncing: RefreshCw,
   upToDate: CloudCheck,
   offline: WifiOff,
+  retrying: CloudAlert,
   cloudOff: CloudOff,
 };
 
@@ -47,12 +49,13 @@ export function SyncScreen(): ReactElement {
   const replacedCount = useDatabaseQuery(['replacedCount'], ({ database, clock }) =>
     countReplacedVersions(database, clock.now()),
   ).data;
+  const icon = STATE_ICONS[state.kind];
 
   return (
     <ScrollContent>
       <Card>
         <CardContent style={styles.status}>
-          <IconTile icon={STATE_ICONS[state.kind] ?? CloudAlert} size={64} />
+          <IconTile icon={icon ?? CloudAlert} tone={icon ? 'accent' : 'danger'} size={64} />
           <Text role="heading" variant="heading" isCentered>
             {title}
           </Text>

@@ -23,7 +23,7 @@ import { SYNCED_TABLE_NAMES } from './cloudFieldSchemas';
 import { decodeRecord, type CloudVersion } from './recordFormat';
 import { alignReminders, findMisalignedReminders } from './reminderAlignment';
 import {
-  findLosingCancellations,
+  findLosingCancellationIds,
   overrideCloudCancellations,
   withdrawCancellations,
 } from './reminderConflicts';
@@ -71,9 +71,9 @@ export async function mergeRecords(
   }
   if (previousStatuses) await ensureLiveStatus(writer, previousStatuses);
 
-  const losingCancellations = await findLosingCancellations(writer, resolvedPairs);
-  await alignReminders(writer, resolvedPairs);
-  await withdrawCancellations(context, writer, losingCancellations);
+  const losingCancellationIds = await findLosingCancellationIds(writer, resolvedPairs);
+  await alignReminders(context, writer, resolvedPairs);
+  await withdrawCancellations(writer, losingCancellationIds);
   return deferredRecords;
 }
 

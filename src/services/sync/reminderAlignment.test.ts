@@ -12,6 +12,7 @@ import {
   syncDevices,
 } from '../../../test/helpers/syncDevices';
 import { parseLocalTime } from '../../../test/helpers/testContext';
+import { runWrite } from '../../database/write/runWrite';
 import { getDefaultReminderId } from '../../domain/reminders';
 import { IN_PROGRESS_STATUS_ID, SHIPPED_STATUS_ID } from '../../domain/statuses';
 import { changeOrderStatus } from '../orders/changeOrderStatus';
@@ -185,6 +186,23 @@ test('a default reminder that a losing edit cancelled before its first push retu
   await syncDevices(winner, loser);
 
   expect(await listReminderTimes(loser, orderId)).toEqual(['2026-10-19T09:00']);
+});
+
+test('a default reminder returns although its cancellation is newer than the winner', async () => {
+  const { loser, winner, orderId } = await createOfflinePair();
+  await updateOrder(loser, orderId, EDITS.laterDeadline);
+  await updateOrder(winner, orderId, EDITS.notes);
+  loser.clock.advanceBy(120_000);
+  await runWrite(loser, (writer) =>
+    writer.updateRows('reminders', [getDefaultReminderId(orderId)], {
+      state: 'cancelled',
+      fireAt: writer.now,
+    }),
+  );
+
+  await goOnline(loser, winner);
+
+  expect(await listReminderTimes(winner, orderId)).toEqual(['2026-10-19T09:00']);
 });
 
 test('an edit under a slower clock does not reinstate a reminder without a deadline', async () => {

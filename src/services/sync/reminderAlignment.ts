@@ -18,10 +18,15 @@ import type { Writer } from '../../database/write/writer';
 import type { Order, Reminder, Timestamp } from '../../domain/entities';
 import {
   applyOrderSchedule,
+  calculateDefaultFireAt,
+  getDefaultReminderId,
   isPermanentlyCancelled,
+  isUpcoming,
   type OrderSchedule,
 } from '../../domain/reminders';
 import { isCancellationFinal, isOrderOpen } from '../reminders/orderReminders';
+import type { ServiceContext } from '../serviceContext';
+import { getSettings } from '../settings/settings';
 import type { CloudVersion } from './recordFormat';
 import type { ResolvedPair } from './resolveVersions';
 
@@ -65,6 +70,7 @@ export async function findMisalignedReminders(
 
 /** Moves, cancels or reinstates the reminders that storing the winners has left misaligned. */
 export async function alignReminders(
+  { locale }: ServiceContext,
   writer: Writer,
   resolvedPairs: readonly ResolvedPair[],
 ): Promise<void> {
@@ -88,9 +94,14 @@ export async function alignReminders(
   const statuses = await listAllStatuses(database);
   const replacedOrdersById = keyBy(replacedOrders, (order) => order.id);
   const storedRemindersById = keyBy(storedReminders, (version) => version.id);
+  const { remindersOn, defaultReminderDays } = await getSettings({ database, locale });
+  const reminders = await listRemindersOfOrders(database, orderIds);
+  const remindedOrderIds = new Set(
+    reminders.filter((reminder) => isUpcoming(reminder, now)).map(({ orderId }) => orderId),
+  );
 
   const changedReminders: Reminder[] = [];
-  for (const reminder of await listRemindersOfOrders(database, orderIds)) {
+  for (const reminder of reminders) {
     const order = ordersById[reminder.orderId ?? ''];
     if (!order) continue;
     const cloudVersion = storedRemindersById[reminder.id];
@@ -102,7 +113,12 @@ export async function alignReminders(
       deadline: order.deadline,
       previousDeadline: previousDeadline === undefined ? order.deadline : previousDeadline,
     };
-    const alignedReminder = alignReminder(reminder, schedule, now);
+    const isCancelledDefault =
+      reminder.id === getDefaultReminderId(order.id) && isCancellationFinal(reminder, now);
+    const alignedReminder =
+      isCancelledDefault && remindersOn && !remindedOrderIds.has(order.id)
+        ? rescheduleDefaultReminder(reminder, schedule, defaultReminderDays, now)
+        : alignReminder(reminder, schedule, now);
     if (isEqual(alignedReminder, reminder)) continue;
     // The smallest step of `updatedAt` lets an edit that has not arrived yet win.
     changedReminders.push({ ...alignedReminder, updatedAt: reminder.updatedAt + 1 });
@@ -122,6 +138,19 @@ export function alignReminder(
   if (!isPermanentlyCancelled(aligned, now)) return aligned;
   // `isCancellationFinal` requires that `fireAt` is not after `updatedAt`.
   return { ...aligned, fireAt: Math.min(aligned.fireAt, aligned.updatedAt) };
+}
+
+/** A default that was cancelled under another deadline returns, as it does when an order is saved. */
+function rescheduleDefaultReminder(
+  reminder: Reminder,
+  { isOpen, deadline, previousDeadline }: OrderSchedule,
+  dayCount: number,
+  now: Timestamp,
+): Reminder {
+  if (deadline === null || deadline === previousDeadline) return reminder;
+  const fireAt = calculateDefaultFireAt(deadline, dayCount);
+  if (fireAt <= now) return reminder;
+  return { ...reminder, fireAt, state: isOpen ? 'scheduled' : 'cancelled' };
 }
 
 /** Returns `''` for a tombstone and for a reminder without an order. */

@@ -4,9 +4,14 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useColorStyles } from './theme/colorStyles';
 import { radii, spacing } from './theme/tokens';
 
-export const Separator = memo(function Separator(): ReactElement {
+interface SeparatorProps {
+  /** Lies over the top edge of its parent, and takes no height. */
+  isOverlay?: boolean;
+}
+
+export const Separator = memo(function Separator({ isOverlay }: SeparatorProps): ReactElement {
   const { background } = useColorStyles();
-  return <View style={[styles.separator, background.separator]} />;
+  return <View style={[styles.separator, background.separator, isOverlay && styles.overlay]} />;
 });
 
 /** A rounded surface that draws a separator between its direct children. */
@@ -37,4 +42,5 @@ export const cardStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, overflow: 'hidden' },
   separator: { height: 1, marginStart: spacing.lg },
+  overlay: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
 });

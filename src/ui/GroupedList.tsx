@@ -90,8 +90,9 @@ export function GroupedList<Item extends { id: string }>(
             entry.isLast && styles.lastItem,
           ]}
         >
-          {!entry.isFirst && <Separator />}
           {renderItem(entry.item)}
+          {/* FlashList ignores a 1-point change of height, as when a first row becomes a later one. */}
+          {!entry.isFirst && <Separator isOverlay />}
         </View>
       ),
     [renderItem, renderSectionHeader, background],

@@ -21,6 +21,8 @@ const KEYBOARD_BOTTOM_OFFSET = 96;
 /** An iPad's keyboard has its own dismiss key, and its modals do not reach the window's bottom. */
 const NEEDS_KEYBOARD_TOOLBAR = !(Platform.OS === 'ios' && Platform.isPad);
 
+const MIN_BAR_ACTION_WIDTH = 56;
+
 interface ScrollContentProps {
   maxWidth?: number;
   children: ReactNode;
@@ -92,7 +94,7 @@ interface ModalScreenProps {
 export function ModalScreen(props: ModalScreenProps): ReactElement {
   const { title, dismissAction, confirmAction, footer, children } = props;
   const insets = useSafeAreaInsets();
-  const [dismissWidth, setDismissWidth] = useState(MIN_TOUCH_SIZE);
+  const [dismissWidth, setDismissWidth] = useState(MIN_BAR_ACTION_WIDTH);
   // iOS presents a modal as a card that already starts below the status bar.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
   const barTextProps = { variant: 'body', maxFontSizeMultiplier: LIMITED_FONT_SCALE } as const;
@@ -101,7 +103,10 @@ export function ModalScreen(props: ModalScreenProps): ReactElement {
       style={[styles.fill, { paddingTop, paddingStart: insets.left, paddingEnd: insets.right }]}
     >
       <HStack gap="sm" style={[styles.column, styles.modalBar]}>
-        <View onLayout={(event) => setDismissWidth(event.nativeEvent.layout.width)}>
+        <View
+          onLayout={(event) => setDismissWidth(event.nativeEvent.layout.width)}
+          style={styles.barStart}
+        >
           <TextButton
             {...dismissAction}
             {...barTextProps}
@@ -187,8 +192,9 @@ const styles = StyleSheet.create({
   rootHeader: { flexWrap: 'wrap', paddingTop: spacing.md, paddingBottom: spacing.sm },
   rootTitle: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 1 },
   modalBar: { minHeight: 56 },
+  barStart: { minWidth: MIN_BAR_ACTION_WIDTH },
   // As wide as the other end, which centres the title, until a long title needs the width.
-  barEnd: { flexShrink: 1000, minWidth: 56, alignItems: 'flex-end' },
+  barEnd: { flexShrink: 1000, minWidth: MIN_BAR_ACTION_WIDTH, alignItems: 'flex-end' },
   barTitle: { flexGrow: 1, flexShrink: 1 },
   bottomBar: { borderTopWidth: 1, paddingTop: spacing.md },
   bottomBarContent: { gap: spacing.xs },

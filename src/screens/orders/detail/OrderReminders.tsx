@@ -30,7 +30,7 @@ export function OrderReminders(
     <Section
       title={t('reminders.title')}
       action={
-        <HStack gap="md">
+        <HStack gap="xl">
           <TextButton
             label={t('reminders.showAll')}
             accessibilityLabel={t('reminders.showAllLabel')}

@@ -53,6 +53,12 @@ describe('the figures', () => {
     expect(listTexts(/^Vase/)).toEqual(['Vase 6', 'Vase 5', 'Vase 4', 'Vase 3', 'Vase 2']);
   });
 
+  test('the list of months starts with the first one that has a sale', async () => {
+    await openSales([buildSale('2026-09-10', 3000)]);
+
+    expect(listTexts(/^(August|September|October)$/)).toEqual(['September', 'October']);
+  });
+
   test('the list of months ends with the current one', async () => {
     await openSales(SALES);
 

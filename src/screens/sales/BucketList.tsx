@@ -1,3 +1,4 @@
+import { dropWhile } from 'es-toolkit/array/dropWhile';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +21,7 @@ export function BucketList({ unit, buckets }: BucketListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDate, formatMoney, formatMonth, formatWeekdayDate } = useFormatters();
-  const listedBuckets = buckets.filter(
+  const listedBuckets = dropWhile(buckets, (bucket) => bucket.orderCount === 0).filter(
     (bucket) => bucket.orderCount > 0 || (unit === 'year' && !bucket.isFuture),
   );
 

@@ -16,11 +16,8 @@ import {
   runAndRender,
 } from '../helpers/app';
 import { createCustomer, createOrder } from '../helpers/records';
+import { getRow } from '../helpers/screenActions';
 import { createTestContext } from '../helpers/testContext';
-
-function getRow(title) {
-  return screen.getByRole('button', { name: new RegExp(title) });
-}
 
 async function createShop() {
   const context = await createTestContext();

@@ -9,12 +9,11 @@ import {
   JAPAN_SENDER,
   LARGEST_CUSTOMER,
   MARKUP_CUSTOMER,
-  recordPayment,
   SHARE_ANCHOR,
   US_CUSTOMER,
   US_SENDER,
 } from '../helpers/printing';
-import { createCustomer, createOrder } from '../helpers/records';
+import { createCustomer, createOrder, recordPayment } from '../helpers/records';
 import { matchPageSize, measurePageTexts, renderPdfPages, type MeasuredText } from './paper';
 
 const KINDS: DocumentKind[] = ['packingSlip', 'invoice', 'receipt'];
@@ -70,7 +69,7 @@ async function createPdfJob(shop, kind: DocumentKind, { lineCount = 3, orderCoun
   return context.printer.pdfJobs[0];
 }
 
-function withLargestValues(shop) {
+function applyLargestValues(shop) {
   return {
     ...shop,
     customer: LARGEST_CUSTOMER,
@@ -129,7 +128,7 @@ for (const shop of [ENGLISH_SHOP, JAPANESE_SHOP]) {
 
       for (const [contentTitle, content, lineCount] of [
         ['sixty lines', shop, 60],
-        ['the largest values', withLargestValues(shop), 6],
+        ['the largest values', applyLargestValues(shop), 6],
       ] as const) {
         test(`the margins stay clear with ${contentTitle}`, async ({ page }) => {
           const job = await createPdfJob(content, kind, { lineCount });

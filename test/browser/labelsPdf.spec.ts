@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import type { LabelJob } from '../../src/services/printing/labels/labelLayout';
+import { LABEL_SHEETS } from '../../src/services/printing/labels/labelSheets';
 import { shareLabelsPdf } from '../../src/services/printing/labels/printLabels';
 import { createPrintJob } from '../../src/services/printing/printJob';
 import { fitText } from '../../src/services/printing/textFitting';
@@ -91,7 +92,7 @@ for (const { sheetId, paper, grid, label, origin, pitch } of SHEETS) {
 
       const names = texts.filter(({ text }) => text === 'Maya Okafor');
       const lastLines = texts.filter(({ text }) => text === 'Austin, TX 78701');
-      const padding = names[0].left - origin[0];
+      const { padding } = LABEL_SHEETS[sheetId];
       expectedLabels.forEach(({ left, top, bottom }, index) => {
         expect(names[index].left - padding).toBeCloseTo(left, 0);
         expect((names[index].top + lastLines[index].bottom) / 2).toBeCloseTo((top + bottom) / 2, 0);

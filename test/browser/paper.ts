@@ -1,4 +1,5 @@
 /** Renders print jobs in Chromium, and measures the result in millimetres. */
+import assert from 'node:assert/strict';
 import { test, type Page } from '@playwright/test';
 
 import type { PrintJob } from '../../src/platform/printer';
@@ -29,7 +30,7 @@ export async function renderPdfPages(page: Page, job: PrintJob) {
 export async function measurePageTexts(page: Page, job: PrintJob): Promise<MeasuredText[][]> {
   await page.emulateMedia({ media: 'print' });
   await page.setContent(job.html);
-  return page.evaluate((pageWidth) => {
+  const pages = await page.evaluate((pageWidth) => {
     const millimetresPerPixel = pageWidth / document.documentElement.clientWidth;
     return [...document.querySelectorAll('svg')].map((drawing) => {
       const pageTop = drawing.getBoundingClientRect().top;
@@ -45,6 +46,8 @@ export async function measurePageTexts(page: Page, job: PrintJob): Promise<Measu
       });
     });
   }, job.pageSize.width * MILLIMETRES_PER_POINT);
+  assert.ok(pages.flat().length > 0, 'job.html has no text element');
+  return pages;
 }
 
 /** Matches a page size to within 0.5 mm. */

@@ -9,8 +9,6 @@ import { US_LOCALE } from '../fakes/deviceLocales';
 import { buildCustomerInput } from './records';
 import { createTestContext } from './testContext';
 
-export { recordPayment } from './records';
-
 export const SHARE_ANCHOR = { x: 16, y: 700, width: 358, height: 50 };
 
 export const US_SENDER: SenderInput = {

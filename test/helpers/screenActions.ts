@@ -1,7 +1,7 @@
 /** Steps and queries that the tests of several screens share. */
 import { screen } from '@testing-library/react-native';
 
-import { openTab, press, runAndRender } from './app';
+import { launchApp, openTab, press, runAndRender } from './app';
 
 export function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
@@ -9,6 +9,17 @@ export function findButton(name: string | RegExp) {
 
 export function findHeading(name: string | RegExp) {
   return screen.findByRole('heading', { name });
+}
+
+export function getRow(title: string) {
+  return screen.getByRole('button', { name: new RegExp(title) });
+}
+
+/** Launches the app, and edits the order with the default title. */
+export async function openOrderForm(context) {
+  await launchApp(context);
+  await press(/Mug set/);
+  await press('Edit');
 }
 
 export async function openSettingsRow(name: RegExp) {
@@ -27,10 +38,10 @@ export function listImageUris(element) {
     .flatMap((image) => image.props.source.map((source) => source.uri));
 }
 
-/** Returns a promise that stays pending until `release` is called. */
-export function createGate() {
+/** Returns a promise that stays pending until `resolve` is called. */
+export function createDeferred() {
   const { promise, resolve } = Promise.withResolvers<void>();
-  return { promise, release: () => runAndRender(() => resolve()) };
+  return { promise, resolve: () => runAndRender(() => resolve()) };
 }
 
 /** Awaits a service that yields through `setTimeout`, which the fake timers would never fire. */

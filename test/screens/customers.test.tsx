@@ -71,7 +71,7 @@ describe('the form', () => {
     expect(screen.getAllByRole('alert')).toHaveLength(2);
   });
 
-  test('withdraws the error of a postal code with letters when the country uses them', async () => {
+  test('clears the error of a postal code with letters when the country uses them', async () => {
     await startNewCustomer();
     await enterText('Postal code', 'SW1A 1AA');
     await press('Save');

@@ -7,7 +7,7 @@ import { createNumberedOrders } from '../helpers/proTier';
 import { createProduct } from '../helpers/records';
 import {
   awaitWithTimers,
-  createGate,
+  createDeferred,
   findButton,
   findHeading,
   openSettingsRow,
@@ -97,12 +97,12 @@ describe('a marketplace file', () => {
   });
 
   test('can be stopped while it is read', async () => {
-    const gate = createGate();
-    const readBytes = () => gate.promise.then(ETSY_FILE.readBytes);
+    const deferred = createDeferred();
+    const readBytes = () => deferred.promise.then(ETSY_FILE.readBytes);
     await chooseFile(/^Etsy/, { ...ETSY_FILE, readBytes });
 
     await press('Stop');
-    await gate.release();
+    await deferred.resolve();
 
     expect(await findButton('Choose file')).toBeOnTheScreen();
   });

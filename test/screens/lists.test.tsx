@@ -21,7 +21,7 @@ describe('a search without results', () => {
     expect(listTexts(/ mug$/)).toEqual([]);
   });
 
-  test('gives way to the rows of the next search', async () => {
+  test('is replaced by the rows of the next search', async () => {
     await searchForAbsentText();
 
     await enterText('Search orders', 'blue');

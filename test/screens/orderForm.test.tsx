@@ -5,17 +5,12 @@ import { SHIPPED_STATUS_ID } from '../../src/domain/statuses';
 import { GERMANY_LOCALE, JAPAN_LOCALE, US_LOCALE } from '../fakes/deviceLocales';
 import { chooseOption, enterText, launchApp, press, setSwitch } from '../helpers/app';
 import { createCustomer, createOrder, createProduct, readOrderInput } from '../helpers/records';
+import { openOrderForm } from '../helpers/screenActions';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
 async function openNewOrder(context) {
   await launchApp(context);
   await press('New order');
-}
-
-async function openOrderForm(context) {
-  await launchApp(context);
-  await press(/Mug set/);
-  await press('Edit');
 }
 
 test('a new order appears in the list with its customer and total', async () => {

@@ -17,13 +17,8 @@ import {
   takeLoggedErrors,
 } from '../helpers/app';
 import { createOrder, createProduct, createStatus, readOrderInput } from '../helpers/records';
+import { openOrderForm } from '../helpers/screenActions';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
-
-async function openOrderForm(context) {
-  await launchApp(context);
-  await press(/Mug set/);
-  await press('Edit');
-}
 
 describe('invalid input', () => {
   async function openFormWithLine() {
@@ -174,7 +169,7 @@ describe('while the form is open', () => {
     expect(screen.getByRole('status')).toHaveTextContent(/erased for good in the meantime/);
   });
 
-  test('a deleted status gives way to its replacement', async () => {
+  test('a deleted status resolves to its replacement', async () => {
     const context = await createTestContext();
     const statusId = await createStatus(context);
     const orderId = await createOrder(context, { statusId });

@@ -73,18 +73,18 @@ describe('the list', () => {
   });
 
   test.each([
-    ['Date added', ['Cheap mug', 'Costly mug', 'Started mug']],
+    ['Date added', ['Cheap mug', 'Started mug', 'Costly mug']],
     ['Total', ['Costly mug', 'Started mug', 'Cheap mug']],
     ['Status', ['Cheap mug', 'Costly mug', 'Started mug']],
   ])('sorts by %s', async (sortName, expectedTitles) => {
     await launchWithOrders([
+      { title: 'Costly mug', deadline: '2026-10-17T17:00', items: [{ unitPrice: 9000 }] },
       {
         title: 'Started mug',
         deadline: '2026-10-15T17:00',
         statusId: IN_PROGRESS_STATUS_ID,
         items: [{ unitPrice: 2000 }],
       },
-      { title: 'Costly mug', deadline: '2026-10-17T17:00', items: [{ unitPrice: 9000 }] },
       { title: 'Cheap mug', deadline: '2026-10-16T17:00', items: [{ unitPrice: 500 }] },
     ]);
 

@@ -11,7 +11,7 @@ import {
 import { listRows } from '../helpers/csvFiles';
 import { createPhotos } from '../helpers/photos';
 import { createCustomer, createOrder, createProduct } from '../helpers/records';
-import { createGate, findButton, findHeading, listImageUris } from '../helpers/screenActions';
+import { createDeferred, findButton, findHeading, listImageUris } from '../helpers/screenActions';
 import { createTestContext } from '../helpers/testContext';
 
 async function createOrderContext(photoCount = 0) {
@@ -47,16 +47,16 @@ async function addPhotos(origin = 'Choose from library') {
   await press(origin);
 }
 
-/** Selects two images, and returns the gate that the encoding of the second one waits for. */
+/** Selects two images, and returns the deferred that the encoding of the second one waits for. */
 function delaySecondImage({ photoSource }) {
-  const gate = createGate();
+  const deferred = createDeferred();
   const encodeImage = photoSource.encodeImage.bind(photoSource);
   photoSource.selectedImages = ['readable', 'readable'];
   photoSource.encodeImage = async (uri, encoding) => {
-    if (photoSource.encodings.length === 1) await gate.promise;
+    if (photoSource.encodings.length === 1) await deferred.promise;
     return encodeImage(uri, encoding);
   };
-  return gate;
+  return deferred;
 }
 
 describe('adding photos', () => {
@@ -77,24 +77,32 @@ describe('adding photos', () => {
   });
 
   test('several library images show progress until all are added', async () => {
-    const gate = delaySecondImage(await openOrder(await createOrderContext()));
+    const deferred = delaySecondImage(await openOrder(await createOrderContext()));
 
     await addPhotos();
     await screen.findByText('Adding photos: 1 of 2 done');
-    await gate.release();
+    await deferred.resolve();
 
     expect(await findButton('Photo 2')).toBeOnTheScreen();
     expect(screen.queryByText(/^Adding photos/)).toBeNull();
   });
 
-  test('a denied permission is explained, with a link to the system settings', async () => {
-    const { photoSource, links } = await openOrder(await createOrderContext());
+  test('a denied permission is explained', async () => {
+    const { photoSource } = await openOrder(await createOrderContext());
     photoSource.isPermissionDenied = true;
 
     await addPhotos('Take photo');
+
+    expect(await screen.findByText(/isn’t allowed to use the camera/)).toBeOnTheScreen();
+  });
+
+  test('a denied permission links to the system settings', async () => {
+    const { photoSource, links } = await openOrder(await createOrderContext());
+    photoSource.isPermissionDenied = true;
+    await addPhotos('Take photo');
+
     await press('Open Settings');
 
-    expect(screen.getByText(/isn’t allowed to use the camera/)).toBeOnTheScreen();
     expect(links.openedUrls).toEqual(['app-settings:']);
   });
 
@@ -214,23 +222,23 @@ describe('the form of a new product', () => {
 
   test('leaves no file behind when it is cancelled while images are being stored', async () => {
     const context = await openNewProduct();
-    const gate = delaySecondImage(context);
+    const deferred = delaySecondImage(context);
     await addPhotos();
 
     await press('Cancel');
     await answerDialog(context, 'Discard');
-    await gate.release();
+    await deferred.resolve();
 
     await waitFor(() => expect(context.fileStorage.files.size).toBe(0));
   });
 
   test('keeps the images that are still being stored when it is saved', async () => {
     const context = await openNewProduct();
-    const gate = delaySecondImage(context);
+    const deferred = delaySecondImage(context);
     await addPhotos();
 
     await press('Save');
-    await gate.release();
+    await deferred.resolve();
 
     await findButton(/^Moss vase/);
     expect(await listRows(context, 'photos')).toHaveLength(2);

@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { DAY_MS } from '../../src/domain/dates';
 import { deleteRecord } from '../../src/services/trash/deleteRecord';
 import { answerDialog, launchApp, openTab, press } from '../helpers/app';
-import { recordPayment } from '../helpers/printing';
-import { createCustomer, createOrder, createProduct } from '../helpers/records';
+import { createCustomer, createOrder, createProduct, recordPayment } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Deletes "Mug set", an order of $68 with a deposit of $20. */
 async function createShopWithDeletedOrder() {

@@ -128,13 +128,19 @@ describe('an order’s reminders', () => {
 });
 
 describe('the Reminders screen', () => {
-  test('opens from an order and lists the upcoming reminders, soonest first', async () => {
-    const context = await createOrderContext();
-    await createCustomReminder(context, '2026-10-15T10:00');
-    await openOrder(context);
+  test('opens from an order', async () => {
+    await openOrder(await createOrderContext());
 
     await press('All reminders');
-    await findHeading('Upcoming');
+
+    expect(await findHeading('Upcoming')).toBeOnTheScreen();
+  });
+
+  test('lists the upcoming reminders, soonest first', async () => {
+    const context = await createOrderContext();
+    await createCustomReminder(context, '2026-10-15T10:00');
+
+    await openReminders(context);
 
     const rows = await screen.findAllByRole('button', { name: /Oct 1[59]/ });
     expect(rows).toHaveLength(2);
@@ -194,11 +200,18 @@ describe('the Reminders screen', () => {
 });
 
 describe('notification permission', () => {
-  test('is not requested at launch, but by the banner', async () => {
+  test('is not requested at launch', async () => {
     const context = await createOrderContext('undetermined');
+
     await openOrder(context);
+
     await findButton('Allow notifications');
     expect(context.notifications.promptCount).toBe(0);
+  });
+
+  test('is requested by the banner', async () => {
+    const context = await createOrderContext('undetermined');
+    await openOrder(context);
 
     await press('Allow notifications');
 
@@ -275,10 +288,12 @@ describe('tapping a notification', () => {
     const context = await createOrderContext();
     await launchApp(context);
     await press('More for orders');
+    await findButton(/^To make/);
 
     await tapNotification(context);
 
-    expect(await findHeading('Gift set')).toBeOnTheScreen();
+    await findHeading('Gift set');
+    expect(screen.queryByRole('button', { name: /^To make/ })).toBeNull();
   });
 
   test('keeps a form with unsaved changes unless they are discarded', async () => {

@@ -3,13 +3,20 @@ import { unzipSync } from 'fflate';
 
 import { JAPAN_LOCALE } from '../fakes/deviceLocales';
 import { createPickedFile } from '../fakes/fakeFilePicker';
-import { chooseOption, launchApp, openTab, press, takeLoggedErrors } from '../helpers/app';
+import {
+  chooseOption,
+  launchApp,
+  listTexts,
+  openTab,
+  press,
+  takeLoggedErrors,
+} from '../helpers/app';
 import { exportTexts, exportZip, listRows, toPickedFiles } from '../helpers/csvFiles';
 import { createNumberedOrders, createProContext } from '../helpers/proTier';
 import { createOrder, updateOrder } from '../helpers/records';
 import {
   awaitWithTimers,
-  createGate,
+  createDeferred,
   findButton,
   findHeading,
   openSettingsRow,
@@ -65,6 +72,7 @@ describe('export', () => {
         'customers.csv',
         'products.csv',
         'statuses.csv',
+        'payments.csv',
       ]),
     );
   });
@@ -81,13 +89,19 @@ describe('export', () => {
 });
 
 describe('restore', () => {
-  test('shows what it found before writing anything', async () => {
+  test('shows how many records it found', async () => {
+    await chooseBackup(await createTestContext(), [await createZip(await createShop())]);
+
+    await findHeading('In this backup');
+    expect(listTexts(/^(Orders|Statuses|\d+)$/)).toEqual(['Orders', '1', 'Statuses', '4']);
+  });
+
+  test('writes nothing before it is confirmed', async () => {
     const files = [await createZip(await createShop())];
 
     const context = await chooseBackup(await createTestContext(), files);
 
-    expect(await findHeading('In this backup')).toBeOnTheScreen();
-    expect(screen.getByText('Orders')).toBeOnTheScreen();
+    await findHeading('In this backup');
     expect(await listRows(context, 'orders')).toEqual([]);
   });
 
@@ -145,12 +159,12 @@ describe('restore', () => {
 
   test('returns to its first step when it is stopped', async () => {
     const file = await createZip(await createShop());
-    const gate = createGate();
-    const slowFile = { ...file, readBytes: () => gate.promise.then(file.readBytes) };
+    const deferred = createDeferred();
+    const slowFile = { ...file, readBytes: () => deferred.promise.then(file.readBytes) };
     await chooseBackup(await createTestContext(), [slowFile]);
 
     await press('Stop');
-    await gate.release();
+    await deferred.resolve();
 
     expect(await findButton('Choose backup')).toBeOnTheScreen();
   });

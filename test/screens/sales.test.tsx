@@ -104,7 +104,7 @@ describe('the range', () => {
 });
 
 describe('drilling down', () => {
-  test('a month opens its days, and a day the orders that count as sales', async () => {
+  test('a day lists the orders that count as sales', async () => {
     await openSales(SALES);
 
     await press(/^March/);
@@ -135,12 +135,12 @@ describe('the graph', () => {
       [{ items: [{ unitPrice: 99_999_999, quantity: 9999 }] }],
       'Oct · $9,998,999,900.01',
     ],
-  ])('marks the highest month, on an axis from zero, with %s', async (_name, orders, expected) => {
+  ])('labels the highest month and zero with %s', async (_name, orders, expectedLabel) => {
     await openSales(orders);
 
     await layOutGraph();
 
-    expect(await findGraphText(expected)).toBeOnTheScreen();
+    expect(await findGraphText(expectedLabel)).toBeOnTheScreen();
     expect(await findGraphText('$0')).toBeOnTheScreen();
   });
 

@@ -16,7 +16,7 @@ import {
 } from '../helpers/app';
 import { createOrder, readOrderInput, updateOrder } from '../helpers/records';
 import {
-  createGate,
+  createDeferred,
   findButton,
   findHeading,
   openSettingsRow,
@@ -110,16 +110,17 @@ describe('the state of sync', () => {
     expect(await findButton(/^iCloud sync.*Cloud off/)).toBeOnTheScreen();
   });
 
-  test('a running sync shows its progress', async () => {
+  test('a sync shows its progress until it ends', async () => {
     const { phone } = await openSyncScreen('offline');
-    const gate = createGate();
+    const deferred = createDeferred();
     phone.cloudStore.errorCode = null;
-    phone.cloudStore.onRequest = (operation) => (operation === 'push' ? gate.promise : undefined);
+    phone.cloudStore.onRequest = (operation) =>
+      operation === 'push' ? deferred.promise : undefined;
 
     await press('Sync now');
 
     expect(await screen.findByText('0 of 1 sent')).toBeOnTheScreen();
-    await gate.release();
+    await deferred.resolve();
     expect(await findHeading('Up to date')).toBeOnTheScreen();
   });
 

@@ -64,7 +64,7 @@ describe('the price', () => {
     expect(await findButton('Getting the price')).toBeDisabled();
   });
 
-  test('gives way to an explanation when the store is unreachable', async () => {
+  test('is replaced by an explanation when the store is unreachable', async () => {
     await openUpgradeSheet({ isReachable: false });
 
     expect(await screen.findByText(/^The store can’t be reached/)).toBeOnTheScreen();

@@ -11,15 +11,12 @@ import {
   runAndRender,
 } from '../helpers/app';
 import { createCustomer, createOrder } from '../helpers/records';
+import { getRow } from '../helpers/screenActions';
 import { createTestContext } from '../helpers/testContext';
 import { PHONE_WINDOW } from '../setup/screenTests';
 
 function setWindowWidth(width) {
   return runAndRender(() => Dimensions.set({ window: { ...PHONE_WINDOW, width } }));
-}
-
-function getRow(title) {
-  return screen.getByRole('button', { name: new RegExp(title) });
 }
 
 async function launchInWideWindow() {
@@ -32,14 +29,14 @@ async function launchInWideWindow() {
   return context;
 }
 
-test('a placeholder stands beside the list while nothing is selected', async () => {
+test('a placeholder is shown beside the list while nothing is selected', async () => {
   await launchInWideWindow();
 
   expect(getRow('Blue mug')).toBeOnTheScreen();
   expect(screen.getByText('Select an order')).toBeOnTheScreen();
 });
 
-test('no placeholder stands beside an empty list', async () => {
+test('no placeholder is shown beside an empty list', async () => {
   await launchInWideWindow();
 
   await openTab('Products');

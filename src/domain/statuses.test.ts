@@ -21,14 +21,17 @@ function buildDeletion(replacementStatusId) {
 }
 
 test.each([
-  ['is set by shipping', null, SHIPPED, 200],
-  ['survives a move between shipped statuses', 100, SHIPPED, 100],
-  ['is cleared by moving back', 100, {}, null],
-  ['is cleared by cancelling', 100, CANCELLED, null],
-])('shippedAt %s', (_name, shippedAt, fields, expectedShippedAt) => {
-  const [status] = buildStatuses({ next: fields });
+  ['is set by shipping', null, {}, SHIPPED, 200],
+  ['survives a move between shipped statuses', 100, SHIPPED, SHIPPED, 100],
+  ['stays unset in a move between shipped statuses', null, SHIPPED, SHIPPED, null],
+  ['is cleared by moving back', 100, SHIPPED, {}, null],
+  ['is cleared by cancelling', 100, SHIPPED, CANCELLED, null],
+])('shippedAt %s', (_name, shippedAt, previous, next, expectedShippedAt) => {
+  const [previousStatus, nextStatus] = buildStatuses({ previous, next });
 
-  expect(calculateShippedAt(shippedAt, status, 200)).toBe(expectedShippedAt);
+  expect(calculateShippedAt(shippedAt, { previousStatus, nextStatus }, 200)).toBe(
+    expectedShippedAt,
+  );
 });
 
 test.each([

@@ -53,13 +53,15 @@ export function isShippedStatus(status: StatusFlags): boolean {
   return status.isFinished && status.countsAsSales;
 }
 
-/** Returns the order's `shippedAt` after it moves to `nextStatus`. */
+/** Returns the order's `shippedAt` after it moves. A new order has no `previousStatus`. */
 export function calculateShippedAt(
   shippedAt: Timestamp | null,
-  nextStatus: StatusFlags,
+  { previousStatus, nextStatus }: { previousStatus?: StatusFlags; nextStatus: StatusFlags },
   now: Timestamp,
 ): Timestamp | null {
-  return isShippedStatus(nextStatus) ? (shippedAt ?? now) : null;
+  if (!isShippedStatus(nextStatus)) return null;
+  // A shipped order without `shippedAt` is a sale on its `orderDate`, and must not move to today.
+  return previousStatus && isShippedStatus(previousStatus) ? shippedAt : (shippedAt ?? now);
 }
 
 export function sortStatuses(statuses: readonly Status[]): Status[] {

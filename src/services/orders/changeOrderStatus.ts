@@ -3,7 +3,7 @@ import { listAllStatuses } from '../../database/queries/statuses';
 import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
 import type { Order, Status, Timestamp } from '../../domain/entities';
-import { calculateShippedAt, isShippedStatus, resolveStatus } from '../../domain/statuses';
+import { calculateShippedAt, resolveStatus } from '../../domain/statuses';
 import { updateOrderReminders } from '../reminders/orderReminders';
 import type { ServiceContext } from '../serviceContext';
 import { getLiveStatus } from '../statuses/getLiveStatus';
@@ -42,10 +42,7 @@ export async function moveOrdersToStatus(
 
   function calculateNextShippedAt({ statusId, shippedAt }: Order): Timestamp | null {
     const previousStatus = resolveStatus(statusId, allStatuses);
-    // A shipped order without `shippedAt` is a sale on its `orderDate`, and must not move to today.
-    const staysShipped =
-      previousStatus && isShippedStatus(previousStatus) && isShippedStatus(status);
-    return staysShipped ? shippedAt : calculateShippedAt(shippedAt, status, writer.now);
+    return calculateShippedAt(shippedAt, { previousStatus, nextStatus: status }, writer.now);
   }
 
   await writer.saveRows(

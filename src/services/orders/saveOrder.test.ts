@@ -135,6 +135,15 @@ describe('shippedAt', () => {
     expect((await readOrderInput(context, id)).shippedAt).toBeNull();
   });
 
+  test('stays unset in a move between shipped statuses', async () => {
+    const { context, id, submitForm } = await openOrderForm({ statusId: SHIPPED_STATUS_ID });
+    const statusId = await createStatus(context, { isFinished: true, countsAsSales: true });
+
+    await submitForm({ statusId, shippedAt: null });
+
+    expect((await readOrderInput(context, id)).shippedAt).toBeNull();
+  });
+
   test('can be corrected', async () => {
     const { context, id, submitForm } = await openOrderForm({ statusId: SHIPPED_STATUS_ID });
     const shippedAt = parseLocalTime('2026-10-01T12:00');

@@ -35,9 +35,17 @@ export async function saveOrder(
       : { ...fields, id: edit.id, documentNumber: '', createdAt: writer.now };
     // A creation form's second submission finds the stored order, and needs the same rule.
     if (order.statusId !== storedOrder?.statusId || edit.initialInput === undefined) {
-      const status = await getLiveStatus(writer.database, order.statusId);
-      order.statusId = status.id;
-      order.shippedAt = calculateShippedAt(order.shippedAt, status, writer.now);
+      const nextStatus = await getLiveStatus(writer.database, order.statusId);
+      const previousStatus =
+        edit.initialInput && storedOrder
+          ? await getLiveStatus(writer.database, storedOrder.statusId)
+          : undefined;
+      order.statusId = nextStatus.id;
+      order.shippedAt = calculateShippedAt(
+        order.shippedAt,
+        { previousStatus, nextStatus },
+        writer.now,
+      );
     }
 
     const itemAmounts = items.flatMap((item) => [item.unitPrice, item.unitCost]);

@@ -30,8 +30,11 @@ export function StatusFields({ control }: { control: OrderControl }): ReactEleme
     if (nextStatus.id === status?.id) return;
     // Choosing another status and then the first one again keeps the stored date.
     const shippedAt = shippedAtField.value ?? formState.defaultValues?.shippedAt ?? null;
+    const previousStatus = resolveStatus(formState.defaultValues?.statusId ?? '', allStatuses);
     statusField.onChange(nextStatus.id);
-    shippedAtField.onChange(calculateShippedAt(shippedAt, nextStatus, clock.now()));
+    shippedAtField.onChange(
+      calculateShippedAt(shippedAt, { previousStatus, nextStatus }, clock.now()),
+    );
   }
 
   const sheet = (

@@ -183,6 +183,15 @@ test('a seeded status that the backup lacks stays while an order uses it', async
   expect(await listStatuses(target.database)).toHaveLength(4);
 });
 
+test('skipping the matches of an unchanged backup restores nothing', async () => {
+  const context = await createTestContext();
+  await createOrder(context);
+
+  const { counts } = await restoreFiles(context, [await exportZip(context)], 'skip');
+
+  expect(counts).toEqual({ orders: 0, customers: 0, products: 0, statuses: 0, payments: 0 });
+});
+
 test('the free order limit does not apply', async () => {
   const source = await createProContext();
   await createNumberedOrders(source, 31);

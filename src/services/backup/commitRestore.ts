@@ -58,13 +58,18 @@ export function commitRestore(
 
   return runWrite(context, async (writer) => {
     if (currencySource) await adoptCurrency(context, writer, currencySource.currency);
+    const statuses = await omitUnchangedSeededStatuses(writer, rows.statuses);
+    const recordRows = { ...rows, statuses };
     const counts = { customers: 0, products: 0, statuses: 0 };
     for (const [index, tableName] of (['statuses', 'customers', 'products'] as const).entries()) {
       const step = progress.slice(0, 0.1).getStep(index, 3);
-      await step.forEachBatch<SyncedTables[typeof tableName]>(rows[tableName], async (batch) => {
-        const { inserted, overwritten } = await restoreRows(writer, tableName, batch, policy);
-        counts[tableName] += inserted.length + overwritten.length;
-      });
+      await step.forEachBatch<SyncedTables[typeof tableName]>(
+        recordRows[tableName],
+        async (batch) => {
+          const { inserted, overwritten } = await restoreRows(writer, tableName, batch, policy);
+          counts[tableName] += inserted.length + overwritten.length;
+        },
+      );
     }
     const orderCounts = await restoreOrders(
       context,
@@ -151,6 +156,20 @@ async function restoreChildren(
     for (const { id } of batch) extraIds.delete(id);
   });
   await writer.updateRows(tableName, [...extraIds], { deletedAt: writer.now });
+}
+
+/** A status that is unedited on both sides, and seeded in the same language, is already there. */
+async function omitUnchangedSeededStatuses(
+  writer: Writer,
+  backupStatuses: readonly Status[],
+): Promise<Status[]> {
+  const seededStatuses = (await listStatuses(writer.database)).filter(
+    ({ updatedAt }) => updatedAt === 0,
+  );
+  return backupStatuses.filter(
+    ({ id, name, updatedAt }) =>
+      updatedAt > 0 || !seededStatuses.some((status) => status.id === id && status.name === name),
+  );
 }
 
 /** A seeded status that the backup lacks had been deleted by the maker, so a new device drops it. */

@@ -45,7 +45,7 @@ export const CLOUD_SCENARIOS: Record<CloudScenario, (store: FakeCloudStore) => v
       tableName: 'settings',
       id: 'currency',
       updatedAt: 1,
-      fields: { deletedAt: null, restoredAt: null, value: '"JPY"' },
+      fields: { deletedAt: null, restoredAt: null, value: '"EUR"' },
     };
     store.account?.writeRecord('settings.currency', JSON.stringify(payload));
   },

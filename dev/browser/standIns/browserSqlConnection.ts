@@ -1,11 +1,13 @@
 import type * as sqliteModule from '@sqlite.org/sqlite-wasm';
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import { delay } from 'es-toolkit/promise';
 import { get, set } from 'idb-keyval';
 
 import type { SqlConnection } from '../../../src/platform/sqlConnection';
 
 /** Metro cannot bundle the package's workers, so `public/sqlite` links to its files. */
 const SQLITE_MODULE_URL = '/sqlite/index.mjs';
+const TIME_SLICE_MS = 100;
 
 /**
  * Opens SQLite in WebAssembly. With a `storageKey`, each commit is copied to IndexedDB before it is
@@ -24,6 +26,7 @@ export async function openBrowserSqlConnection(
     storageKey === null || shouldReset ? undefined : await get<Uint8Array>(storageKey);
   if (storedBytes) loadBytes(sqlite, database, storedBytes);
   let hasUnsavedWrite = false;
+  let resumedAt = 0;
 
   return {
     async execute(statement, parameters) {
@@ -33,9 +36,14 @@ export async function openBrowserSqlConnection(
         parameters.length > 0 ? parameters : undefined,
       );
       hasUnsavedWrite ||= database.changes(true) > changeCount;
-      if (statement === 'COMMIT' && storageKey !== null && hasUnsavedWrite) {
+      if (statement === 'COMMIT' && hasUnsavedWrite) {
         hasUnsavedWrite = false;
-        await set(storageKey, sqlite.capi.sqlite3_js_db_export(database));
+        if (storageKey !== null) await set(storageKey, sqlite.capi.sqlite3_js_db_export(database));
+      }
+      // On a phone SQLite has its own thread, so the screen is drawn during a long write.
+      if (hasUnsavedWrite && performance.now() - resumedAt > TIME_SLICE_MS) {
+        await delay(0);
+        resumedAt = performance.now();
       }
       return rows;
     },

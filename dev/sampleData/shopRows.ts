@@ -1,7 +1,7 @@
 /** Collects sample records in memory, so that one transaction can write them all. */
 import type { RowContent, Writer } from '../../src/database/write/writer';
 import type { Payment, Timestamp } from '../../src/domain/entities';
-import type { OrderItemInput } from '../../src/domain/inputs';
+import { EMPTY_CUSTOMER_INPUT, type OrderItemInput } from '../../src/domain/inputs';
 import { scheduleDefaultReminders } from '../../src/services/reminders/orderReminders';
 import type { ServiceContext } from '../../src/services/serviceContext';
 import type { SeededRandom } from './seededRandom';
@@ -32,18 +32,7 @@ export class ShopRows {
   addCustomer(fields: CustomerFields): CustomerRow {
     const customer = {
       id: this.random.drawId(),
-      reading: '',
-      postalCode: '',
-      address1: '',
-      address2: '',
-      city: '',
-      region: '',
-      countryCode: '',
-      honorific: null,
-      phone: '',
-      email: '',
-      snsHandle: '',
-      notes: '',
+      ...EMPTY_CUSTOMER_INPUT,
       createdAt: this.openedAt,
       ...fields,
     };

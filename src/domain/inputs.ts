@@ -116,6 +116,22 @@ export const letterheadInputSchema = senderInputSchema.safeExtend({ documentFoot
 export type OrderItemInput = z.infer<typeof orderItemInputSchema>;
 export type OrderInput = z.infer<typeof orderInputSchema>;
 export type CustomerInput = z.infer<typeof customerInputSchema>;
+
+export const EMPTY_CUSTOMER_INPUT: CustomerInput = {
+  name: '',
+  reading: '',
+  postalCode: '',
+  address1: '',
+  address2: '',
+  city: '',
+  region: '',
+  countryCode: '',
+  honorific: null,
+  phone: '',
+  email: '',
+  snsHandle: '',
+  notes: '',
+};
 export type ProductInput = z.infer<typeof productInputSchema>;
 export type StatusInput = z.infer<typeof statusInputSchema>;
 export type SenderInput = z.infer<typeof senderInputSchema>;

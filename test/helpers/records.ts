@@ -2,6 +2,7 @@
 import { findOrderDetail } from '../../src/database/queries/orders';
 import { toCalendarDate } from '../../src/domain/dates';
 import {
+  EMPTY_CUSTOMER_INPUT,
   orderInputSchema,
   type CustomerInput,
   type OrderInput,
@@ -89,22 +90,7 @@ export async function recordPayment(
 }
 
 export function buildCustomerInput(fields: Partial<CustomerInput> = {}): CustomerInput {
-  return {
-    name: 'Sakura Crafts',
-    reading: '',
-    postalCode: '',
-    address1: '',
-    address2: '',
-    city: '',
-    region: '',
-    countryCode: 'US',
-    honorific: null,
-    phone: '',
-    email: '',
-    snsHandle: '',
-    notes: '',
-    ...fields,
-  };
+  return { ...EMPTY_CUSTOMER_INPUT, name: 'Sakura Crafts', countryCode: 'US', ...fields };
 }
 
 export async function createCustomer(context: ServiceContext, fields: Partial<CustomerInput> = {}) {

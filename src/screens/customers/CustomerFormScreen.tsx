@@ -9,7 +9,7 @@ import { FormLoader, FormScreen } from '../../components/forms/FormScreen';
 import { useEditForm } from '../../components/forms/useEditForm';
 import { HonorificRow } from '../../components/pickers/HonorificRow';
 import { findLiveRow } from '../../database/bulkSql';
-import { customerInputSchema, type CustomerInput } from '../../domain/inputs';
+import { customerInputSchema, EMPTY_CUSTOMER_INPUT, type CustomerInput } from '../../domain/inputs';
 import { useAppNavigation, type RootRoutes, type ScreenProps } from '../../navigation/routes';
 import { saveCustomer } from '../../services/customers/saveCustomer';
 import type { ServiceContext } from '../../services/serviceContext';
@@ -45,21 +45,7 @@ async function loadCustomerForm(
     const customer = await findLiveRow(context.database, 'customers', id);
     return customer && { id, input: pick(customer, customerInputSchema.keyof().options) };
   }
-  const input = {
-    name,
-    reading: '',
-    postalCode: '',
-    address1: '',
-    address2: '',
-    city: '',
-    region: '',
-    countryCode: context.locale.regionCode,
-    honorific: null,
-    phone: '',
-    email: '',
-    snsHandle: '',
-    notes: '',
-  };
+  const input = { ...EMPTY_CUSTOMER_INPUT, name, countryCode: context.locale.regionCode };
   return { id: context.generateId(), input };
 }
 

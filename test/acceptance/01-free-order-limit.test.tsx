@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, launchApp, press } from '../helpers/app';
+import { enterText, launchApp, pressControl } from '../helpers/app';
 import { listRows } from '../helpers/csvFiles';
 import { findHeading } from '../helpers/screenActions';
 import { createTestContext } from '../helpers/testContext';
@@ -14,13 +14,13 @@ test(
     const context = await createTestContext();
     await launchApp(context);
     for (let number = 1; number <= 30; number += 1) {
-      await press('New order');
+      await pressControl('New order');
       await enterText('Title', `Order ${number}`);
-      await press('Save');
+      await pressControl('Save');
       await screen.findByLabelText(`All, ${number}`);
     }
 
-    await press('New order');
+    await pressControl('New order');
 
     expect(await findHeading('Room for every order')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Title', { includeHiddenElements: true })).toBeNull();

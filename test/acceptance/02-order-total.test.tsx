@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { JAPAN_LOCALE } from '../fakes/deviceLocales';
-import { enterText, launchApp, press } from '../helpers/app';
+import { enterText, launchApp, pressControl } from '../helpers/app';
 import { createOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 
@@ -20,16 +20,16 @@ test('an opened order shows the sum of its items and shipping, less the discount
   });
   await launchApp(context);
 
-  await press(/Gift set/);
+  await pressControl(/Gift set/);
 
   expect(await screen.findByLabelText('Total, ¥4,000')).toBeOnTheScreen();
 });
 
 test('the form updates its total while amounts are typed', async () => {
   await launchApp(await createTestContext({ locale: YEN_IN_ENGLISH }));
-  await press('New order');
-  await press('Add item');
-  await press('Custom item');
+  await pressControl('New order');
+  await pressControl('Add item');
+  await pressControl('Custom item');
 
   await enterText('Price of item 1', '1500');
   await enterText('Quantity of item 1', '2');

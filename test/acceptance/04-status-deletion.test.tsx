@@ -7,7 +7,7 @@ import {
   SHIPPED_STATUS_ID,
 } from '../../src/domain/statuses';
 import { deleteStatus } from '../../src/services/statuses/deleteStatus';
-import { chooseOption, launchApp, listTexts, openTab, press } from '../helpers/app';
+import { chooseOption, launchApp, listTexts, openTab, pressControl } from '../helpers/app';
 import { createOrder, createStatus } from '../helpers/records';
 import { openSettingsRow } from '../helpers/screenActions';
 import { createTestContext } from '../helpers/testContext';
@@ -22,12 +22,12 @@ async function launchWithCustomStatus() {
 
 async function openStatus(name) {
   await openSettingsRow(/^Statuses$/);
-  await press(name);
+  await pressControl(name);
 }
 
 async function deleteCustomStatus() {
   await openStatus(/Awaiting Payment/);
-  await press('Delete status');
+  await pressControl('Delete status');
   await chooseOption('Received');
 }
 
@@ -54,7 +54,7 @@ test('the replacement picker says how many orders will move', async () => {
   await launchWithCustomStatus();
   await openStatus(/Awaiting Payment/);
 
-  await press('Delete status');
+  await pressControl('Delete status');
 
   expect(screen.getByText(/its 2 orders will move to/)).toBeOnTheScreen();
 });
@@ -62,11 +62,11 @@ test('the replacement picker says how many orders will move', async () => {
 test('closing the replacement picker deletes nothing', async () => {
   await launchWithCustomStatus();
   await openStatus(/Awaiting Payment/);
-  await press('Delete status');
+  await pressControl('Delete status');
 
-  await press('Close');
+  await pressControl('Close');
 
-  await press('Cancel');
+  await pressControl('Cancel');
   expect(screen.getByText('Awaiting Payment')).toBeOnTheScreen();
 });
 
@@ -74,7 +74,7 @@ test('Undo restores the status with its orders', async () => {
   await launchWithCustomStatus();
   await deleteCustomStatus();
 
-  await press('Undo');
+  await pressControl('Undo');
 
   await openTab('Orders');
   expect(screen.getByRole('button', { name: 'Awaiting Payment, 2' })).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { enterText, launchApp, press, setSwitch } from '../helpers/app';
+import { enterText, launchApp, pressControl, setSwitch } from '../helpers/app';
 import { findHeading } from '../helpers/screenActions';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
@@ -7,11 +7,11 @@ const DEFAULT_NOTIFICATION = { title: 'Gift set', fireAt: parseLocalTime('2026-1
 async function saveOrderWithDeadline() {
   const context = await createTestContext();
   await launchApp(context);
-  await press('New order');
+  await pressControl('New order');
   await enterText('Title', 'Gift set');
   await setSwitch('Deadline', true);
   await enterText('Due date', '2026-10-17');
-  await press('Save');
+  await pressControl('Save');
   return context;
 }
 
@@ -23,9 +23,9 @@ test('a free order gets one reminder, at 09:00 on the day before its deadline', 
 
 test('a second reminder opens the Upgrade sheet instead of being scheduled', async () => {
   const { notifications } = await saveOrderWithDeadline();
-  await press(/^Gift set/);
+  await pressControl(/^Gift set/);
 
-  await press('Add reminder');
+  await pressControl('Add reminder');
 
   expect(await findHeading('Never miss a deadline')).toBeOnTheScreen();
   expect(await notifications.listPending()).toMatchObject([DEFAULT_NOTIFICATION]);

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { enterText, launchApp, press, runAndRender } from '../helpers/app';
+import { enterText, launchApp, pressControl, runAndRender } from '../helpers/app';
 import { createProContext } from '../helpers/proTier';
 import { findButton, openSettingsRow } from '../helpers/screenActions';
 import { parseLocalTime } from '../helpers/testContext';
@@ -11,11 +11,11 @@ async function saveCustomReminder() {
   const context = await createProContext();
   await launchApp(context);
   await openSettingsRow(/^Reminders/);
-  await press('New custom reminder');
+  await pressControl('New custom reminder');
   await enterText('Title', 'Buy ribbon');
   await enterText('Remind on', '2026-10-15');
   await enterText('Remind on, time', '10:00');
-  await press('Save');
+  await pressControl('Save');
   await findButton(/^Buy ribbon/);
   await waitFor(async () => expect(await context.notifications.listPending()).toHaveLength(1));
   return context;

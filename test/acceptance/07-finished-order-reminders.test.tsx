@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { chooseOption, launchApp, press } from '../helpers/app';
+import { chooseOption, launchApp, pressControl } from '../helpers/app';
 import { listRows } from '../helpers/csvFiles';
 import { createOrder } from '../helpers/records';
 import { findButton } from '../helpers/screenActions';
@@ -12,8 +12,8 @@ async function shipOrderWithPendingReminder() {
   await createOrder(context, { title: 'Gift set', deadline: parseLocalTime('2026-10-17T17:00') });
   await launchApp(context);
   await waitFor(async () => expect(await context.notifications.listPending()).toHaveLength(1));
-  await press(/^Gift set/);
-  await press('Status: Received');
+  await pressControl(/^Gift set/);
+  await pressControl('Status: Received');
   await chooseOption('Shipped');
   return context;
 }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, openTab, press } from '../helpers/app';
+import { launchApp, openTab, pressControl } from '../helpers/app';
 import { US_CUSTOMER } from '../helpers/printing';
 import { createCustomer } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
@@ -10,8 +10,8 @@ async function openAddressPreview() {
   await createCustomer(context, US_CUSTOMER);
   await launchApp(context);
   await openTab('Customers');
-  await press(/Maya Okafor/);
-  await press('Print address');
+  await pressControl(/Maya Okafor/);
+  await pressControl('Print address');
   return context;
 }
 
@@ -26,7 +26,7 @@ test('the preview shows the name, the address and the postal code', async () => 
 test('Print opens the system print dialog with that address', async () => {
   const { printer } = await openAddressPreview();
 
-  await press('Print');
+  await pressControl('Print');
 
   await waitFor(() => expect(printer.printedJobs).toHaveLength(1));
   expect(printer.printedJobs[0].html).toMatch(/Maya Okafor.*12 Birch Row.*78701/s);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, launchApp, listTexts, openTab, press } from '../helpers/app';
+import { enterText, launchApp, listTexts, openTab, pressControl } from '../helpers/app';
 import { createCustomer, createOrder, createProduct } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 
@@ -40,7 +40,7 @@ describe('customers', () => {
     await openCustomers();
     await enterText('Search customers', 'nobody');
 
-    await press('Clear search');
+    await pressControl('Clear search');
 
     expect(listTexts(CUSTOMER_NAMES)).toHaveLength(2);
   });

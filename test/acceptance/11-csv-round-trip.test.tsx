@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPickedFile } from '../fakes/fakeFilePicker';
-import { answerDialog, chooseOption, launchApp, openTab, press } from '../helpers/app';
+import { answerDialog, chooseOption, launchApp, openTab, pressControl } from '../helpers/app';
 import { createOrder } from '../helpers/records';
 import { findButton, openSettingsRow } from '../helpers/screenActions';
 import { createTestContext } from '../helpers/testContext';
@@ -17,25 +17,25 @@ test('an export restores a deleted order, with all totals identical', async () =
   await launchApp(context);
 
   await openSettingsRow(/^Backup and restore/);
-  await press(/^Export CSV backup/);
+  await pressControl(/^Export CSV backup/);
   await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
 
   await openTab('Orders');
-  await press(/^Order 3/);
-  await press('More');
-  await press('Delete order');
+  await pressControl(/^Order 3/);
+  await pressControl('More');
+  await pressControl('Delete order');
   await answerDialog(context, 'Delete');
   await screen.findByLabelText('All, 4');
 
   const zipBytes = fileStorage.readFile(sharing.sharedFiles[0].uri);
   filePicker.nextFiles = [createPickedFile('backup.zip', zipBytes)];
   await openTab('Settings');
-  await press(/^Restore from a backup/);
-  await press('Choose backup');
+  await pressControl(/^Restore from a backup/);
+  await pressControl('Choose backup');
   await chooseOption(/^Replace/);
-  await press('Restore backup');
+  await pressControl('Restore backup');
   await screen.findByText('Backup restored');
-  await press('Done');
+  await pressControl('Done');
   await openTab('Orders');
 
   expect(await screen.findByLabelText('All, 5')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeCloudAccount } from '../fakes/fakeCloudAccount';
-import { enterText, launchApp, openTab, press, runAndRender } from '../helpers/app';
+import { enterText, launchApp, openTab, pressControl, runAndRender } from '../helpers/app';
 import { findButton, listImageUris } from '../helpers/screenActions';
 import { createTestContext } from '../helpers/testContext';
 
@@ -14,12 +14,12 @@ async function launchDevice(account, errorCode = null) {
 }
 
 async function createProductWithPhoto() {
-  await press('New product');
+  await pressControl('New product');
   await enterText('Name', 'Moss vase');
-  await press('Add photo');
-  await press('Take photo');
+  await pressControl('Add photo');
+  await pressControl('Take photo');
   await findButton('Photo 1');
-  await press('Save');
+  await pressControl('Save');
   await findButton(/^Moss vase/);
 }
 
@@ -31,7 +31,7 @@ test('in airplane mode, a product saves and its photo displays', async () => {
   const phone = await launchDevice(new FakeCloudAccount(), 'networkUnavailable');
 
   await createProductWithPhoto();
-  await press(/^Moss vase/);
+  await pressControl(/^Moss vase/);
 
   expect(await readDisplayedPhotos(phone)).toEqual([phone.photoSource.jpegBytes]);
 });
@@ -47,7 +47,7 @@ test('after reconnecting, the product and its photo appear on a second device', 
   await runAndRender(() => phone.networkMonitor.reconnect());
   await screen.findByText(/^Up to date/);
   const tablet = await launchDevice(account);
-  await press(/^Moss vase/);
+  await pressControl(/^Moss vase/);
 
   await waitFor(async () =>
     expect(await readDisplayedPhotos(tablet)).toEqual([phone.photoSource.jpegBytes]),

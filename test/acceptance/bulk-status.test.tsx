@@ -12,7 +12,7 @@ import {
   chooseOption,
   launchApp,
   openTab,
-  press,
+  pressControl,
   runAndRender,
 } from '../helpers/app';
 import { createCustomer, createOrder } from '../helpers/records';
@@ -31,16 +31,16 @@ describe('selected orders', () => {
   async function selectOrders(titles) {
     const context = await createShop();
     await launchApp(context);
-    await press('More for orders');
-    await press('Select orders');
-    for (const title of titles) await press(new RegExp(title), 'checkbox');
+    await pressControl('More for orders');
+    await pressControl('Select orders');
+    for (const title of titles) await pressControl(new RegExp(title), 'checkbox');
     return context;
   }
 
   test('move to the chosen status, and the others stay', async () => {
     await selectOrders(['Blue mug', 'Green mug']);
 
-    await press('Status');
+    await pressControl('Status');
     await chooseOption('Shipped');
 
     expect(screen.getByRole('button', { name: 'Shipped, 2' })).toBeOnTheScreen();
@@ -49,10 +49,10 @@ describe('selected orders', () => {
 
   test('each return to their own status with Undo', async () => {
     await selectOrders(['Blue mug', 'Green mug']);
-    await press('Status');
+    await pressControl('Status');
     await chooseOption('Shipped');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getRow('Blue mug')).toHaveTextContent(/Received/);
     expect(getRow('Green mug')).toHaveTextContent(/In Progress/);
@@ -61,8 +61,8 @@ describe('selected orders', () => {
   test('print their packing slips as one job', async () => {
     const { printer } = await selectOrders(['Blue mug', 'Green mug']);
 
-    await press('Packing slips');
-    await press('Print');
+    await pressControl('Packing slips');
+    await pressControl('Print');
 
     expect(printer.printedJobs.map(({ html }) => [...new Set(html.match(/\w+ mug/g))])).toEqual([
       ['Blue mug', 'Green mug'],
@@ -71,10 +71,10 @@ describe('selected orders', () => {
 
   test('stay selected after printing', async () => {
     await selectOrders(['Blue mug', 'Green mug']);
-    await press('Packing slips');
-    await press('Print');
+    await pressControl('Packing slips');
+    await pressControl('Print');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
@@ -83,10 +83,10 @@ describe('selected orders', () => {
     const context = await selectOrders(['Blue mug', 'Green mug']);
 
     await openTab('Customers');
-    await press(/Sakura Crafts/);
-    await press(/Blue mug/);
-    await press('More');
-    await press('Delete order');
+    await pressControl(/Sakura Crafts/);
+    await pressControl(/Blue mug/);
+    await pressControl('More');
+    await pressControl('Delete order');
     await answerDialog(context, 'Delete');
 
     await openTab('Orders');
@@ -96,7 +96,7 @@ describe('selected orders', () => {
   test('offer no action once the last one is deselected', async () => {
     await selectOrders(['Blue mug']);
 
-    await press(/Blue mug/, 'checkbox');
+    await pressControl(/Blue mug/, 'checkbox');
 
     expect(screen.getByRole('button', { name: 'Status' })).toBeDisabled();
   });
@@ -121,7 +121,7 @@ describe('a swipe', () => {
     await launchApp(await createShop());
     await swipeRow('Green mug');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getRow('Green mug')).toHaveTextContent(/In Progress/);
   });

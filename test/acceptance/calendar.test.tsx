@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, launchApp, listTexts, press } from '../helpers/app';
+import { enterText, launchApp, listTexts, pressControl } from '../helpers/app';
 import { createOrder } from '../helpers/records';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
@@ -18,7 +18,7 @@ async function openCalendar() {
     await createOrder(context, { title, deadline: parseLocalTime(deadline) });
   }
   await launchApp(context);
-  await press('Calendar');
+  await pressControl('Calendar');
 }
 
 test('the calendar opens on today, with its orders', async () => {
@@ -37,7 +37,7 @@ test('a day with an overdue order says so', async () => {
 test('a day lists the orders due from its first to its last minute', async () => {
   await openCalendar();
 
-  await press('Oct 20, 2026, 2 orders');
+  await pressControl('Oct 20, 2026, 2 orders');
 
   expect(listTexts(/ mug$/)).toEqual(['Early mug', 'Midnight mug']);
 });
@@ -45,7 +45,7 @@ test('a day lists the orders due from its first to its last minute', async () =>
 test('a day without deadlines says so', async () => {
   await openCalendar();
 
-  await press('Oct 21, 2026');
+  await pressControl('Oct 21, 2026');
 
   expect(screen.getByText('Nothing is due on this day.')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ test('a day without deadlines says so', async () => {
 test('the next month shows its own deadlines', async () => {
   await openCalendar();
 
-  await press('Next month');
+  await pressControl('Next month');
 
   expect(screen.getByRole('heading', { name: 'November 2026' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Nov 3, 2026, 1 order')).toBeOnTheScreen();
@@ -61,9 +61,9 @@ test('the next month shows its own deadlines', async () => {
 
 test('Today returns from another month', async () => {
   await openCalendar();
-  await press('Previous month');
+  await pressControl('Previous month');
 
-  await press('Today');
+  await pressControl('Today');
 
   expect(screen.getByRole('button', { name: /^Oct 14, 2026/ })).toBeSelected();
 });
@@ -71,16 +71,16 @@ test('Today returns from another month', async () => {
 test('an order of the day opens its detail', async () => {
   await openCalendar();
 
-  await press(/Evening mug/);
+  await pressControl(/Evening mug/);
 
   expect(screen.getByRole('heading', { name: 'Evening mug' })).toBeOnTheScreen();
 });
 
 test('an order started from a day is due that day at 17:00', async () => {
   await openCalendar();
-  await press('Oct 21, 2026');
+  await pressControl('Oct 21, 2026');
 
-  await press('Add order');
+  await pressControl('Add order');
 
   expect(screen.getByLabelText('Due date')).toHaveDisplayValue('2026-10-21');
   expect(screen.getByLabelText('Due date, time')).toHaveDisplayValue('17:00');
@@ -88,11 +88,11 @@ test('an order started from a day is due that day at 17:00', async () => {
 
 test('an order started from a day is listed there once saved', async () => {
   await openCalendar();
-  await press('Oct 21, 2026');
-  await press('Add order');
+  await pressControl('Oct 21, 2026');
+  await pressControl('Add order');
 
   await enterText('Title', 'Birthday mug');
-  await press('Save');
+  await pressControl('Save');
 
   expect(listTexts(/ mug$/)).toEqual(['Birthday mug']);
 });

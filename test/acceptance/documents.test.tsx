@@ -8,7 +8,7 @@ import {
   enterText,
   launchApp,
   openTab,
-  press,
+  pressControl,
   relaunchApp,
   takeLoggedErrors,
 } from '../helpers/app';
@@ -28,8 +28,8 @@ async function createShop({ locale = US_LOCALE, paidAmount = 0 } = {}) {
 }
 
 async function openDocuments() {
-  await press(/Mug set/);
-  await press('Documents');
+  await pressControl(/Mug set/);
+  await pressControl('Documents');
 }
 
 async function launchOnDocuments(options?) {
@@ -46,9 +46,9 @@ function getPreviewText() {
 }
 
 async function enterDocumentNumber(text) {
-  await press(/^No\. /);
+  await pressControl(/^No\. /);
   await enterText('Document number', text);
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('the packing slip names the customer and the items', async () => {
@@ -92,8 +92,8 @@ test('a payment recorded from the empty receipt fills it', async () => {
   await launchOnDocuments();
   await openTab('Receipt');
 
-  await press('Record payment');
-  await press('Save');
+  await pressControl('Record payment');
+  await pressControl('Save');
 
   expect(getPreviewText()).toContain('Amount received $68.00');
 });
@@ -106,7 +106,7 @@ test.each([
   await launchOnDocuments({ paidAmount: 2000 });
   await openTab(kindLabel);
 
-  await press('Language: English');
+  await pressControl('Language: English');
   await chooseOption('日本語');
 
   expect(getPreviewText()).toContain(expectedTitle);
@@ -116,10 +116,10 @@ test('the sender and the footer appear on the invoice once entered', async () =>
   await launchOnDocuments();
   await openTab('Invoice');
 
-  await press('Add sender');
+  await pressControl('Add sender');
   await enterText('Your name or shop name', 'Juniper Clay Studio');
   await enterText('Document footer', 'Account 000123');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getPreviewText()).toMatch(/Juniper Clay Studio.*Account 000123/);
 });
@@ -130,7 +130,7 @@ test.each([
 ])('Print opens the print dialog with %s paper', async (_paperName, locale, pageSize) => {
   const { printer } = await launchOnDocuments({ locale });
 
-  await press('Print');
+  await pressControl('Print');
 
   expect(printer.printedJobs).toMatchObject([{ pageSize }]);
 });
@@ -139,7 +139,7 @@ test('Save as PDF shares the chosen document', async () => {
   const { sharing } = await launchOnDocuments();
   await openTab('Invoice');
 
-  await press('Save as PDF');
+  await pressControl('Save as PDF');
 
   expect(sharing.sharedFiles).toMatchObject([
     { mimeType: 'application/pdf', uri: expect.stringMatching(/Invoice.*0001\.pdf$/) },
@@ -150,7 +150,7 @@ test('a failure to print is shown', async () => {
   const context = await launchOnDocuments();
   context.printer.canRender = false;
 
-  await press('Print');
+  await pressControl('Print');
 
   expect(screen.getByRole('status')).toHaveTextContent(/That didn’t work/);
   expect(takeLoggedErrors(context)).toEqual([expect.stringContaining('cannot render')]);
@@ -176,7 +176,7 @@ describe('the document number', () => {
 
   test('stays once it is printed', async () => {
     const context = await launchOnDocuments();
-    await press('Print');
+    await pressControl('Print');
     await saveDocumentNumber(context, await createOrder(context, { title: 'Vase' }), '0050');
 
     await relaunchApp(context);
@@ -203,10 +203,10 @@ describe('the document number', () => {
 
   test('is unchanged when its edit is discarded', async () => {
     const context = await launchOnDocuments();
-    await press('No. 0001');
+    await pressControl('No. 0001');
     await enterText('Document number', '9');
 
-    await press('Close');
+    await pressControl('Close');
     await answerDialog(context, 'Discard');
 
     expect(screen.getByRole('button', { name: 'No. 0001' })).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { countOrders } from '../../src/database/queries/orderLists';
 import { SHIPPED_STATUS_ID } from '../../src/domain/statuses';
-import { enterText, launchApp, press } from '../helpers/app';
+import { enterText, launchApp, pressControl } from '../helpers/app';
 import { createNumberedOrders } from '../helpers/proTier';
 import { createCustomer, createOrder, readOrderInput, recordPayment } from '../helpers/records';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
@@ -22,21 +22,21 @@ async function openOriginal({ otherOrderCount = 0 } = {}) {
   await createNumberedOrders(context, otherOrderCount);
   await launchApp(context);
   await enterText('Search orders', 'Cafe cups');
-  await press(/Maya Okafor/);
+  await pressControl(/Maya Okafor/);
   return { context, orderId };
 }
 
 async function startDuplicate(options?) {
   const original = await openOriginal(options);
-  await press('More');
-  await press('Duplicate order');
+  await pressControl('More');
+  await pressControl('Duplicate order');
   return original;
 }
 
 async function openSavedDuplicate() {
   await startDuplicate();
-  await press('Save');
-  await press('View');
+  await pressControl('Save');
+  await pressControl('View');
 }
 
 test('a duplicate has the same customer and lines', async () => {
@@ -81,7 +81,7 @@ test('editing the lines of a duplicate leaves the original unchanged', async () 
   const { context, orderId } = await startDuplicate();
 
   await enterText('Quantity of Espresso cup', '12');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await countOrders(context.database)).toBe(2);
   expect((await readOrderInput(context, orderId)).items).toMatchObject([{ quantity: 6 }]);
@@ -90,7 +90,7 @@ test('editing the lines of a duplicate leaves the original unchanged', async () 
 test('a cancelled duplicate creates no order', async () => {
   const { context } = await startDuplicate();
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await countOrders(context.database)).toBe(1);
 });

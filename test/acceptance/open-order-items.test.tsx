@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { SHIPPED_STATUS_ID } from '../../src/domain/statuses';
-import { launchApp, listTexts, press } from '../helpers/app';
+import { launchApp, listTexts, pressControl } from '../helpers/app';
 import { createOrder, createProduct } from '../helpers/records';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
@@ -33,8 +33,8 @@ async function createShop() {
 
 async function openToMake(context) {
   await launchApp(context);
-  await press('More for orders');
-  await press('To make');
+  await pressControl('More for orders');
+  await pressControl('To make');
 }
 
 test('a product sums its quantities over the open orders', async () => {
@@ -67,7 +67,7 @@ test.each([
 ])('%s leads to its open orders', async (itemName, expectedTitles) => {
   await openToMake(await createShop());
 
-  await press(new RegExp(itemName));
+  await pressControl(new RegExp(itemName));
 
   expect(listTexts(/^\w+ order$/)).toEqual(expectedTitles);
 });

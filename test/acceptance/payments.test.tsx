@@ -8,7 +8,7 @@ import {
   getFieldError,
   launchApp,
   listTexts,
-  press,
+  pressControl,
 } from '../helpers/app';
 import { createOrder, recordPayment } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
@@ -19,7 +19,7 @@ describe('an order of $100', () => {
     const orderId = await createOrder(context, { items: [{ unitPrice: 10_000 }] });
     for (const amount of paymentAmounts) await recordPayment(context, orderId, { amount });
     await launchApp(context);
-    await press(/Mug set/);
+    await pressControl(/Mug set/);
     return { context, orderId };
   }
 
@@ -33,7 +33,7 @@ describe('an order of $100', () => {
   test('offers the remaining amount for a new payment', async () => {
     await openOrder([3000]);
 
-    await press('Record payment');
+    await pressControl('Record payment');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('70.00');
   });
@@ -44,22 +44,22 @@ describe('an order of $100', () => {
     ['112.5', 'Overpaid by $12.50'],
   ])('after a payment of %s shows "%s"', async (amountText, expectedText) => {
     await openOrder();
-    await press('Record payment');
+    await pressControl('Record payment');
 
     await enterText('Amount', amountText);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('stores the chosen date and method of a payment', async () => {
     const { context, orderId } = await openOrder();
-    await press('Record payment');
+    await pressControl('Record payment');
 
     await enterText('Date paid', '2026-10-10');
-    await press(/Method/);
+    await pressControl(/Method/);
     await chooseOption('Bank transfer');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await listOrderPayments(context.database, orderId)).toMatchObject([
       { amount: 10_000, paymentDate: '2026-10-10', paymentMethod: 'bankTransfer' },
@@ -72,29 +72,29 @@ describe('an order of $100', () => {
     ['abc', 'Enter an amount like 12.50.'],
   ])('refuses the payment amount "%s"', async (amountText, expectedError) => {
     await openOrder();
-    await press('Record payment');
+    await pressControl('Record payment');
 
     await enterText('Amount', amountText);
-    await press('Save');
+    await pressControl('Save');
 
     expect(getFieldError('Amount')).toHaveTextContent(expectedError);
   });
 
   test('updates its balance when a payment is edited', async () => {
     await openOrder([3000]);
-    await press(/Oct 3 · Card/);
+    await pressControl(/Oct 3 · Card/);
 
     await enterText('Amount', '45');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('$55.00 still due')).toBeOnTheScreen();
   });
 
   test('shows no balance once its only payment is removed', async () => {
     await openOrder([3000]);
-    await press(/Oct 3 · Card/);
+    await pressControl(/Oct 3 · Card/);
 
-    await press('Remove payment');
+    await pressControl('Remove payment');
 
     expect(screen.getByRole('button', { name: 'Record payment' })).toBeOnTheScreen();
     expect(screen.queryByText(/still due/)).toBeNull();
@@ -102,10 +102,10 @@ describe('an order of $100', () => {
 
   test('gets a removed payment back with Undo', async () => {
     await openOrder([3000]);
-    await press(/Oct 3 · Card/);
-    await press('Remove payment');
+    await pressControl(/Oct 3 · Card/);
+    await pressControl('Remove payment');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('$70.00 still due')).toBeOnTheScreen();
   });
@@ -127,8 +127,8 @@ describe('Balance due', () => {
       if (paidAmount) await recordPayment(context, orderId, { amount: paidAmount });
     }
     await launchApp(context);
-    await press('More for orders');
-    await press('Balance due');
+    await pressControl('More for orders');
+    await pressControl('Balance due');
   }
 
   test('lists only the orders that are still owed', async () => {

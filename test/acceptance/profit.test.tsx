@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, launchApp, openTab, press } from '../helpers/app';
+import { enterText, launchApp, openTab, pressControl } from '../helpers/app';
 import { createOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 
@@ -40,17 +40,17 @@ test('Sales says how many lines have no cost', async () => {
 test('the cost of a product carries over to the order that uses it', async () => {
   await launchApp(await createTestContext());
   await openTab('Products');
-  await press('New product');
+  await pressControl('New product');
   await enterText('Name', 'Stoneware mug');
   await enterText('Price', '34');
   await enterText('Your cost', '9.5');
-  await press('Save');
+  await pressControl('Save');
 
   await openTab('Orders');
-  await press('New order');
-  await press('Add item');
-  await press(/Stoneware mug/);
-  await press('Save');
+  await pressControl('New order');
+  await pressControl('Add item');
+  await pressControl(/Stoneware mug/);
+  await pressControl('Save');
 
   await openTab('Sales');
   expect(screen.getByLabelText(/profit, \$24\.50/i)).toBeOnTheScreen();
@@ -61,12 +61,12 @@ test.each([
   ['0', /profit, \$34\.00/i],
 ])('a cost of %s typed on a line counts toward the profit', async (costText, expectedLabel) => {
   await launchWithItems([{ name: 'Mug', unitPrice: 3400 }]);
-  await press(/Mug set/);
-  await press('Edit');
+  await pressControl(/Mug set/);
+  await pressControl('Edit');
 
   await fireEvent(screen.getByLabelText('Price of Mug'), 'focus');
   await enterText('Cost of Mug', costText);
-  await press('Save');
+  await pressControl('Save');
 
   await openTab('Sales');
   expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();

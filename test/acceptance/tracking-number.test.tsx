@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, launchApp, press } from '../helpers/app';
+import { enterText, launchApp, pressControl } from '../helpers/app';
 import { createOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 
@@ -8,17 +8,17 @@ async function openOrder() {
   const context = await createTestContext();
   await createOrder(context, { title: 'Blue mug' });
   await launchApp(context);
-  await press(/Blue mug/);
+  await pressControl(/Blue mug/);
   return context;
 }
 
 test('a tracking number entered in the form is copied from the detail', async () => {
   const context = await openOrder();
-  await press('Edit');
+  await pressControl('Edit');
   await enterText('Tracking number', 'EJ123456789JP');
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Copy tracking number EJ123456789JP');
+  await pressControl('Copy tracking number EJ123456789JP');
 
   expect(context.clipboard.text).toBe('EJ123456789JP');
 });
@@ -26,10 +26,10 @@ test('a tracking number entered in the form is copied from the detail', async ()
 test('a tracking number can be added from the detail', async () => {
   await openOrder();
 
-  await press('More');
-  await press('Add tracking number');
+  await pressControl('More');
+  await pressControl('Add tracking number');
   await enterText('Tracking number', 'EJ123456789JP');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('EJ123456789JP')).toBeOnTheScreen();
 });

@@ -47,19 +47,19 @@ export async function relaunchApp(context) {
   await launchApp(context);
 }
 
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await runAndRender();
 }
 
 /** On iOS a tab has the role of a button. */
 export function openTab(name: string) {
-  return press(name);
+  return pressControl(name);
 }
 
 /** Presses an option of a picker. */
 export function chooseOption(name: string | RegExp) {
-  return press(name, 'radio');
+  return pressControl(name, 'radio');
 }
 
 export async function enterText(label: string | RegExp, text: string) {

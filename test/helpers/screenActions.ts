@@ -1,7 +1,7 @@
 /** Steps and queries that the tests of several screens share. */
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openTab, press, runAndRender } from './app';
+import { launchApp, openTab, pressControl, runAndRender } from './app';
 
 export function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
@@ -18,13 +18,13 @@ export function getRow(title: string) {
 /** Launches the app, and edits the order with the default title. */
 export async function openOrderForm(context) {
   await launchApp(context);
-  await press(/Mug set/);
-  await press('Edit');
+  await pressControl(/Mug set/);
+  await pressControl('Edit');
 }
 
 export async function openSettingsRow(name: RegExp) {
   await openTab('Settings');
-  await press(name);
+  await pressControl(name);
 }
 
 export async function returnToForeground({ appLifecycle }) {

@@ -9,7 +9,7 @@ import {
   launchApp,
   listTexts,
   openTab,
-  press,
+  pressControl,
 } from '../helpers/app';
 import { createCustomer, createOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
@@ -20,7 +20,7 @@ async function openCustomer(fields = {}, orders = []) {
   for (const order of orders) await createOrder(context, { customerId, ...order });
   await launchApp(context);
   await openTab('Customers');
-  await press(/Maya Okafor/);
+  await pressControl(/Maya Okafor/);
   return context;
 }
 
@@ -29,7 +29,7 @@ describe('the form', () => {
     const context = await createTestContext();
     await launchApp(context);
     await openTab('Customers');
-    await press('Add customer');
+    await pressControl('Add customer');
     await enterText('Name', 'Maya Okafor');
     return context;
   }
@@ -41,9 +41,9 @@ describe('the form', () => {
     await enterText('City', 'Austin');
     await enterText('State or region', 'TX');
     await enterText('Postal code', '78701');
-    await press('Save');
+    await pressControl('Save');
 
-    await press(/Maya Okafor/);
+    await pressControl(/Maya Okafor/);
     expect(screen.getByText('12 Birch Row Austin, TX 78701')).toBeOnTheScreen();
   });
 
@@ -55,7 +55,7 @@ describe('the form', () => {
     await startNewCustomer();
 
     await enterText(label, text);
-    await press('Save');
+    await pressControl('Save');
 
     expect(getFieldError(label)).toHaveTextContent(expectedError);
     expect(screen.getByLabelText(label)).toHaveProp('value', text);
@@ -66,7 +66,7 @@ describe('the form', () => {
 
     await enterText('Name', '');
     await enterText('Postal code', 'SW1A 1AA');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getAllByRole('alert')).toHaveLength(2);
   });
@@ -74,9 +74,9 @@ describe('the form', () => {
   test('clears the error of a postal code with letters when the country uses them', async () => {
     await startNewCustomer();
     await enterText('Postal code', 'SW1A 1AA');
-    await press('Save');
+    await pressControl('Save');
 
-    await press(/^Country/);
+    await pressControl(/^Country/);
     await enterText('Search countries', 'United Kingdom');
     await chooseOption(/United Kingdom/);
 
@@ -85,12 +85,12 @@ describe('the form', () => {
 
   test('lists the new customer although a search was open', async () => {
     await startNewCustomer();
-    await press('Save');
+    await pressControl('Save');
     await enterText('Search customers', 'maya');
 
-    await press('New customer');
+    await pressControl('New customer');
     await enterText('Name', 'Ann Lee');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: /Ann Lee/ })).toBeOnTheScreen();
   });
@@ -98,7 +98,7 @@ describe('the form', () => {
   test('asks before discarding the input', async () => {
     const context = await startNewCustomer();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(context.dialogs.openDialog).toMatchObject({ title: 'Discard your changes?' });
   });
@@ -106,9 +106,9 @@ describe('the form', () => {
   test('renames the customer on their orders too', async () => {
     await openCustomer({}, [{}]);
 
-    await press('Edit');
+    await pressControl('Edit');
     await enterText('Name', 'Maya Brandt');
-    await press('Save');
+    await pressControl('Save');
 
     await openTab('Orders');
     expect(screen.getByRole('button', { name: /Mug set/ })).toHaveTextContent(/Maya Brandt/);
@@ -139,7 +139,7 @@ describe('the detail', () => {
   ])('%s opens %s', async (buttonName, expectedUrl) => {
     const { links } = await openCustomer({ phone: '+1 (555) 010-0199', email: 'maya@example.com' });
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(links.openedUrls).toEqual([expectedUrl]);
   });
@@ -148,7 +148,7 @@ describe('the detail', () => {
     const { links } = await openCustomer({ phone: '555-0199' });
     links.canOpenUrls = false;
 
-    await press('Call');
+    await pressControl('Call');
 
     expect(screen.getByRole('status')).toHaveTextContent('This device can’t make calls.');
   });
@@ -164,9 +164,9 @@ describe('the detail', () => {
   test('starts an order for the customer', async () => {
     await openCustomer();
 
-    await press('New order for this customer');
+    await pressControl('New order for this customer');
     await enterText('Title', 'Green mug');
-    await press('Save');
+    await pressControl('Save');
 
     expect(listTexts(/ mug$/)).toEqual(['Green mug']);
   });
@@ -175,8 +175,8 @@ describe('the detail', () => {
 describe('deletion', () => {
   async function requestDeletion(orders) {
     const context = await openCustomer({}, orders);
-    await press('More');
-    await press('Delete customer');
+    await pressControl('More');
+    await pressControl('Delete customer');
     return context;
   }
 
@@ -202,7 +202,7 @@ describe('deletion', () => {
     await answerDialog(context, 'Delete and keep orders');
 
     await openTab('Orders');
-    await press(/Mug set/);
+    await pressControl(/Mug set/);
     expect(screen.getByText('No customer')).toBeOnTheScreen();
   });
 
@@ -210,7 +210,7 @@ describe('deletion', () => {
     const context = await requestDeletion([{}]);
     await answerDialog(context, 'Delete and keep orders');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     await openTab('Orders');
     expect(screen.getByRole('button', { name: /Mug set/ })).toHaveTextContent(/Maya Okafor/);

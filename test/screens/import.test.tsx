@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '../fakes/fakeFilePicker';
-import { answerDialog, chooseOption, launchApp, press } from '../helpers/app';
+import { answerDialog, chooseOption, launchApp, pressControl } from '../helpers/app';
 import { importFile, listRows, readImportFixture } from '../helpers/csvFiles';
 import { createNumberedOrders } from '../helpers/proTier';
 import { createProduct } from '../helpers/records';
@@ -23,8 +23,8 @@ async function chooseFile(source, file, existingContext?) {
   context.filePicker.nextFiles = [file];
   await launchApp(context);
   await openSettingsRow(/^Import from a marketplace/);
-  await press(source);
-  await press('Choose file');
+  await pressControl(source);
+  await pressControl('Choose file');
   return context;
 }
 
@@ -43,8 +43,8 @@ describe('a marketplace file', () => {
   test('has instructions for its download, reached from the empty order list', async () => {
     await launchApp(await createTestContext());
 
-    await press('Import from a marketplace');
-    await press(/^Etsy/);
+    await pressControl('Import from a marketplace');
+    await pressControl(/^Etsy/);
 
     expect(await screen.findByText(/set the CSV type to “Order Items”/)).toBeOnTheScreen();
   });
@@ -67,9 +67,9 @@ describe('a marketplace file', () => {
   test('adds its orders', async () => {
     await chooseFile(/^Etsy/, ETSY_FILE);
 
-    await press('Import 3 orders');
+    await pressControl('Import 3 orders');
     await findHeading('Import complete');
-    await press('Done');
+    await pressControl('Done');
 
     expect(await screen.findByText('3 of 30 free orders used')).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('a marketplace file', () => {
     const readBytes = () => deferred.promise.then(ETSY_FILE.readBytes);
     await chooseFile(/^Etsy/, { ...ETSY_FILE, readBytes });
 
-    await press('Stop');
+    await pressControl('Stop');
     await deferred.resolve();
 
     expect(await findButton('Choose file')).toBeOnTheScreen();
@@ -119,7 +119,7 @@ describe('the free limit', () => {
     const context = await chooseEtsyFileWithOrders(28);
     await screen.findByText(/^You have 2 of 30 free orders left/);
 
-    await press('Import 3 orders');
+    await pressControl('Import 3 orders');
 
     expect(await findHeading('Room for every order')).toBeOnTheScreen();
     expect(await listRows(context, 'orders')).toHaveLength(28);
@@ -127,9 +127,9 @@ describe('the free limit', () => {
 
   test('lets the import continue after a purchase', async () => {
     const context = await chooseEtsyFileWithOrders(28);
-    await press('Import 3 orders');
+    await pressControl('Import 3 orders');
 
-    await press('Buy for $9.99');
+    await pressControl('Buy for $9.99');
 
     expect(await findHeading('Import complete')).toBeOnTheScreen();
     expect(await listRows(context, 'orders')).toHaveLength(31);
@@ -140,10 +140,10 @@ describe('a file in another currency', () => {
   test('switches the currency of a device without amounts after a confirmation', async () => {
     const context = await chooseFile(/^minne/, MINNE_FILE);
 
-    await press('Import 3 orders');
+    await pressControl('Import 3 orders');
     await answerDialog(context, 'Change currency and import');
     await findHeading('Import complete');
-    await press('Done');
+    await pressControl('Done');
 
     expect(await findButton(/^Currency.*JPY/)).toBeOnTheScreen();
   });
@@ -151,7 +151,7 @@ describe('a file in another currency', () => {
   test('is not imported when the switch is declined', async () => {
     const context = await chooseFile(/^minne/, MINNE_FILE);
 
-    await press('Import 3 orders');
+    await pressControl('Import 3 orders');
     await answerDialog(context, 'Cancel');
 
     expect(await findButton('Import 3 orders')).toBeEnabled();
@@ -179,9 +179,9 @@ describe('another spreadsheet', () => {
   test('uses a column that was matched by hand', async () => {
     await chooseSpreadsheet('Order date,Thing,Unit price\n2026-03-04,Vase,12');
 
-    await press(/^Item name/);
+    await pressControl(/^Item name/);
     await chooseOption(/^Thing/);
-    await press('Preview');
+    await pressControl('Preview');
 
     expect(await findButton('Import 1 order')).toBeEnabled();
     expect(await screen.findByText('Vase')).toBeOnTheScreen();
@@ -189,12 +189,12 @@ describe('another spreadsheet', () => {
 
   test('keeps its matched columns on Back from the preview', async () => {
     await chooseSpreadsheet('Order date,Thing,Unit price\n2026-03-04,Vase,12');
-    await press(/^Item name/);
+    await pressControl(/^Item name/);
     await chooseOption(/^Thing/);
-    await press('Preview');
+    await pressControl('Preview');
     await findButton('Import 1 order');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findButton(/^Item name.*Thing/)).toBeOnTheScreen();
   });
@@ -206,9 +206,9 @@ describe('another spreadsheet', () => {
     const context = await chooseSpreadsheet(text);
 
     await findHeading('Match your columns');
-    await press(recordType);
-    await press('Preview');
-    await press(importLabel);
+    await pressControl(recordType);
+    await pressControl('Preview');
+    await pressControl(importLabel);
 
     await findHeading('Import complete');
     expect(await listRows(context, recordType.toLowerCase())).toHaveLength(1);
@@ -217,7 +217,7 @@ describe('another spreadsheet', () => {
   test('lists a rejected row with its line and reason', async () => {
     await chooseSpreadsheet(`${SHEET_HEADER}\n2026-03-04,Vase,12\n2026-03-05,Bowl,lots`);
 
-    await press('Preview');
+    await pressControl('Preview');
 
     const message = /^sheet\.csv, line 3: “lots” under “Unit price” isn’t an amount/;
     expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -227,8 +227,8 @@ describe('another spreadsheet', () => {
   test('asks for the encoding of text that is not UTF-8', async () => {
     await chooseSpreadsheet(`${SHEET_HEADER}\n2026-03-04,Café cup,12`, 'latin1');
 
-    await press(/^Windows-1252/);
-    await press('Preview');
+    await pressControl(/^Windows-1252/);
+    await pressControl('Preview');
 
     expect(await screen.findByText('Café cup')).toBeOnTheScreen();
   });
@@ -238,11 +238,11 @@ describe('another spreadsheet', () => {
     ['Apr 3, 2026', '2026-04-03'],
   ])('asks about an ambiguous date, and accepts %s', async (answer, orderDate) => {
     const context = await chooseSpreadsheet(`${SHEET_HEADER}\n03/04/2026,Vase,12`);
-    await press('Preview');
+    await pressControl('Preview');
     await findHeading('Which date is meant?');
 
-    await press(answer);
-    await press('Import 1 order');
+    await pressControl(answer);
+    await pressControl('Import 1 order');
 
     await findHeading('Import complete');
     expect(await listRows(context, 'orders')).toMatchObject([{ orderDate }]);

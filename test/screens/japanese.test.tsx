@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { JAPAN_LOCALE } from '../fakes/deviceLocales';
-import { enterText, getFieldError, launchApp, openTab, press } from '../helpers/app';
+import { enterText, getFieldError, launchApp, openTab, pressControl } from '../helpers/app';
 import { createOrder } from '../helpers/records';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
@@ -21,15 +21,15 @@ test('the five tabs follow the language of the device', async () => {
 
 test('an order typed with full-width digits is listed in yen, in a Japanese status', async () => {
   await launchApp(await createJapaneseContext());
-  await press('新しい注文');
+  await pressControl('新しい注文');
 
   await enterText('タイトル', '湯のみ');
-  await press('明細を追加');
-  await press('自由に入力');
+  await pressControl('明細を追加');
+  await pressControl('自由に入力');
   await enterText('明細1の品名', '茶碗');
   await enterText('茶碗の単価', '５０００');
   await enterText('茶碗の数量', '２');
-  await press('保存');
+  await pressControl('保存');
 
   expect(screen.getByRole('button', { name: /湯のみ/ })).toHaveTextContent(/¥10,000.*受付済み/);
 });
@@ -45,9 +45,9 @@ test('a deadline is written as a Japanese date', async () => {
 
 test('a validation error is in Japanese', async () => {
   await launchApp(await createJapaneseContext());
-  await press('新しい注文');
+  await pressControl('新しい注文');
 
-  await press('保存');
+  await pressControl('保存');
 
   expect(getFieldError('タイトル')).toHaveTextContent('入力してください。');
 });
@@ -56,7 +56,7 @@ test('a Japanese address is entered from the postal code down', async () => {
   await launchApp(await createJapaneseContext());
   await openTab('顧客');
 
-  await press('顧客を追加');
+  await pressControl('顧客を追加');
 
   const inputs = screen.getAllByLabelText(/郵便番号|都道府県|市区町村|番地|建物名/);
   expect(inputs.map((input) => input.props['aria-label'])).toEqual([

@@ -5,7 +5,7 @@ import {
   enterText,
   launchApp,
   openTab,
-  press,
+  pressControl,
   setSwitch,
   takeLoggedErrors,
 } from '../helpers/app';
@@ -29,28 +29,28 @@ async function launchWithCustomers(customers, settings = {}) {
 
 async function openOrderLabel(customer = US_CUSTOMER, settings = {}) {
   const context = await launchWithCustomers([customer], settings);
-  await press(/^Order 1/);
-  await press('Print address');
+  await pressControl(/^Order 1/);
+  await pressControl('Print address');
   return context;
 }
 
 async function openCustomerSheet(customers) {
   const context = await launchWithCustomers(customers);
   await openTab('Customers');
-  await press('Select customers');
-  for (const { name } of customers) await press(new RegExp(name), 'checkbox');
-  await press('Print labels');
+  await pressControl('Select customers');
+  for (const { name } of customers) await pressControl(new RegExp(name), 'checkbox');
+  await pressControl('Print labels');
   return context;
 }
 
 async function chooseLayout(name) {
-  await press(/^Layout/);
+  await pressControl(/^Layout/);
   await chooseOption(name);
 }
 
 async function printLabels({ printer }) {
   const jobCount = printer.printedJobs.length;
-  await press('Print');
+  await pressControl('Print');
   await waitFor(() => expect(printer.printedJobs).toHaveLength(jobCount + 1));
   return printer.printedJobs[jobCount];
 }
@@ -72,7 +72,7 @@ describe('without an address', () => {
     beforeEach(async () => {
       await launchWithCustomers([CUSTOMER_WITHOUT_ADDRESS]);
       await openTab(tabName);
-      await press(rowName);
+      await pressControl(rowName);
     });
 
     test('Print is disabled', async () => {
@@ -80,7 +80,7 @@ describe('without an address', () => {
     });
 
     test("the hint opens the customer's form", async () => {
-      await press(/Add an address to print a label/);
+      await pressControl(/Add an address to print a label/);
 
       expect(await findHeading('Edit customer')).toBeOnTheScreen();
     });
@@ -96,9 +96,9 @@ describe('without an address', () => {
   test('a customer who was left out gets a label once the address is added', async () => {
     await openCustomerSheet([US_CUSTOMER, CUSTOMER_WITHOUT_ADDRESS]);
 
-    await press(/^Ada Fern.*Add an address/);
+    await pressControl(/^Ada Fern.*Add an address/);
     await enterText('Street address', '4 Weaver Row');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await findLabel(/^Label 2: Ada Fern, 4 Weaver Row/)).toBeOnTheScreen();
   });
@@ -122,12 +122,12 @@ describe('a sheet', () => {
 
   test('of selected orders holds their customers', async () => {
     await launchWithCustomers([US_CUSTOMER, SECOND_CUSTOMER]);
-    await press('More for orders');
-    await press('Select orders');
-    await press(/^Order 1/, 'checkbox');
-    await press(/^Order 2/, 'checkbox');
+    await pressControl('More for orders');
+    await pressControl('Select orders');
+    await pressControl(/^Order 1/, 'checkbox');
+    await pressControl(/^Order 2/, 'checkbox');
 
-    await press('Labels');
+    await pressControl('Labels');
 
     expect(await findLabel(/^Label 1: Maya Okafor/)).toBeOnTheScreen();
     expect(await findLabel(/^Label 2: Owen Marsh/)).toBeOnTheScreen();
@@ -136,7 +136,7 @@ describe('a sheet', () => {
   test('starts at the tapped label', async () => {
     await openCustomerSheet([US_CUSTOMER, SECOND_CUSTOMER]);
 
-    await press('Label 5: empty');
+    await pressControl('Label 5: empty');
 
     expect(await findLabel(/^Label 5: Maya Okafor/)).toBeOnTheScreen();
     expect(await findLabel('Label 4: already used')).toBeOnTheScreen();
@@ -144,9 +144,9 @@ describe('a sheet', () => {
 
   test('continues on a second page', async () => {
     await openCustomerSheet([US_CUSTOMER, SECOND_CUSTOMER]);
-    await press('Label 12: empty');
+    await pressControl('Label 12: empty');
 
-    await press('Next sheet');
+    await pressControl('Next sheet');
 
     expect(await findLabel(/^Label 1: Owen Marsh/)).toBeOnTheScreen();
   });
@@ -157,9 +157,9 @@ describe('the options', () => {
     const context = await openOrderLabel();
     await chooseLayout(/Avery 5160/);
     await printLabels(context);
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Print address');
+    await pressControl('Print address');
 
     expect(await findButton(/^Layout.*Letter, 30 labels/)).toBeOnTheScreen();
   });
@@ -168,7 +168,7 @@ describe('the options', () => {
     const context = await openOrderLabel();
     const unalignedJob = await printLabels(context);
 
-    await press('Move text right');
+    await pressControl('Move text right');
 
     await screen.findByText('0.5 mm');
     expect(readFirstTextX(await printLabels(context))).toBeCloseTo(
@@ -188,7 +188,7 @@ describe('the options', () => {
   test('a chosen honorific is added to the name', async () => {
     await openOrderLabel();
 
-    await press(/^Honorific/);
+    await pressControl(/^Honorific/);
     await chooseOption('Dr');
 
     expect(await findLabel(/^Label 1: Dr Maya Okafor/)).toBeOnTheScreen();
@@ -205,7 +205,7 @@ describe('the options', () => {
   test('without a sender address, the sender row opens its form', async () => {
     await openOrderLabel();
 
-    await press(/^Include sender/);
+    await pressControl(/^Include sender/);
 
     expect(await findHeading('Sender address')).toBeOnTheScreen();
   });
@@ -215,7 +215,7 @@ describe('the output', () => {
   test('Save as PDF shares a file with the label', async () => {
     const { printer, sharing } = await openOrderLabel();
 
-    await press('Save as PDF');
+    await pressControl('Save as PDF');
 
     await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
     expect(sharing.sharedFiles[0].mimeType).toBe('application/pdf');
@@ -226,7 +226,7 @@ describe('the output', () => {
     const context = await openOrderLabel();
     context.printer.canRender = false;
 
-    await press('Print');
+    await pressControl('Print');
 
     expect(await screen.findByText(/^That didn’t work/)).toBeOnTheScreen();
     expect(takeLoggedErrors(context)).toEqual([expect.stringContaining('cannot render')]);

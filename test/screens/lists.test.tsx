@@ -1,7 +1,14 @@
 /** The search, the selection and the rows that the lists share. */
 import { screen } from '@testing-library/react-native';
 
-import { answerDialog, enterText, launchApp, listTexts, openTab, press } from '../helpers/app';
+import {
+  answerDialog,
+  enterText,
+  launchApp,
+  listTexts,
+  openTab,
+  pressControl,
+} from '../helpers/app';
 import { createCustomer, createOrder } from '../helpers/records';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
@@ -37,15 +44,15 @@ test('a customer who is deleted from another tab leaves the selection', async ()
   await createOrder(context, { title: 'Blue mug', customerId });
   await launchApp(context);
   await openTab('Customers');
-  await press('Select customers');
-  await press(/Maya Okafor/, 'checkbox');
-  await press(/Noah Bennett/, 'checkbox');
+  await pressControl('Select customers');
+  await pressControl(/Maya Okafor/, 'checkbox');
+  await pressControl(/Noah Bennett/, 'checkbox');
 
   await openTab('Orders');
-  await press(/Blue mug/);
-  await press(/Maya Okafor/);
-  await press('More');
-  await press('Delete customer');
+  await pressControl(/Blue mug/);
+  await pressControl(/Maya Okafor/);
+  await pressControl('More');
+  await pressControl('Delete customer');
   await answerDialog(context, context.dialogs.openDialog.confirmLabel);
 
   await openTab('Customers');
@@ -58,8 +65,8 @@ test('a deadline today names its day in a list that has no deadline sections', a
   await createOrder(context, { customerId, deadline: parseLocalTime('2026-10-14T17:00') });
   await launchApp(context);
 
-  await press(/^Sort by/);
-  await press('Total', 'radio');
+  await pressControl(/^Sort by/);
+  await pressControl('Total', 'radio');
 
   expect(screen.getByText(/^Today 5:00\sPM$/)).toBeOnTheScreen();
 });

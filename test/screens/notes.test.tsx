@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, press } from '../helpers/app';
+import { launchApp, pressControl } from '../helpers/app';
 import { createOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 
@@ -10,7 +10,7 @@ async function openOrderWithNotes(notes) {
   const context = await createTestContext();
   await createOrder(context, { title: 'Blue mug', notes });
   await launchApp(context);
-  await press(/Blue mug/);
+  await pressControl(/Blue mug/);
 }
 
 test('long notes are cut after 600 whole characters', async () => {
@@ -22,7 +22,7 @@ test('long notes are cut after 600 whole characters', async () => {
 test('Show all reveals the rest of long notes', async () => {
   await openOrderWithNotes(LONG_NOTES);
 
-  await press('Show all');
+  await pressControl('Show all');
 
   expect(screen.getByText(LONG_NOTES)).toBeOnTheScreen();
 });

@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { countOrders } from '../../src/database/queries/orderLists';
 import { SHIPPED_STATUS_ID } from '../../src/domain/statuses';
 import { GERMANY_LOCALE, JAPAN_LOCALE, US_LOCALE } from '../fakes/deviceLocales';
-import { chooseOption, enterText, launchApp, press, setSwitch } from '../helpers/app';
+import { chooseOption, enterText, launchApp, pressControl, setSwitch } from '../helpers/app';
 import { createCustomer, createOrder, createProduct, readOrderInput } from '../helpers/records';
 import { openOrderForm } from '../helpers/screenActions';
 import { createTestContext, parseLocalTime } from '../helpers/testContext';
 
 async function openNewOrder(context) {
   await launchApp(context);
-  await press('New order');
+  await pressControl('New order');
 }
 
 test('a new order appears in the list with its customer and total', async () => {
@@ -20,12 +20,12 @@ test('a new order appears in the list with its customer and total', async () => 
   await openNewOrder(context);
 
   await enterText('Title', 'Wedding gift');
-  await press(/^Customer/);
-  await press(/Maya Okafor/);
-  await press('Add item');
-  await press(/Stoneware mug/);
-  await press('One more Stoneware mug');
-  await press('Save');
+  await pressControl(/^Customer/);
+  await pressControl(/Maya Okafor/);
+  await pressControl('Add item');
+  await pressControl(/Stoneware mug/);
+  await pressControl('One more Stoneware mug');
+  await pressControl('Save');
 
   const row = screen.getByRole('button', { name: /Wedding gift/ });
   expect(row).toHaveTextContent(/\$68\.00.*Maya Okafor.*Received/);
@@ -36,16 +36,16 @@ describe('the customer', () => {
     const context = await createTestContext();
     await openNewOrder(context);
     await enterText('Title', 'Wedding gift');
-    await press(/^Customer/);
+    await pressControl(/^Customer/);
     await enterText('Search customers', 'Ann Lee');
-    await press('New customer “Ann Lee”');
+    await pressControl('New customer “Ann Lee”');
     return context;
   }
 
   test('can be created from the form, which keeps its input', async () => {
     await startNewCustomer();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: /^Customer/ })).toHaveTextContent(/Ann Lee/);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Wedding gift');
@@ -53,9 +53,9 @@ describe('the customer', () => {
 
   test('that was created from the form is saved with the order', async () => {
     await startNewCustomer();
-    await press('Save');
+    await pressControl('Save');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: /Wedding gift/ })).toHaveTextContent(/Ann Lee/);
   });
@@ -65,11 +65,11 @@ describe('the customer', () => {
     const orderId = await createOrder(context);
     await openOrderForm(context);
 
-    await press(/^Customer/);
-    await press('New customer');
+    await pressControl(/^Customer/);
+    await pressControl('New customer');
     await enterText('Name', 'Ann Lee');
-    await press('Save');
-    await press('Save');
+    await pressControl('Save');
+    await pressControl('Save');
 
     expect((await readOrderInput(context, orderId)).customerId).not.toBeNull();
     expect(await countOrders(context.database)).toBe(1);
@@ -80,9 +80,9 @@ describe('the customer', () => {
     const orderId = await createOrder(context, { customerId: await createCustomer(context) });
     await openOrderForm(context);
 
-    await press(/^Customer/);
-    await press('No customer');
-    await press('Save');
+    await pressControl(/^Customer/);
+    await pressControl('No customer');
+    await pressControl('Save');
 
     expect(await readOrderInput(context, orderId)).toMatchObject({ customerId: null });
   });
@@ -95,7 +95,7 @@ describe('the lines', () => {
     await createProduct(context, { name: 'Retired mug', active: false });
     await openNewOrder(context);
 
-    await press('Add item');
+    await pressControl('Add item');
 
     expect(screen.getByText('Current mug')).toBeOnTheScreen();
     expect(screen.queryByText('Retired mug')).toBeNull();
@@ -103,10 +103,10 @@ describe('the lines', () => {
 
   test('take searched text as a custom item', async () => {
     await openNewOrder(await createTestContext());
-    await press('Add item');
+    await pressControl('Add item');
 
     await enterText('Search products', 'Engraving');
-    await press('Add “Engraving” as a custom item');
+    await pressControl('Add “Engraving” as a custom item');
 
     expect(screen.getByLabelText('Name of item 1')).toHaveDisplayValue('Engraving');
   });
@@ -118,9 +118,9 @@ describe('the lines', () => {
     });
     await openOrderForm(context);
 
-    await press('One fewer Mug');
-    await press('Remove Mug');
-    await press('Save');
+    await pressControl('One fewer Mug');
+    await pressControl('Remove Mug');
+    await pressControl('Save');
 
     expect((await readOrderInput(context, orderId)).items).toMatchObject([
       { name: 'Bowl', quantity: 3, unitPrice: 2200 },
@@ -138,7 +138,7 @@ describe('the lines', () => {
     await openOrderForm(context);
 
     await enterText('Price of Mug', priceText);
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readOrderInput(context, orderId)).items).toMatchObject([
       { unitPrice: expectedPrice },
@@ -151,7 +151,7 @@ describe('the lines', () => {
     await openOrderForm(context);
 
     await enterText('Quantity of Mug', '2');
-    await press('Save');
+    await pressControl('Save');
 
     expect((await readOrderInput(context, orderId)).items).toMatchObject([{ unitPrice: 532_354 }]);
   });
@@ -164,9 +164,9 @@ describe('the dates', () => {
     const orderId = await createOrder(context, { orderDate: '2026-03-01' });
     await openOrderForm(context);
 
-    await press('Save');
-    await press('Edit');
-    await press('Save');
+    await pressControl('Save');
+    await pressControl('Edit');
+    await pressControl('Save');
 
     expect(screen.getByText('Ordered Mar 1')).toBeOnTheScreen();
     expect(await readOrderInput(context, orderId)).toMatchObject({ orderDate: '2026-03-01' });
@@ -188,7 +188,7 @@ describe('the dates', () => {
     await setSwitch('Deadline', true);
     await enterText('Due date', '2026-11-02');
     await enterText('Due date, time', '09:30');
-    await press('Save');
+    await pressControl('Save');
 
     const { deadline } = await readOrderInput(context, orderId);
     expect(deadline).toBe(parseLocalTime('2026-11-02T09:30'));
@@ -200,7 +200,7 @@ describe('the dates', () => {
     await openOrderForm(context);
 
     await setSwitch('Deadline', false);
-    await press('Save');
+    await pressControl('Save');
 
     expect(await readOrderInput(context, orderId)).toMatchObject({ deadline: null });
   });
@@ -211,7 +211,7 @@ describe('the dates', () => {
     await openOrderForm(context);
 
     await enterText('Shipped date', '2026-10-09');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Shipped Fri, Oct 9')).toBeOnTheScreen();
   });
@@ -221,9 +221,9 @@ describe('the dates', () => {
     const orderId = await createOrder(context, { statusId: SHIPPED_STATUS_ID });
     await openOrderForm(context);
 
-    await press(/^Status/);
+    await pressControl(/^Status/);
     await chooseOption('In Progress');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await readOrderInput(context, orderId)).toMatchObject({ shippedAt: null });
   });

@@ -12,7 +12,7 @@ import {
   enterText,
   getFieldError,
   launchApp,
-  press,
+  pressControl,
   runAndRender,
   takeLoggedErrors,
 } from '../helpers/app';
@@ -42,7 +42,7 @@ describe('invalid input', () => {
     await openFormWithLine();
 
     await enterText(label, text);
-    await press('Save');
+    await pressControl('Save');
 
     expect(getFieldError(label)).toHaveTextContent(expectedError);
     expect(screen.getByLabelText(label)).toHaveProp('value', text);
@@ -53,7 +53,7 @@ describe('invalid input', () => {
 
     await enterText('Title', '');
     await enterText('Discount', 'abc');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getFieldError('Title')).toHaveTextContent('This can’t be empty.');
     expect(getFieldError('Discount')).toHaveTextContent('Enter an amount like 12.50.');
@@ -62,7 +62,7 @@ describe('invalid input', () => {
   test('loses its error once it is corrected', async () => {
     await openFormWithLine();
     await enterText('Title', '');
-    await press('Save');
+    await pressControl('Save');
 
     await enterText('Title', 'Tea set');
 
@@ -73,11 +73,11 @@ describe('invalid input', () => {
     const context = await createTestContext();
     await createProduct(context, { name: 'Stoneware mug' });
     await launchApp(context);
-    await press('New order');
-    await press('Save');
+    await pressControl('New order');
+    await pressControl('Save');
 
-    await press('Add item');
-    await press(/Stoneware mug/);
+    await pressControl('Add item');
+    await pressControl(/Stoneware mug/);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Stoneware mug');
     expect(screen.queryByRole('alert')).toBeNull();
@@ -96,11 +96,11 @@ describe('a full disk', () => {
   async function saveOnFullDisk() {
     const context = await createTestContext();
     await launchApp(context);
-    await press('New order');
+    await pressControl('New order');
     await enterText('Title', 'Wedding gift');
     await enterText('Notes', LONG_NOTES);
     await limitPageCount(context, 1);
-    await press('Save');
+    await pressControl('Save');
     expect(takeLoggedErrors(context)).toEqual([expect.stringContaining('disk is full')]);
     return context;
   }
@@ -123,7 +123,7 @@ describe('a full disk', () => {
     const context = await saveOnFullDisk();
     await limitPageCount(context, 100_000);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: /Wedding gift/ })).toBeOnTheScreen();
   });
@@ -132,7 +132,7 @@ describe('a full disk', () => {
 test('two quick taps on Save create one order', async () => {
   const context = await createTestContext();
   await launchApp(context);
-  await press('New order');
+  await pressControl('New order');
   await enterText('Title', 'Wedding gift');
   const saveButton = screen.getByRole('button', { name: 'Save' });
 
@@ -151,7 +151,7 @@ describe('while the form is open', () => {
     await enterText('Title', 'Tea set');
     await deleteRecord(context, { tableName: 'orders', id });
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('heading', { name: 'Tea set' })).toBeOnTheScreen();
   });
@@ -164,7 +164,7 @@ describe('while the form is open', () => {
     await deleteRecord(context, record);
     await eraseRecord(context, record);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('status')).toHaveTextContent(/erased for good in the meantime/);
   });
@@ -177,7 +177,7 @@ describe('while the form is open', () => {
     await enterText('Title', 'Tea set');
     await deleteStatus(context, statusId, IN_PROGRESS_STATUS_ID);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await readOrderInput(context, orderId)).toMatchObject({
       title: 'Tea set',
@@ -190,9 +190,9 @@ describe('Cancel', () => {
   async function cancelEditedForm() {
     const context = await createTestContext();
     await launchApp(context);
-    await press('New order');
+    await pressControl('New order');
     await enterText('Title', 'Wedding gift');
-    await press('Cancel');
+    await pressControl('Cancel');
     return context;
   }
 
@@ -201,7 +201,7 @@ describe('Cancel', () => {
     await createOrder(context, { items: [{}], deadline: parseLocalTime('2026-10-20T17:00') });
     await openOrderForm(context);
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.queryByLabelText('Title')).toBeNull();
   });
@@ -226,10 +226,10 @@ describe('Cancel', () => {
     const context = await createTestContext();
     await createOrder(context, { items: [{ name: 'Mug' }] });
     await openOrderForm(context);
-    await press('One fewer Mug');
-    await press('Remove Mug');
+    await pressControl('One fewer Mug');
+    await pressControl('Remove Mug');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(context.dialogs.openDialog).toMatchObject({ title: 'Discard your changes?' });
   });
@@ -238,7 +238,7 @@ describe('Cancel', () => {
 test('swiping an edited form down asks before discarding it', async () => {
   const context = await createTestContext();
   await launchApp(context);
-  await press('New order');
+  await pressControl('New order');
   await enterText('Title', 'Wedding gift');
 
   // The native modal reports a prevented dismissal with this event.

@@ -9,7 +9,7 @@ import {
   listHeadings,
   listTexts,
   openTab,
-  press,
+  pressControl,
   runAndRender,
   takeLoggedErrors,
 } from '../helpers/app';
@@ -32,7 +32,7 @@ describe('the list', () => {
   test('offers to add the first order', async () => {
     await launchWithOrders([]);
 
-    await press('Add order');
+    await pressControl('Add order');
 
     expect(screen.getByRole('heading', { name: 'New order' })).toBeOnTheScreen();
   });
@@ -88,7 +88,7 @@ describe('the list', () => {
       { title: 'Cheap mug', deadline: '2026-10-16T17:00', items: [{ unitPrice: 500 }] },
     ]);
 
-    await press('Sort by: Deadline');
+    await pressControl('Sort by: Deadline');
     await chooseOption(sortName);
 
     expect(listTexts(/ mug$/)).toEqual(expectedTitles);
@@ -97,7 +97,7 @@ describe('the list', () => {
   test('has a section for each status when sorted by status', async () => {
     await launchWithOrders([{ statusId: SHIPPED_STATUS_ID }, {}]);
 
-    await press('Sort by: Deadline');
+    await pressControl('Sort by: Deadline');
     await chooseOption('Status');
 
     expect(listHeadings()).toEqual(['Orders', 'Received', 'Shipped']);
@@ -127,7 +127,7 @@ describe('as the clock advances', () => {
 
   test('an open detail becomes overdue', async () => {
     const context = await launchWithOrders([{ deadline: '2026-10-14T17:00' }]);
-    await press(/Mug set/);
+    await pressControl(/Mug set/);
 
     await setTime(context, '2026-10-14T17:01');
 
@@ -141,18 +141,18 @@ describe('the detail', () => {
     const customerId = await createCustomer(context, { name: 'Maya Okafor' });
     await createOrder(context, { customerId, ...fields });
     await launchApp(context);
-    await press(/Mug set/);
+    await pressControl(/Mug set/);
     return context;
   }
 
   async function shipOrder() {
-    await press('Status: Received');
+    await pressControl('Status: Received');
     await chooseOption('Shipped');
   }
 
   async function requestDeletion() {
-    await press('More');
-    await press('Delete order');
+    await pressControl('More');
+    await pressControl('Delete order');
   }
 
   test('shows the lines, the deadline and the notes', async () => {
@@ -170,7 +170,7 @@ describe('the detail', () => {
   test('leads to the customer', async () => {
     await openOrder();
 
-    await press(/Maya Okafor/);
+    await pressControl(/Maya Okafor/);
 
     expect(screen.getByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
   });
@@ -187,7 +187,7 @@ describe('the detail', () => {
     await openOrder();
     await shipOrder();
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByRole('button', { name: 'Status: Received' })).toBeOnTheScreen();
   });
@@ -226,7 +226,7 @@ describe('the detail', () => {
     await requestDeletion();
     await answerDialog(context, 'Delete');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByRole('button', { name: /Mug set/ })).toBeOnTheScreen();
   });
@@ -234,8 +234,8 @@ describe('the detail', () => {
   test('says that the order was deleted from another tab', async () => {
     const context = await openOrder();
     await openTab('Customers');
-    await press(/Maya Okafor/);
-    await press(/Mug set/);
+    await pressControl(/Maya Okafor/);
+    await pressControl(/Mug set/);
     await requestDeletion();
     await answerDialog(context, 'Delete');
 
@@ -249,7 +249,7 @@ describe('the detail', () => {
     const context = await launchWithOrders([{}]);
     await sql`ALTER TABLE reminders RENAME TO unreadableReminders`.execute(context.database);
 
-    await press(/Mug set/);
+    await pressControl(/Mug set/);
 
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     expect(takeLoggedErrors(context)).toEqual([expect.stringContaining('no such table')]);
@@ -258,10 +258,10 @@ describe('the detail', () => {
   test('loads with Try again after a read error', async () => {
     const context = await launchWithOrders([{}]);
     await sql`ALTER TABLE orderItems RENAME TO unreadableItems`.execute(context.database);
-    await press(/Mug set/);
+    await pressControl(/Mug set/);
     await sql`ALTER TABLE unreadableItems RENAME TO orderItems`.execute(context.database);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('heading', { name: 'Mug set' })).toBeOnTheScreen();
     expect(takeLoggedErrors(context)).toEqual([expect.stringContaining('no such table')]);

@@ -5,7 +5,7 @@ import {
   enterText,
   launchApp,
   openTab,
-  press,
+  pressControl,
   takeLoggedErrors,
 } from '../helpers/app';
 import { listRows } from '../helpers/csvFiles';
@@ -23,13 +23,13 @@ async function createOrderContext(photoCount = 0) {
 
 async function openOrder(context) {
   await launchApp(context);
-  await press(/^Gift set/);
+  await pressControl(/^Gift set/);
   return context;
 }
 
 async function openViewer(photoCount, photoName = 'Photo 1') {
   const context = await openOrder(await createOrderContext(photoCount));
-  await press(photoName);
+  await pressControl(photoName);
   return context;
 }
 
@@ -37,14 +37,14 @@ async function openNewProduct() {
   const context = await createTestContext();
   await launchApp(context);
   await openTab('Products');
-  await press('New product');
+  await pressControl('New product');
   await enterText('Name', 'Moss vase');
   return context;
 }
 
 async function addPhotos(origin = 'Choose from library') {
-  await press('Add photo');
-  await press(origin);
+  await pressControl('Add photo');
+  await pressControl(origin);
 }
 
 /** Selects two images, and returns the deferred that the encoding of the second one waits for. */
@@ -69,7 +69,7 @@ describe('adding photos', () => {
     await createRecord(context);
     await launchApp(context);
     await openTab(tabName);
-    await press(/Moss/);
+    await pressControl(/Moss/);
 
     await addPhotos('Take photo');
 
@@ -101,7 +101,7 @@ describe('adding photos', () => {
     photoSource.isPermissionDenied = true;
     await addPhotos('Take photo');
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(links.openedUrls).toEqual(['app-settings:']);
   });
@@ -153,7 +153,7 @@ describe('the viewer', () => {
     await openViewer(3, 'Photo 2');
     await screen.findByText('2 of 3');
 
-    await press('Next photo');
+    await pressControl('Next photo');
 
     expect(await screen.findByText('3 of 3')).toBeOnTheScreen();
   });
@@ -161,11 +161,11 @@ describe('the viewer', () => {
   test('saves a caption, which then names the tile', async () => {
     await openViewer(1);
 
-    await press('Add a caption');
+    await pressControl('Add a caption');
     await fireEvent.changeText(await screen.findByDisplayValue(''), 'Glaze sample');
-    await press('Save');
+    await pressControl('Save');
     await findButton('Caption: Glaze sample');
-    await press('Close');
+    await pressControl('Close');
 
     expect(await findButton('Glaze sample')).toBeOnTheScreen();
   });
@@ -173,7 +173,7 @@ describe('the viewer', () => {
   test('shows the remaining photo after a deletion', async () => {
     await openViewer(2, 'Photo 2');
 
-    await press('Delete photo');
+    await pressControl('Delete photo');
 
     expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
   });
@@ -181,7 +181,7 @@ describe('the viewer', () => {
   test('closes when the only photo is deleted', async () => {
     await openViewer(1);
 
-    await press('Delete photo');
+    await pressControl('Delete photo');
 
     expect(await findHeading('Gift set')).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Photo 1' })).toBeNull());
@@ -189,10 +189,10 @@ describe('the viewer', () => {
 
   test('brings a deleted photo back on Undo', async () => {
     await openViewer(2);
-    await press('Delete photo');
+    await pressControl('Delete photo');
     await screen.findByText('1 of 1');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
   });
@@ -202,7 +202,7 @@ describe('the viewer', () => {
     context.fileStorage.files.clear();
     await openOrder(context);
 
-    await press('Photo 1');
+    await pressControl('Photo 1');
 
     expect(await screen.findByText('Not on this device yet')).toBeOnTheScreen();
   });
@@ -214,7 +214,7 @@ describe('the form of a new product', () => {
     await addPhotos();
     await findButton('Photo 1');
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await answerDialog(context, 'Discard');
 
     await waitFor(() => expect(context.fileStorage.files.size).toBe(0));
@@ -225,7 +225,7 @@ describe('the form of a new product', () => {
     const deferred = delaySecondImage(context);
     await addPhotos();
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await answerDialog(context, 'Discard');
     await deferred.resolve();
 
@@ -237,7 +237,7 @@ describe('the form of a new product', () => {
     const deferred = delaySecondImage(context);
     await addPhotos();
 
-    await press('Save');
+    await pressControl('Save');
     await deferred.resolve();
 
     await findButton(/^Moss vase/);
@@ -248,11 +248,11 @@ describe('the form of a new product', () => {
     const context = await openNewProduct();
     await addPhotos();
 
-    await press('Photo 1');
-    await press('Add a caption');
+    await pressControl('Photo 1');
+    await pressControl('Add a caption');
     await enterText('Caption', 'Before glazing');
-    await press('Save');
-    await press('Save');
+    await pressControl('Save');
+    await pressControl('Save');
 
     expect(await listRows(context, 'photos')).toMatchObject([{ caption: 'Before glazing' }]);
   });
@@ -262,9 +262,9 @@ describe('the form of a new product', () => {
     context.photoSource.selectedImages = ['readable', 'readable'];
     await addPhotos();
 
-    await press('Photo 2');
-    await press('Remove');
-    await press('Save');
+    await pressControl('Photo 2');
+    await pressControl('Remove');
+    await pressControl('Save');
 
     await waitFor(() => expect(context.fileStorage.files.size).toBe(1));
     expect(await listRows(context, 'photos')).toHaveLength(1);
@@ -293,8 +293,8 @@ describe('a product’s first photo', () => {
   test('is its thumbnail in the product picker', async () => {
     const expectedUri = await launchWithProduct();
 
-    await press('New order');
-    await press('Add item');
+    await pressControl('New order');
+    await pressControl('Add item');
 
     const row = await findButton(/^Moss vase/);
     await waitFor(() => expect(listImageUris(row)).toEqual([expectedUri]));
@@ -303,7 +303,7 @@ describe('a product’s first photo', () => {
   test('is its thumbnail in an order line', async () => {
     const expectedUri = await launchWithProduct();
 
-    await press(/^Gift set/);
+    await pressControl(/^Gift set/);
 
     await waitFor(() => expect(listImageUris(screen.root)).toEqual([expectedUri]));
   });

@@ -10,7 +10,7 @@ import {
   launchApp,
   listTexts,
   openTab,
-  press,
+  pressControl,
   runAndRender,
   setSwitch,
   takeLoggedErrors,
@@ -22,7 +22,7 @@ describe('a new product', () => {
   async function startNewProduct() {
     await launchApp(await createTestContext());
     await openTab('Products');
-    await press('Add product');
+    await pressControl('Add product');
     await enterText('Name', 'Stoneware mug');
   }
 
@@ -32,7 +32,7 @@ describe('a new product', () => {
     await enterText('Price', '34.5');
     await enterText('Category', 'Tableware');
     await enterText('SKU', 'MUG-01');
-    await press('Save');
+    await pressControl('Save');
 
     const row = screen.getByRole('button', { name: /Stoneware mug/ });
     expect(row).toHaveTextContent(/\$34\.50.*Tableware · MUG-01/);
@@ -46,7 +46,7 @@ describe('a new product', () => {
     await startNewProduct();
 
     await enterText(label, text);
-    await press('Save');
+    await pressControl('Save');
 
     expect(getFieldError(label)).toHaveTextContent(expectedError);
     expect(screen.getByLabelText(label)).toHaveProp('value', text);
@@ -55,12 +55,12 @@ describe('a new product', () => {
   test('loses the error of a price with decimals when the chosen currency has them', async () => {
     await launchApp(await createTestContext({ locale: { ...JAPAN_LOCALE, language: 'en' } }));
     await openTab('Products');
-    await press('Add product');
+    await pressControl('Add product');
     await enterText('Name', 'Stoneware mug');
     await enterText('Price', '12.50');
-    await press('Save');
+    await pressControl('Save');
 
-    await press(/^Currency/);
+    await pressControl(/^Currency/);
     await chooseOption(/USD/);
 
     expect(screen.queryByRole('alert')).toBeNull();
@@ -70,9 +70,9 @@ describe('a new product', () => {
     await startNewProduct();
     await enterText('Price', '10000');
 
-    await press(/^Currency/);
+    await pressControl(/^Currency/);
     await chooseOption(/JPY/);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: /Stoneware mug/ })).toHaveTextContent(/¥10,000/);
   });
@@ -90,19 +90,19 @@ describe('a product that has been ordered', () => {
     await createOrder(context, { title: 'Other order' });
     await launchApp(context);
     await openTab('Products');
-    await press(/Stoneware mug/);
+    await pressControl(/Stoneware mug/);
     return context;
   }
 
   async function deleteProduct(context) {
-    await press('More');
-    await press('Delete product');
+    await pressControl('More');
+    await pressControl('Delete product');
     await answerDialog(context, 'Delete');
   }
 
   async function openOrder() {
     await openTab('Orders');
-    await press(/Cafe order/);
+    await pressControl(/Cafe order/);
   }
 
   test('shows its stock note and its sales', async () => {
@@ -115,7 +115,7 @@ describe('a product that has been ordered', () => {
   test('leads to its orders', async () => {
     await openProduct();
 
-    await press('Orders with this product');
+    await pressControl('Orders with this product');
 
     expect(listTexts(/^\w+ order$/)).toEqual(['Cafe order']);
   });
@@ -123,28 +123,28 @@ describe('a product that has been ordered', () => {
   test('offers no change of currency in its form', async () => {
     await openProduct();
 
-    await press('Edit');
+    await pressControl('Edit');
 
     expect(screen.queryByRole('button', { name: /^Currency/ })).toBeNull();
   });
 
   test('says that it is inactive once switched off', async () => {
     await openProduct();
-    await press('Edit');
+    await pressControl('Edit');
 
     await setSwitch('Active', false);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/This product is inactive/)).toBeOnTheScreen();
   });
 
   test('changes no order when it is edited', async () => {
     await openProduct();
-    await press('Edit');
+    await pressControl('Edit');
 
     await enterText('Name', 'Tall mug');
     await enterText('Price', '40');
-    await press('Save');
+    await pressControl('Save');
 
     await openOrder();
     expect(screen.getByText('Stoneware mug')).toBeOnTheScreen();
@@ -163,7 +163,7 @@ describe('a product that has been ordered', () => {
   test('returns with Undo after its deletion', async () => {
     await deleteProduct(await openProduct());
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByRole('button', { name: /Stoneware mug/ })).toBeOnTheScreen();
   });
@@ -213,7 +213,7 @@ describe('the list', () => {
     await openTab('Products');
     await sql`ALTER TABLE unreadableProducts RENAME TO products`.execute(context.database);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Stoneware mug')).toBeOnTheScreen();
     expect(takeLoggedErrors(context)).toEqual([expect.stringContaining('no such table')]);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/domain/dates';
 import { deleteRecord } from '../../src/services/trash/deleteRecord';
-import { answerDialog, launchApp, openTab, press } from '../helpers/app';
+import { answerDialog, launchApp, openTab, pressControl } from '../helpers/app';
 import { createCustomer, createOrder, createProduct, recordPayment } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
 
@@ -21,7 +21,7 @@ async function createShopWithDeletedOrder() {
 async function openRecentlyDeleted(context) {
   await launchApp(context);
   await openTab('Settings');
-  await press('Recently deleted');
+  await pressControl('Recently deleted');
 }
 
 test('a deleted record shows its kind and the days that remain', async () => {
@@ -45,11 +45,11 @@ test('a record deleted more than 30 days ago is not offered', async () => {
 test('a restored order has its customer, lines and payments', async () => {
   await openRecentlyDeleted(await createShopWithDeletedOrder());
 
-  await press(/Mug set/);
-  await press('Restore');
+  await pressControl(/Mug set/);
+  await pressControl('Restore');
 
   await openTab('Orders');
-  await press(/Mug set/);
+  await pressControl(/Mug set/);
   expect(screen.getByText('Maya Okafor')).toBeOnTheScreen();
   expect(screen.getByText('2 × $34.00')).toBeOnTheScreen();
   expect(screen.getByText('$48.00 still due')).toBeOnTheScreen();
@@ -63,8 +63,8 @@ test.each([
   await deleteRecord(context, { tableName, id: await createRecord(context, { name: 'Juniper' }) });
   await openRecentlyDeleted(context);
 
-  await press(/Juniper/);
-  await press('Restore');
+  await pressControl(/Juniper/);
+  await pressControl('Restore');
 
   await openTab(tabName);
   expect(screen.getByRole('button', { name: /Juniper/ })).toBeOnTheScreen();
@@ -75,8 +75,8 @@ test('restoring an order at the free limit opens the Upgrade sheet', async () =>
   for (let index = 0; index < 30; index += 1) await createOrder(context, { title: 'Vase' });
   await openRecentlyDeleted(context);
 
-  await press(/Mug set/);
-  await press('Restore');
+  await pressControl(/Mug set/);
+  await pressControl('Restore');
 
   expect(screen.getByRole('heading', { name: 'Room for every order' })).toBeOnTheScreen();
 });
@@ -87,8 +87,8 @@ test.each([
 ])('answering Erase now with %s leaves "%s"', async (buttonLabel, expectedText) => {
   const context = await createShopWithDeletedOrder();
   await openRecentlyDeleted(context);
-  await press(/Mug set/);
-  await press('Erase now');
+  await pressControl(/Mug set/);
+  await pressControl('Erase now');
 
   await answerDialog(context, buttonLabel);
 

@@ -6,7 +6,7 @@ import {
   enterText,
   launchApp,
   openTab,
-  press,
+  pressControl,
   runAndRender,
   setSwitch,
 } from '../helpers/app';
@@ -37,7 +37,7 @@ async function createOrderContext(permission = 'granted') {
 
 async function openOrder(context) {
   await launchApp(context);
-  await press(/^Gift set/);
+  await pressControl(/^Gift set/);
 }
 
 async function openReminders(context) {
@@ -61,9 +61,9 @@ describe('an order’s reminders', () => {
     const context = await createOrderContext();
     await openOrder(context);
 
-    await press('Add reminder');
-    await press('3 days before');
-    await press('Save');
+    await pressControl('Add reminder');
+    await pressControl('3 days before');
+    await pressControl('Save');
 
     expect(await findButton(/^3 days before/)).toBeOnTheScreen();
     await waitForPendingTimes(context, ['2026-10-17T09:00', '2026-10-19T09:00']);
@@ -73,9 +73,9 @@ describe('an order’s reminders', () => {
     const context = await createOrderContext();
     await openOrder(context);
 
-    await press(DEFAULT_REMINDER);
+    await pressControl(DEFAULT_REMINDER);
     await enterText('Remind on, time', '14:30');
-    await press('Save');
+    await pressControl('Save');
 
     await waitForPendingTimes(context, ['2026-10-19T14:30']);
   });
@@ -84,9 +84,9 @@ describe('an order’s reminders', () => {
     const context = await createOrderContext();
     await openOrder(context);
 
-    await press(DEFAULT_REMINDER);
+    await pressControl(DEFAULT_REMINDER);
     await enterText('Remind on', '2026-10-14');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Choose a time in the future.');
     await waitForPendingTimes(context, ['2026-10-19T09:00']);
@@ -96,8 +96,8 @@ describe('an order’s reminders', () => {
     const context = await createOrderContext();
     await openOrder(context);
 
-    await press(DEFAULT_REMINDER);
-    await press('Remove reminder');
+    await pressControl(DEFAULT_REMINDER);
+    await pressControl('Remove reminder');
 
     expect(await screen.findByText('No reminders')).toBeOnTheScreen();
     await waitForPendingTimes(context, []);
@@ -105,11 +105,11 @@ describe('an order’s reminders', () => {
 
   test('Undo brings a removed reminder back', async () => {
     await openOrder(await createOrderContext());
-    await press(DEFAULT_REMINDER);
-    await press('Remove reminder');
+    await pressControl(DEFAULT_REMINDER);
+    await pressControl('Remove reminder');
     await screen.findByText('No reminders');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await findButton(DEFAULT_REMINDER)).toBeOnTheScreen();
   });
@@ -121,7 +121,7 @@ describe('an order’s reminders', () => {
     }
     await openOrder(context);
 
-    await press('Add reminder');
+    await pressControl('Add reminder');
 
     expect(await screen.findByText('An order can have up to 10 reminders.')).toBeOnTheScreen();
   });
@@ -131,7 +131,7 @@ describe('the Reminders screen', () => {
   test('opens from an order', async () => {
     await openOrder(await createOrderContext());
 
-    await press('All reminders');
+    await pressControl('All reminders');
 
     expect(await findHeading('Upcoming')).toBeOnTheScreen();
   });
@@ -161,11 +161,11 @@ describe('the Reminders screen', () => {
   test('links a custom reminder to an order', async () => {
     await openReminders(await createOrderContext());
 
-    await press('New custom reminder');
+    await pressControl('New custom reminder');
     await enterText('Title', 'Buy ribbon');
-    await press(/^Order.*None/);
-    await press(/^Gift set/);
-    await press('Save');
+    await pressControl(/^Order.*None/);
+    await pressControl(/^Gift set/);
+    await pressControl('Save');
 
     expect(await findButton(/^Buy ribbon.*Gift set/)).toBeOnTheScreen();
   });
@@ -173,8 +173,8 @@ describe('the Reminders screen', () => {
   test('requires a title for a custom reminder', async () => {
     await openReminders(await createProContext());
 
-    await press('New custom reminder');
-    await press('Save');
+    await pressControl('New custom reminder');
+    await pressControl('Save');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('This can’t be empty.');
   });
@@ -182,7 +182,7 @@ describe('the Reminders screen', () => {
   test('changes the default offset', async () => {
     await openReminders(await createProContext());
 
-    await press(/^When/);
+    await pressControl(/^When/);
     await chooseOption('3 days before');
     await openTab('Settings');
 
@@ -213,7 +213,7 @@ describe('notification permission', () => {
     const context = await createOrderContext('undetermined');
     await openOrder(context);
 
-    await press('Allow notifications');
+    await pressControl('Allow notifications');
 
     await waitForPendingTimes(context, ['2026-10-19T09:00']);
   });
@@ -223,9 +223,9 @@ describe('notification permission', () => {
     context.notifications.promptAnswer = 'denied';
     await openReminders(context);
 
-    await press('New custom reminder');
+    await pressControl('New custom reminder');
     await enterText('Title', 'Buy ribbon');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText(DENIED_BANNER)).toBeOnTheScreen();
     expect(screen.getByText(NOT_DELIVERED)).toBeOnTheScreen();
@@ -236,7 +236,7 @@ describe('notification permission', () => {
     const context = await createOrderContext('denied');
     await openOrder(context);
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(context.links.openedUrls).toEqual(['app-settings:']);
   });
@@ -287,7 +287,7 @@ describe('tapping a notification', () => {
   test('closes a sheet that would cover its order', async () => {
     const context = await createOrderContext();
     await launchApp(context);
-    await press('More for orders');
+    await pressControl('More for orders');
     await findButton(/^To make/);
 
     await tapNotification(context);
@@ -299,7 +299,7 @@ describe('tapping a notification', () => {
   test('keeps a form with unsaved changes unless they are discarded', async () => {
     const context = await createOrderContext();
     await launchApp(context);
-    await press('New order');
+    await pressControl('New order');
     await enterText('Title', 'Tea bowls');
 
     await tapNotification(context);

@@ -8,7 +8,7 @@ import {
   launchApp,
   listTexts,
   openTab,
-  press,
+  pressControl,
   takeLoggedErrors,
 } from '../helpers/app';
 import { exportTexts, exportZip, listRows, toPickedFiles } from '../helpers/csvFiles';
@@ -46,15 +46,15 @@ async function openBackupScreen(context) {
 async function chooseBackup(context, files) {
   context.filePicker.nextFiles = files;
   await openBackupScreen(context);
-  await press(/^Restore from a backup/);
-  await press('Choose backup');
+  await pressControl(/^Restore from a backup/);
+  await pressControl('Choose backup');
   return context;
 }
 
 async function restoreAndOpenOrders() {
-  await press('Restore backup');
+  await pressControl('Restore backup');
   await findHeading('Backup restored');
-  await press('Done');
+  await pressControl('Done');
   await openTab('Orders');
 }
 
@@ -62,7 +62,7 @@ describe('export', () => {
   test('shares one ZIP with the CSV files', async () => {
     const { sharing, fileStorage } = await openBackupScreen(await createShop());
 
-    await press(/^Export CSV backup/);
+    await pressControl(/^Export CSV backup/);
 
     await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
     expect(Object.keys(unzipSync(fileStorage.readFile(sharing.sharedFiles[0].uri)))).toEqual(
@@ -81,7 +81,7 @@ describe('export', () => {
     const context = await openBackupScreen(await createShop());
     context.fileStorage.isFull = true;
 
-    await press(/^Export CSV backup/);
+    await pressControl(/^Export CSV backup/);
 
     expect(await screen.findByText(/^This device’s storage is full/)).toBeOnTheScreen();
     expect(takeLoggedErrors(context)).toEqual([expect.stringContaining('no space left')]);
@@ -163,7 +163,7 @@ describe('restore', () => {
     const slowFile = { ...file, readBytes: () => deferred.promise.then(file.readBytes) };
     await chooseBackup(await createTestContext(), [slowFile]);
 
-    await press('Stop');
+    await pressControl('Stop');
     await deferred.resolve();
 
     expect(await findButton('Choose backup')).toBeOnTheScreen();
@@ -203,7 +203,7 @@ describe('a refusal', () => {
     await chooseBackup(await createTestContext(), [createPickedFile('notes.csv', 'a,b\n1,2')]);
     await screen.findByText(/^notes\.csv isn’t part of a Creator Orders backup/);
 
-    await press('Choose another file');
+    await pressControl('Choose another file');
 
     expect(await findButton('Choose backup')).toBeOnTheScreen();
   });

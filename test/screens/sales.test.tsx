@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { CANCELLED_STATUS_ID } from '../../src/domain/statuses';
-import { launchApp, listTexts, openTab, press } from '../helpers/app';
+import { launchApp, listTexts, openTab, pressControl } from '../helpers/app';
 import { createOrder, createProduct } from '../helpers/records';
 import { findGraphText, layOutGraph, touchGraph } from '../helpers/salesGraph';
 import { findButton, findHeading } from '../helpers/screenActions';
@@ -71,7 +71,7 @@ describe('the range', () => {
   test('Month shows the current month by day', async () => {
     await openSales(SALES);
 
-    await press('Month');
+    await pressControl('Month');
 
     expect(await findHeading('October 2026')).toBeOnTheScreen();
     expect(await findButton(/^Fri, Oct 2.*\$20\.00/)).toBeOnTheScreen();
@@ -80,18 +80,18 @@ describe('the range', () => {
   test('steps back to the previous year', async () => {
     await openSales(SALES);
 
-    await press('Previous year');
+    await pressControl('Previous year');
 
     expect(await findButton(/^February.*\$40\.00/)).toBeOnTheScreen();
   });
 
   test('steps forward again out of a month without sales', async () => {
     await openSales(SALES);
-    await press('Month');
-    await press('Previous month');
+    await pressControl('Month');
+    await pressControl('Previous month');
     await findHeading('No sales in this period');
 
-    await press('Next month');
+    await pressControl('Next month');
 
     expect(await findHeading('October 2026')).toBeOnTheScreen();
   });
@@ -107,8 +107,8 @@ describe('drilling down', () => {
   test('a day lists the orders that count as sales', async () => {
     await openSales(SALES);
 
-    await press(/^March/);
-    await press(/^Tue, Mar 10/);
+    await pressControl(/^March/);
+    await pressControl(/^Tue, Mar 10/);
 
     expect(await findButton(/^Gift set/)).toBeOnTheScreen();
     expect(screen.queryByText('Tea bowls')).toBeNull();
@@ -119,7 +119,7 @@ describe('drilling down', () => {
     const productId = await createProduct(context, { name: 'Moss vase' });
     await openSales([{ items: [{ productId, name: 'Moss vase' }] }], context);
 
-    await press(/^Moss vase/);
+    await pressControl(/^Moss vase/);
 
     expect(await findHeading('Moss vase')).toBeOnTheScreen();
   });

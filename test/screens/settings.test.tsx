@@ -8,7 +8,7 @@ import {
   getFieldError,
   launchApp,
   openTab,
-  press,
+  pressControl,
 } from '../helpers/app';
 import { createOrder } from '../helpers/records';
 import { createTestContext } from '../helpers/testContext';
@@ -19,7 +19,7 @@ describe('the currency', () => {
     if (hasAmounts) await createOrder(context, { items: [{ unitPrice: 3400 }] });
     await launchApp(context);
     await openTab('Settings');
-    await press(/^Currency/);
+    await pressControl(/^Currency/);
     return context;
   }
 
@@ -73,7 +73,7 @@ describe('the sender', () => {
     const context = await createTestContext();
     await launchApp(context);
     await openTab('Settings');
-    await press(/^Sender address/);
+    await pressControl(/^Sender address/);
     await enterText('Your name or shop name', 'Juniper Clay Studio');
     return context;
   }
@@ -83,7 +83,7 @@ describe('the sender', () => {
 
     await enterText('Postal code', '９７２１４');
     await enterText('Address', '215 Kiln Street\nPortland, OR');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await getSettings(context)).toMatchObject({
       senderName: 'Juniper Clay Studio',
@@ -95,7 +95,7 @@ describe('the sender', () => {
   test('is named in Settings once saved', async () => {
     await startSender();
 
-    await press('Save');
+    await pressControl('Save');
 
     const row = screen.getByRole('button', { name: /^Sender address/ });
     expect(row).toHaveTextContent(/Juniper Clay Studio/);
@@ -105,7 +105,7 @@ describe('the sender', () => {
     await startSender();
 
     await enterText('Postal code', 'K1A 0B1');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getFieldError('Postal code')).toHaveTextContent('Use digits and a hyphen only.');
   });
@@ -113,9 +113,9 @@ describe('the sender', () => {
   test('loses the error of a postal code with letters when the country uses them', async () => {
     await startSender();
     await enterText('Postal code', 'K1A 0B1');
-    await press('Save');
+    await pressControl('Save');
 
-    await press(/^Country/);
+    await pressControl(/^Country/);
     await enterText('Search countries', 'Canada');
     await chooseOption(/Canada/);
 
@@ -125,7 +125,7 @@ describe('the sender', () => {
   test('is unchanged after Discard', async () => {
     const context = await startSender();
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await answerDialog(context, 'Discard');
 
     expect(await getSettings(context)).toMatchObject({ senderName: '' });

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 
 import { openNodeSqlConnection } from '../fakes/nodeSqlConnection';
-import { enterText, launchApp, openTab, press, relaunchApp } from '../helpers/app';
+import { enterText, launchApp, openTab, pressControl, relaunchApp } from '../helpers/app';
 import { createTestDependencies } from '../helpers/testContext';
 
 const INVALID_CONTENT = 'This is not a database. '.repeat(100);
@@ -47,9 +47,9 @@ test.each([
 
 test('an order is still there after a relaunch', async () => {
   await launchApp(createFileDependencies());
-  await press('New order');
+  await pressControl('New order');
   await enterText('Title', 'Wedding gift');
-  await press('Save');
+  await pressControl('Save');
 
   await relaunchApp(createFileDependencies());
 
@@ -87,7 +87,7 @@ test('Try again opens the app once the database can be read', async () => {
   await launchApp(createFileDependencies());
   rmSync(databasePath);
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('No orders yet')).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import {
   launchApp,
   listTexts,
   openTab,
-  press,
+  pressControl,
   runAndRender,
   setSwitch,
 } from '../helpers/app';
@@ -26,7 +26,7 @@ async function openStatuses() {
   await createOrder(context, { deadline: parseLocalTime('2026-10-12T17:00'), items: [{}] });
   await launchApp(context);
   await openTab('Settings');
-  await press('Statuses');
+  await pressControl('Statuses');
   return context;
 }
 
@@ -44,9 +44,9 @@ async function delayNextStatement(context) {
 test('a new status comes before the finished ones', async () => {
   await openStatuses();
 
-  await press('Add status');
+  await pressControl('Add status');
   await enterText('Name', 'Glazing');
-  await press('Save');
+  await pressControl('Save');
 
   expect(listTexts(STATUS_NAMES)).toEqual([
     'Received',
@@ -59,9 +59,9 @@ test('a new status comes before the finished ones', async () => {
 
 test('a status needs a name', async () => {
   await openStatuses();
-  await press('Add status');
+  await pressControl('Add status');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(getFieldError('Name')).toHaveTextContent('This can’t be empty.');
 });
@@ -70,10 +70,10 @@ test.each(['Shipped', 'shipped ', 'Ｓｈｉｐｐｅｄ'])(
   'a new status cannot be named "%s" like another one',
   async (name) => {
     await openStatuses();
-    await press('Add status');
+    await pressControl('Add status');
 
     await enterText('Name', name);
-    await press('Save');
+    await pressControl('Save');
 
     expect(getFieldError('Name')).toHaveTextContent('Another status already has this name.');
   },
@@ -81,23 +81,23 @@ test.each(['Shipped', 'shipped ', 'Ｓｈｉｐｐｅｄ'])(
 
 test('a status cannot be renamed to the name of another one', async () => {
   await openStatuses();
-  await press(/^Received/);
+  await pressControl(/^Received/);
 
   await enterText('Name', 'In Progress');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getFieldError('Name')).toHaveTextContent('Another status already has this name.');
 });
 
 test('a status can take the name of a deleted one', async () => {
   const { database } = await openStatuses();
-  await press(/^Cancelled/);
-  await press('Delete status');
+  await pressControl(/^Cancelled/);
+  await pressControl('Delete status');
   await chooseOption('Received');
-  await press('Add status');
+  await pressControl('Add status');
 
   await enterText('Name', 'Cancelled');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await listStatuses(database)).toContainEqual(
     expect.objectContaining({ name: 'Cancelled' }),
@@ -107,10 +107,10 @@ test('a status can take the name of a deleted one', async () => {
 test('a status that already shares its name can still be edited', async () => {
   const context = await openStatuses();
   await runAndRender(() => createStatus(context, { name: 'Received', countsAsSales: false }));
-  await press(/^Received.*Counts as sales/);
+  await pressControl(/^Received.*Counts as sales/);
 
   await chooseOption('Pink');
-  await press('Save');
+  await pressControl('Save');
 
   const [status] = await listStatuses(context.database);
   expect(status.color).toBe(STATUS_COLORS.pink);
@@ -118,11 +118,11 @@ test('a status that already shares its name can still be edited', async () => {
 
 test('a slow save shows that orders are being updated', async () => {
   const context = await openStatuses();
-  await press(/^Received/);
+  await pressControl(/^Received/);
   await setSwitch('Finished', true);
   const deferred = await delayNextStatement(context);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Updating orders…')).toBeOnTheScreen();
   await deferred.resolve();
@@ -131,8 +131,8 @@ test('a slow save shows that orders are being updated', async () => {
 
 test('a slow deletion shows that orders are being updated, until it ends', async () => {
   const context = await openStatuses();
-  await press(/^Received/);
-  await press('Delete status');
+  await pressControl(/^Received/);
+  await pressControl('Delete status');
   const deferred = await delayNextStatement(context);
 
   await chooseOption('In Progress');
@@ -144,12 +144,12 @@ test('a slow deletion shows that orders are being updated, until it ends', async
 
 test('a slow Undo of a deletion shows that orders are being updated, until it ends', async () => {
   const context = await openStatuses();
-  await press(/^Received/);
-  await press('Delete status');
+  await pressControl(/^Received/);
+  await pressControl('Delete status');
   await chooseOption('In Progress');
   const deferred = await delayNextStatement(context);
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Updating orders…')).toBeOnTheScreen();
   await deferred.resolve();
@@ -158,10 +158,10 @@ test('a slow Undo of a deletion shows that orders are being updated, until it en
 
 test('a renamed status shows on its orders', async () => {
   await openStatuses();
-  await press(/^Received/);
+  await pressControl(/^Received/);
 
   await enterText('Name', 'Enquiry');
-  await press('Save');
+  await pressControl('Save');
 
   await openTab('Orders');
   expect(screen.getByRole('button', { name: /Mug set/ })).toHaveTextContent(/Enquiry/);
@@ -169,10 +169,10 @@ test('a renamed status shows on its orders', async () => {
 
 test('a status stores its new colour', async () => {
   const { database } = await openStatuses();
-  await press(/^Received/);
+  await pressControl(/^Received/);
 
   await chooseOption('Pink');
-  await press('Save');
+  await pressControl('Save');
 
   const [status] = await listStatuses(database);
   expect(status).toMatchObject({ name: 'Received', color: STATUS_COLORS.pink });
@@ -180,10 +180,10 @@ test('a status stores its new colour', async () => {
 
 test('the orders of a status marked finished are no longer overdue', async () => {
   await openStatuses();
-  await press(/^Received/);
+  await pressControl(/^Received/);
 
   await setSwitch('Finished', true);
-  await press('Save');
+  await pressControl('Save');
 
   await openTab('Orders');
   expect(screen.getByRole('heading', { name: 'Finished' })).toBeOnTheScreen();
@@ -192,26 +192,26 @@ test('the orders of a status marked finished are no longer overdue', async () =>
 
 test('an order whose status was marked finished can be given a shipped date', async () => {
   await openStatuses();
-  await press(/^Received/);
+  await pressControl(/^Received/);
   await setSwitch('Finished', true);
-  await press('Save');
+  await pressControl('Save');
   await openTab('Orders');
-  await press(/Mug set/);
-  await press('Edit');
+  await pressControl(/Mug set/);
+  await pressControl('Edit');
 
-  await press(/^Shipped date/);
+  await pressControl(/^Shipped date/);
   await enterText('Shipped date', '2026-10-09');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Shipped Fri, Oct 9')).toBeOnTheScreen();
 });
 
 test('the orders of a status that no longer counts as sales leave Sales', async () => {
   await openStatuses();
-  await press(/^Received/);
+  await pressControl(/^Received/);
 
   await setSwitch('Counts as sales', false);
-  await press('Save');
+  await pressControl('Save');
 
   await openTab('Sales');
   expect(screen.getByText('No sales in this period')).toBeOnTheScreen();
@@ -219,10 +219,10 @@ test('the orders of a status that no longer counts as sales leave Sales', async 
 
 test('the arrows move a status one position each time', async () => {
   await openStatuses();
-  await press('Reorder');
+  await pressControl('Reorder');
 
-  await press('Move Received down');
-  await press('Move Received down');
+  await pressControl('Move Received down');
+  await pressControl('Move Received down');
 
   await openTab('Orders');
   const filters = screen.getAllByRole('button', { name: /, \d+$/ });
@@ -237,9 +237,9 @@ test('the arrows move a status one position each time', async () => {
 
 test('a screen reader reads the statuses in their new order', async () => {
   await openStatuses();
-  await press('Reorder');
+  await pressControl('Reorder');
 
-  await press('Move Shipped up');
+  await pressControl('Move Shipped up');
 
   expect(listTexts(STATUS_NAMES)).toEqual(['Received', 'Shipped', 'In Progress', 'Cancelled']);
 });
@@ -247,7 +247,7 @@ test('a screen reader reads the statuses in their new order', async () => {
 test('the first status cannot move up, nor the last one down', async () => {
   await openStatuses();
 
-  await press('Reorder');
+  await pressControl('Reorder');
 
   expect(screen.getByRole('button', { name: 'Move Received up' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Move Cancelled down' })).toBeDisabled();

@@ -10,7 +10,7 @@ import {
   enterText,
   launchApp,
   openTab,
-  press,
+  pressControl,
   runAndRender,
   takeLoggedErrors,
 } from '../helpers/app';
@@ -117,7 +117,7 @@ describe('the state of sync', () => {
     phone.cloudStore.onRequest = (operation) =>
       operation === 'push' ? deferred.promise : undefined;
 
-    await press('Sync now');
+    await pressControl('Sync now');
 
     expect(await screen.findByText('0 of 1 sent')).toBeOnTheScreen();
     await deferred.resolve();
@@ -136,7 +136,7 @@ describe('a paused sync', () => {
   test.each(['accountChanged', 'dataRemoved'])('uploads after consent in %s', async (scenario) => {
     const { phone, orderId } = await openSyncScreen(scenario);
 
-    await press('Upload this device’s data');
+    await pressControl('Upload this device’s data');
     await answerDialog(phone, 'Upload');
 
     expect(await findHeading('Up to date')).toBeOnTheScreen();
@@ -146,7 +146,7 @@ describe('a paused sync', () => {
   test('sends nothing to another account when the upload is declined', async () => {
     const { phone } = await openSyncScreen('accountChanged');
 
-    await press('Upload this device’s data');
+    await pressControl('Upload this device’s data');
     await answerDialog(phone, 'Cancel');
 
     expect(await findHeading('iCloud account changed')).toBeOnTheScreen();
@@ -164,7 +164,7 @@ describe('a paused sync', () => {
     await openSettingsRow(SYNC_ROW);
     await screen.findByText(/this device uses JPY, and your iCloud data uses USD/);
 
-    await press('Use USD');
+    await pressControl('Use USD');
     await answerDialog(newPhone, 'Use USD');
 
     expect(await findHeading('Up to date')).toBeOnTheScreen();
@@ -176,14 +176,14 @@ describe('a pulled change', () => {
     const pair = await createPair();
     pair.phone.notifications.permission = 'granted';
     await launchOnDevice(pair.phone);
-    await press(/^Gift set/);
+    await pressControl(/^Gift set/);
     await findHeading('Gift set');
     return pair;
   }
 
   async function pullTitleWhileEditingNotes() {
     const pair = await openOrder();
-    await press('Edit');
+    await pressControl('Edit');
     await enterText('Notes', 'Wrap in linen');
     await pullTabletChange(pair, () => updateOrder(pair.tablet, pair.orderId, { title: 'Vases' }));
     await waitFor(async () => expect(await readOrderTitle(pair.phone, pair.orderId)).toBe('Vases'));
@@ -227,7 +227,7 @@ describe('a pulled change', () => {
   test('survives saving a form in which another field was changed', async () => {
     const { phone, orderId } = await pullTitleWhileEditingNotes();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await findHeading('Vases')).toBeOnTheScreen();
     expect(await readOrderInput(phone, orderId)).toMatchObject({ notes: 'Wrap in linen' });
@@ -240,13 +240,13 @@ describe('replaced versions', () => {
     const pair = await openSyncScreen('offline');
     pair.phone.cloudStore.errorCode = null;
     await pullTabletChange(pair, () => updateOrder(pair.tablet, pair.orderId, { title: 'Vases' }));
-    await press(/^Replaced versions.*1/);
+    await pressControl(/^Replaced versions.*1/);
   }
 
   test('the list is empty without a conflict', async () => {
     await openSyncScreen('upToDate');
 
-    await press(/^Replaced versions/);
+    await pressControl(/^Replaced versions/);
 
     expect(await findHeading('No replaced versions')).toBeOnTheScreen();
   });
@@ -254,7 +254,7 @@ describe('replaced versions', () => {
   test('Restore makes the version that lost current again', async () => {
     await openListAfterConflict();
 
-    await press('Restore Tea bowls');
+    await pressControl('Restore Tea bowls');
     await openTab('Orders');
 
     expect(await findButton(/^Tea bowls/)).toBeOnTheScreen();
@@ -263,7 +263,7 @@ describe('replaced versions', () => {
   test('Restore lists the version that it displaced', async () => {
     await openListAfterConflict();
 
-    await press('Restore Tea bowls');
+    await pressControl('Restore Tea bowls');
 
     expect(await findButton('Restore Vases')).toBeOnTheScreen();
   });

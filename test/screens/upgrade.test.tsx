@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, launchApp, openTab, press, runAndRender } from '../helpers/app';
+import { enterText, launchApp, openTab, pressControl, runAndRender } from '../helpers/app';
 import { createNumberedOrders, createProContext } from '../helpers/proTier';
 import {
   findButton,
@@ -26,7 +26,7 @@ async function openSheetAtOrderLimit(billingState = {}) {
   Object.assign(context.billing, billingState);
   await createNumberedOrders(context, 30);
   await launchApp(context);
-  await press('New order');
+  await pressControl('New order');
   return context;
 }
 
@@ -75,7 +75,7 @@ describe('the price', () => {
     await findButton('Try again');
     billing.isReachable = true;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await findButton(BUY_LABEL)).toBeEnabled();
     expect(screen.queryByText(/^The store can’t be reached/)).toBeNull();
@@ -86,7 +86,7 @@ describe('buying', () => {
   test('closes the sheet and shows Pro in Settings', async () => {
     await openUpgradeSheet();
 
-    await press(BUY_LABEL);
+    await pressControl(BUY_LABEL);
 
     expect(await findButton(PRO_ROW)).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ describe('buying', () => {
   ])('says so when the purchase is %s', async (purchaseResponse, expectedMessage) => {
     await openUpgradeSheet({ purchaseResponse });
 
-    await press(BUY_LABEL);
+    await pressControl(BUY_LABEL);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -107,14 +107,14 @@ describe('buying', () => {
   test('continues to the order form that the limit had blocked', async () => {
     await openSheetAtOrderLimit();
 
-    await press(BUY_LABEL);
+    await pressControl(BUY_LABEL);
 
     expect(await findHeading('New order')).toBeOnTheScreen();
   });
 
   test('continues to the order form when an approval arrives later', async () => {
     const { billing } = await openSheetAtOrderLimit({ purchaseResponse: 'deferred' });
-    await press(BUY_LABEL);
+    await pressControl(BUY_LABEL);
     await screen.findByText(/^Your purchase is waiting for approval/);
 
     await runAndRender(() => billing.approvePurchase());
@@ -125,10 +125,10 @@ describe('buying', () => {
   test('continues to the form of a custom reminder', async () => {
     await launchApp(await createTestContext());
     await openSettingsRow(/^Reminders/);
-    await press('New custom reminder');
+    await pressControl('New custom reminder');
     await findHeading('Reminders for anything');
 
-    await press(BUY_LABEL);
+    await pressControl(BUY_LABEL);
 
     expect(await findHeading('New reminder')).toBeOnTheScreen();
   });
@@ -138,7 +138,7 @@ describe('Restore purchase', () => {
   test('says when there is nothing to restore', async () => {
     await openUpgradeSheet();
 
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(await screen.findByText(/^No earlier purchase was found/)).toBeOnTheScreen();
   });
@@ -147,7 +147,7 @@ describe('Restore purchase', () => {
     const { billing } = await openUpgradeSheet();
     billing.purchaseState = 'purchased';
 
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(await findButton(PRO_ROW)).toBeOnTheScreen();
   });
@@ -169,7 +169,7 @@ describe('with Pro', () => {
     await createNumberedOrders(context, 30);
     await launchApp(context);
 
-    await press('New order');
+    await pressControl('New order');
 
     expect(await findHeading('New order')).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ describe('after a refund', () => {
     await launchAndRefund();
     await openTab('Orders');
 
-    await press('New order');
+    await pressControl('New order');
 
     expect(await findHeading('Room for every order')).toBeOnTheScreen();
   });
@@ -195,11 +195,11 @@ describe('after a refund', () => {
     await launchAndRefund();
     await openTab('Orders');
     await enterText('Search orders', 'Order 31');
-    await press(/^Order 31/);
+    await pressControl(/^Order 31/);
 
-    await press('Edit');
+    await pressControl('Edit');
     await enterText('Title', 'Gift set');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await findHeading('Gift set')).toBeOnTheScreen();
   });

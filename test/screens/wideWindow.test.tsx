@@ -7,7 +7,7 @@ import {
   enterText,
   launchApp,
   openTab,
-  press,
+  pressControl,
   runAndRender,
 } from '../helpers/app';
 import { createCustomer, createOrder } from '../helpers/records';
@@ -47,7 +47,7 @@ test('no placeholder is shown beside an empty list', async () => {
 test('an order opens beside its highlighted row', async () => {
   await launchInWideWindow();
 
-  await press(/Blue mug/);
+  await pressControl(/Blue mug/);
 
   expect(screen.getByRole('heading', { name: 'Blue mug' })).toBeOnTheScreen();
   expect(getRow('Blue mug')).toBeSelected();
@@ -55,9 +55,9 @@ test('an order opens beside its highlighted row', async () => {
 
 test('another row replaces the open order', async () => {
   await launchInWideWindow();
-  await press(/Blue mug/);
+  await pressControl(/Blue mug/);
 
-  await press(/Red mug/);
+  await pressControl(/Red mug/);
 
   expect(screen.getByRole('heading', { name: 'Red mug' })).toBeOnTheScreen();
   expect(getRow('Blue mug')).not.toBeSelected();
@@ -65,9 +65,9 @@ test('another row replaces the open order', async () => {
 
 test('the list follows a status change in the detail', async () => {
   await launchInWideWindow();
-  await press(/Blue mug/);
+  await pressControl(/Blue mug/);
 
-  await press('Status: Received');
+  await pressControl('Status: Received');
   await chooseOption('In Progress');
 
   expect(getRow('Blue mug')).toHaveTextContent(/In Progress/);
@@ -75,21 +75,21 @@ test('the list follows a status change in the detail', async () => {
 
 test('the list follows an edit', async () => {
   await launchInWideWindow();
-  await press(/Blue mug/);
-  await press('Edit');
+  await pressControl(/Blue mug/);
+  await pressControl('Edit');
 
   await enterText('Title', 'Teal mug');
-  await press('Save');
+  await pressControl('Save');
 
   expect(getRow('Teal mug')).toBeSelected();
 });
 
 test('deleting the open order brings back the placeholder', async () => {
   const context = await launchInWideWindow();
-  await press(/Blue mug/);
+  await pressControl(/Blue mug/);
 
-  await press('More');
-  await press('Delete order');
+  await pressControl('More');
+  await pressControl('Delete order');
   await answerDialog(context, 'Delete');
 
   expect(screen.getByText('Select an order')).toBeOnTheScreen();
@@ -99,7 +99,7 @@ test('a customer opens beside the customer list', async () => {
   await launchInWideWindow();
   await openTab('Customers');
 
-  await press(/Maya Okafor/);
+  await pressControl(/Maya Okafor/);
 
   expect(screen.getByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Search customers')).toBeOnTheScreen();
@@ -107,7 +107,7 @@ test('a customer opens beside the customer list', async () => {
 
 test('narrowing the window keeps the open order, without the list', async () => {
   await launchInWideWindow();
-  await press(/Blue mug/);
+  await pressControl(/Blue mug/);
 
   await setWindowWidth(767);
 
@@ -121,8 +121,8 @@ test.each([
 ])('resizing the window from %i to %i keeps an unsaved form', async (initialWidth, nextWidth) => {
   await launchInWideWindow();
   await setWindowWidth(initialWidth);
-  await press(/Blue mug/);
-  await press('Edit');
+  await pressControl(/Blue mug/);
+  await pressControl('Edit');
   await enterText('Title', 'Teal mug');
 
   await setWindowWidth(nextWidth);
@@ -133,7 +133,7 @@ test.each([
 test('widening the window highlights the row of the open order', async () => {
   await launchInWideWindow();
   await setWindowWidth(390);
-  await press(/Blue mug/);
+  await pressControl(/Blue mug/);
 
   await setWindowWidth(768);
 
@@ -151,9 +151,9 @@ test('narrowing the window keeps the search', async () => {
 
 test('narrowing the window keeps the selected orders', async () => {
   await launchInWideWindow();
-  await press('More for orders');
-  await press('Select orders');
-  await press(/Blue mug/, 'checkbox');
+  await pressControl('More for orders');
+  await pressControl('Select orders');
+  await pressControl(/Blue mug/, 'checkbox');
 
   await setWindowWidth(390);
 

@@ -4,7 +4,7 @@ import { runWrite } from '../../database/write/runWrite';
 import type { Writer } from '../../database/write/writer';
 import type { Order, Status, Timestamp } from '../../domain/entities';
 import { calculateShippedAt, resolveStatus } from '../../domain/statuses';
-import { updateOrderReminders } from '../reminders/orderReminders';
+import { scheduleDefaultReminders, updateOrderReminders } from '../reminders/orderReminders';
 import type { ServiceContext } from '../serviceContext';
 import { getLiveStatus } from '../statuses/getLiveStatus';
 
@@ -19,9 +19,13 @@ export function changeOrderStatus(
   orderIds: readonly string[],
   statusId: string,
 ): Promise<StatusChange> {
-  return runWrite(context, async (writer) =>
-    moveOrdersToStatus(writer, orderIds, await getLiveStatus(writer.database, statusId)),
-  );
+  return runWrite(context, async (writer) => {
+    const status = await getLiveStatus(writer.database, statusId);
+    const statusChange = await moveOrdersToStatus(writer, orderIds, status);
+    // An order that got its deadline while it was finished has no reminder to reinstate.
+    await scheduleDefaultReminders(context, writer, orderIds);
+    return statusChange;
+  });
 }
 
 export async function undoStatusChange(

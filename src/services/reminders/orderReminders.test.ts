@@ -210,3 +210,15 @@ test('a reopened order is reminded of the deadline that it got while finished', 
 
   expect(await listReminderTimes(context, id)).toEqual(['2026-10-29T09:00']);
 });
+
+test('an order that got its deadline while finished gets its default reminder on reopening', async () => {
+  const context = await createTestContext();
+  const deadline = parseLocalTime('2026-10-24T17:00');
+  const orderId = await createOrder(context, { deadline, statusId: SHIPPED_STATUS_ID });
+
+  await changeOrderStatus(context, [orderId], IN_PROGRESS_STATUS_ID);
+
+  expect(await listOrderReminders(context.database, orderId)).toMatchObject([
+    { state: 'scheduled', fireAt: parseLocalTime(DEFAULT_TIME) },
+  ]);
+});

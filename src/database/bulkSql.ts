@@ -5,7 +5,14 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { sql, type RawBuilder } from 'kysely';
 
-import type { Database, DatabaseSchema, SyncedTableName, SyncedTables, TableName } from './schema';
+import type {
+  Database,
+  DatabaseSchema,
+  RowVersion,
+  SyncedTableName,
+  SyncedTables,
+  TableName,
+} from './schema';
 
 /** Bounds the memory that one statement's parameter, result and undo journal need. */
 export const BATCH_SIZE = 500;
@@ -81,6 +88,19 @@ export async function findRows<Name extends TableName>(
   const { rows } = await sql<DatabaseSchema[Name]>`
     SELECT * FROM ${sql.table(tableName)} WHERE id IN ${toSqlList(ids)}`.execute(database);
   return rows;
+}
+
+export function findTombstones(
+  database: Database,
+  tableName: SyncedTableName,
+  ids: readonly string[],
+): Promise<RowVersion[]> {
+  return database
+    .selectFrom('tombstones')
+    .selectAll()
+    .where('tableName', '=', tableName)
+    .where('id', 'in', toSqlList(ids))
+    .execute();
 }
 
 /** Returns the row with `id`, or `null` when it is missing or deleted. */

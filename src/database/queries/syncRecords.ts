@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 
 import type { Photo, SyncedRow, Timestamp } from '../../domain/entities';
-import { deleteRows, findRows, replaceRows, toSqlList } from '../bulkSql';
+import { deleteRows, findRows, findTombstones, replaceRows, toSqlList } from '../bulkSql';
 import type { CloudRecordState, Database, SyncedTableName, SyncedTables } from '../schema';
 
 /** The columns of a synced row other than `id` and `updatedAt`. */
@@ -34,12 +34,7 @@ export async function findLocalVersions(
   ids: readonly string[],
 ): Promise<Map<string, RecordVersion>> {
   const rows = await findRows(database, tableName, ids);
-  const tombstones = await database
-    .selectFrom('tombstones')
-    .selectAll()
-    .where('tableName', '=', tableName)
-    .where('id', 'in', toSqlList(ids))
-    .execute();
+  const tombstones = await findTombstones(database, tableName, ids);
   const versions = [
     ...rows.map((row) => toRecordVersion(tableName, row)),
     ...tombstones.map((tombstone) => ({ ...tombstone, fields: null })),

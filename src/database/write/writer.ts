@@ -2,7 +2,14 @@ import { chunk } from 'es-toolkit/array/chunk';
 
 import { getChangedFields } from '../../domain/edits';
 import type { SyncedRow, Timestamp } from '../../domain/entities';
-import { BATCH_SIZE, deleteRows, findRows, replaceRows, toSqlList } from '../bulkSql';
+import {
+  BATCH_SIZE,
+  deleteRows,
+  findRows,
+  findTombstones,
+  replaceRows,
+  toSqlList,
+} from '../bulkSql';
 import type {
   Database,
   ReplacedVersionRow,
@@ -231,12 +238,7 @@ export class Writer {
     tableName: SyncedTableName,
     ids: readonly string[],
   ): Promise<Map<string, Timestamp>> {
-    const tombstones = await this.database
-      .selectFrom('tombstones')
-      .select(['id', 'updatedAt'])
-      .where('tableName', '=', tableName)
-      .where('id', 'in', toSqlList(ids))
-      .execute();
+    const tombstones = await findTombstones(this.database, tableName, ids);
     return new Map(tombstones.map(({ id, updatedAt }) => [id, updatedAt]));
   }
 }

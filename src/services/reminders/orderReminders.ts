@@ -4,7 +4,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { memoize } from 'es-toolkit/function/memoize';
 
-import { BATCH_SIZE, findRows, toSqlList } from '../../database/bulkSql';
+import { BATCH_SIZE, findRows, findTombstones, toSqlList } from '../../database/bulkSql';
 import { listRemindersOfOrders } from '../../database/queries/reminders';
 import { listAllStatuses } from '../../database/queries/statuses';
 import type { Database } from '../../database/schema';
@@ -156,12 +156,7 @@ async function findExistingDefaultIds(
   const ordersByDefaultId = keyBy(orders, (order) => getDefaultReminderId(order.id));
   const defaultIds = Object.keys(ordersByDefaultId);
   const reminders = await findRows(database, 'reminders', defaultIds);
-  const tombstones = await database
-    .selectFrom('tombstones')
-    .select(['id', 'updatedAt'])
-    .where('tableName', '=', 'reminders')
-    .where('id', 'in', toSqlList(defaultIds))
-    .execute();
+  const tombstones = await findTombstones(database, 'reminders', defaultIds);
 
   const existingRows = [
     ...reminders.filter((row) => row.deletedAt !== null || !isCancellationFinal(row, now)),

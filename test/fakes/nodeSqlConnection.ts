@@ -6,12 +6,15 @@ import type { SqlConnection } from '../../src/platform/sqlConnection';
 export function openNodeSqlConnection(path = ':memory:'): SqlConnection {
   const database = new DatabaseSync(path);
   return {
-    // The spread gives rows the prototype of the calling realm, as they have on a device.
-    execute: async (statement, parameters) =>
-      database
-        .prepare(statement)
-        .all(...parameters)
-        .map((row) => ({ ...row })),
+    async execute(statementText, parameters) {
+      const statement = database.prepare(statementText);
+      const rows = statement.all(...parameters);
+      // op-sqlite frees a statement at once. Node waits for a garbage collection, and until then keeps
+      // a copy of the parameters. Binding none, without taking a row, frees that copy.
+      statement.iterate();
+      // The spread gives rows the prototype of the calling realm, as they have on a device.
+      return rows.map((row) => ({ ...row }));
+    },
     close: async () => database.close(),
   };
 }

@@ -78,17 +78,21 @@ async function findStaleOrderIds(
   statuses: readonly Status[],
 ): Promise<string[]> {
   const statusIds = await findStaleStatusIds(database, changeSet, statuses);
-  if (changeSet.customerIds.size + statusIds.length === 0) return [...changeSet.orderIds];
+  const changedOrderIds = [...changeSet.orderIds];
+  if (changeSet.customerIds.size + statusIds.length === 0) return changedOrderIds;
 
   const dependentOrders = await database
     .selectFrom('orders')
     .select('id')
-    .where('customerId', 'in', toSqlList([...changeSet.customerIds]))
-    .unionAll(
-      database.selectFrom('orders').select('id').where('statusId', 'in', toSqlList(statusIds)),
+    .where((builder) =>
+      builder.or([
+        builder('customerId', 'in', toSqlList([...changeSet.customerIds])),
+        builder('statusId', 'in', toSqlList(statusIds)),
+      ]),
     )
+    .where('id', 'not in', toSqlList(changedOrderIds))
     .execute();
-  return [...new Set([...changeSet.orderIds, ...dependentOrders.map((order) => order.id)])];
+  return [...changedOrderIds, ...dependentOrders.map((order) => order.id)];
 }
 
 /** Returns the ids in `orders.statusId` that now resolve to another status or finished flag. */
@@ -140,7 +144,7 @@ async function buildOrderListings(
   const items = await database
     .selectFrom('orderItems')
     .select(['orderId', 'quantity', 'unitPrice', 'unitCost'])
-    .where('orderId', 'in', toSqlList(orderIds))
+    .where('orderId', 'in', toSqlList(orders.map((order) => order.id)))
     .where('deletedAt', 'is', null)
     .execute();
   const itemsByOrderId = groupBy(items, (item) => item.orderId);

@@ -23,7 +23,7 @@ test.each([
   [0, 200],
   [2000, 200],
   [6000, 600],
-  [1_000_000, 2000],
+  [1_000_000, 3000],
 ])('after %i records, a batch holds %i', async (pulledCount, expectedCount) => {
   const batch = await pullBatch(createCloudStore(), null, pulledCount);
 

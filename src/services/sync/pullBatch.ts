@@ -3,7 +3,7 @@ import type { CloudPage, CloudStore } from '../../platform/cloudStore';
 /** A batch holds about this fraction of the records pulled before it, so the first ones show at once. */
 const BATCH_FRACTION = 0.1;
 /** Bounds how long the screens' queries wait for a batch's transaction. */
-const MAX_BATCH_RECORD_COUNT = 2000;
+const MAX_BATCH_RECORD_COUNT = 3000;
 
 /**
  * Returns consecutive pages after `since` as one page, in which a later version of a record follows

@@ -1,4 +1,3 @@
-import type * as sqliteModule from '@sqlite.org/sqlite-wasm';
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { delay } from 'es-toolkit/promise';
 import { get, set } from 'idb-keyval';
@@ -17,9 +16,9 @@ export async function openBrowserSqlConnection(
   storageKey: string | null,
   { shouldReset }: { shouldReset: boolean },
 ): Promise<SqlConnection> {
-  const { default: loadSqlite } = (await import(
-    /* @metro-ignore */ SQLITE_MODULE_URL
-  )) as typeof sqliteModule;
+  const { default: loadSqlite } = (await import(/* @metro-ignore */ SQLITE_MODULE_URL)) as {
+    default: () => Promise<Sqlite3Static>;
+  };
   const sqlite = await loadSqlite();
   const database = new sqlite.oo1.DB(':memory:');
   const storedBytes =

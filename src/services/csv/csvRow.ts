@@ -31,6 +31,8 @@ export class CsvRow<Field extends string> {
     readonly lineNumber: number,
     private readonly cells: readonly string[],
     private readonly hasExtraCells: boolean,
+    /** Every cell after the line's first is empty, mapped or not. */
+    readonly hasOnlyFirstCell: boolean,
   ) {}
 
   hasColumn(field: Field): boolean {

@@ -53,6 +53,7 @@ export async function readRows<Field extends string>(
     });
     previousCells = mappedCells;
     const hasExtraCells = cells.slice(header.cells.length).some(Boolean);
-    visit(new CsvRow(columns, lineNumber, mappedCells, hasExtraCells));
+    const hasOnlyFirstCell = !cells.some((cell, index) => index > 0 && cell !== '');
+    visit(new CsvRow(columns, lineNumber, mappedCells, hasExtraCells, hasOnlyFirstCell));
   }
 }

@@ -33,6 +33,8 @@ export async function planCustomers(
   await progress.slice(0, 0.5).forEach(file.rows, (row) =>
     readOrReject(records, [row], () => {
       row.assertAligned();
+      // A marketplace fills several cells of every row, so such a line is a note below the table.
+      if (file.preset && row.hasOnlyFirstCell) throw row.createError('missingValue', 'email');
       const input = readCustomer(file, row);
       const nameField = NAME_FIELDS.find((field) => row.hasColumn(field));
       if (!input) throw row.createError('missingValue', nameField);

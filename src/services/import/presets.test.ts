@@ -132,6 +132,18 @@ describe('Shopify', () => {
     ]);
   });
 
+  test('a note below the customers is rejected instead of becoming a customer', async () => {
+    const plan = await planFixture(
+      'shopify-customers.csv',
+      () => 'First Name,Last Name,Email,Phone\nAda,Fern,,\nExported in March\n',
+    );
+
+    expect(plan).toMatchObject({
+      customers: [{ name: 'Ada Fern' }],
+      rejectedRows: [{ lineNumber: 3 }],
+    });
+  });
+
   test('a total that disagrees with its lines is reported', async () => {
     expect((await planFixture(FILE_NAME)).notices).toMatchObject([
       { code: 'totalDiffers', lineNumber: 6, value: '52.00', expected: '40.00' },

@@ -44,6 +44,15 @@ describe('records of format version 1', () => {
       paidAmount: 1000,
     });
   });
+
+  test("give a deadline reminder at its record's time", async () => {
+    const phone = await createOnlineDevice(createFixtureAccount());
+
+    const { id, fields } = cloudRecords['reminders.order-1-reminder'];
+    expect(await listRows(phone, 'reminders')).toContainEqual(
+      expect.objectContaining({ id, ...fields }),
+    );
+  });
 });
 
 test.each([
